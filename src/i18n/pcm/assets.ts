@@ -1,0 +1,3 @@
+import type { assets as english } from '../en/assets';
+
+export const assets: typeof english = {};

@@ -1,0 +1,3 @@
+import type { disclaimer as english } from '../en/disclaimer';
+
+export const disclaimer: typeof english = {};

@@ -1,0 +1,3 @@
+import type { due as english } from '../en/due';
+
+export const due: typeof english = {};

@@ -1,0 +1,3 @@
+import type { tax as english } from '../en/tax';
+
+export const tax: typeof english = {};
