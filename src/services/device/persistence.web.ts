@@ -1,0 +1,3 @@
+import type { Persistence } from './types';
+
+export const persistence: Persistence = { request: () => navigator.storage.persist() };
