@@ -35,7 +35,7 @@ const layerRules = layers.flatMap((folders, index) =>
 );
 
 export default defineConfig(
-  { ignores: ['dist', '.expo', 'android', 'ios', 'coverage', 'test-results'] },
+  { ignores: ['dist', '.expo', 'android', 'ios', 'coverage', 'test-results', 'e2e/scratch*'] },
   tseslint.configs.strict,
   {
     rules: {
