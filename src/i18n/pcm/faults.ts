@@ -1,3 +1,57 @@
 import type { faults as english } from '../en/faults';
 
-export const faults: typeof english = {};
+export const faults: typeof english = {
+  unexpected: 'Something spoil: {{detail}}',
+  invalid: 'We no fit use dis one: {{detail}}',
+  writeFailed: 'E no save, so nothing change. Try again. ({{detail}})',
+  diskFull: 'We no fit save file. Storage don full, and nothing change. Free some space, then try again.',
+  newerDatabase: 'Na newer version of di app save dis books. Update di app make you fit open dem.',
+  notSetUp: 'Set up di business first.',
+  alreadySetUp: 'One business don already dey here.',
+  required: 'Abeg fill dis one.',
+  choose: 'Pick one.',
+  tooLong: 'Make e no pass {{most}} letters.',
+  wholeNumber: 'Put whole number from {{least}} reach {{most}}.',
+  rate: 'Put rate wey dey between 0 and 100.',
+  date: 'Dis date no correct. Type day, month and year, like 31/12/2026.',
+  dateMissing: 'Put date.',
+  bandWidth: 'Every band need size wey pass zero, except di last one wey go carry di rest.',
+  bandOrder: 'Band rate no fit small pass di one wey dey before am.',
+  rulesFixed: 'You no fit change rule version wey don save. Make new one.',
+  amount: {
+    empty: 'Put amount.',
+    character: 'Amount no fit get “{{character}}” inside.',
+    secondPoint: 'Na only one decimal point amount fit get.',
+    decimals: 'Amount no fit get pass two decimals.',
+    separatorAfterPoint: 'Comma or space no fit come after decimal point. Write am like 1,250.50.',
+    separator: 'Na exactly three digits must follow comma or space. Use point for kobo, like 12.50.',
+    tooLarge: 'Amount must small pass ₦1,000,000,000,000,000.',
+    nil: 'Di amount must pass zero.',
+  },
+  year: {
+    beforeBooks: '{{date, day}} dey before dis books start for {{from, day}}.',
+    notAdded:
+      '{{date, day}} don pass your last year wey end for {{to, day}}. Add dat year for Settings first.',
+    closed: 'Year {{year}} don close. Open am again before you change dis one.',
+    locked: 'Dis one dey inside year wey don close. Open di year again before you change am.',
+    notOffered: 'Di first year must end for 2026 or after, and e must don start.',
+    startFixed: 'You no fit move when year dey start once records don dey di books.',
+  },
+  entry: {
+    category: 'Pick category.',
+    asset: 'Pick di asset wey you sell.',
+    vatTooLarge: 'VAT no fit pass di value before VAT.',
+    whtTooLarge: 'WHT no fit pass di value before VAT.',
+    payrollCategory: 'Na only payroll wey don lock fit enter dis category.',
+    posted: 'Na payroll wey don lock put dis entry. Correct am with adjustment for later payroll.',
+  },
+  asset: {
+    class: 'Pick di asset class.',
+    source: 'Pick capex entry wey never get asset.',
+    stillLinked: 'Na dis entry buy “{{name}}”. Delete dat asset before you change di type.',
+    alreadySold: 'You don already sell “{{name}}” for {{date, day}}.',
+    soldBeforeBought: 'Asset wey you buy for {{bought, day}} no fit sell for {{sold, day}}.',
+    wdvMissing: 'Dis asset old pass di books, so put im tax written-down value as di books start.',
+    wdvAboveCost: 'Di written-down value no fit pass di cost.',
+  },
+};

@@ -1,0 +1,73 @@
+import type { Transaction, TransactionValues } from '../../types/transaction';
+import { amountOfKobo, koboOf, money, NIL_AMOUNT, percentOf, toAmount } from '../../utils/money';
+import { carriesVat, carriesWht, type EntryKind, isRefund, isSale } from './categories';
+import { cashOf } from './totals';
+
+export type FigureValues = Pick<
+  TransactionValues,
+  | 'amount'
+  | 'vatStatus'
+  | 'includesVat'
+  | 'vatAmount'
+  | 'vatWithheld'
+  | 'whtRate'
+  | 'whtAmount'
+  | 'sellingCosts'
+>;
+
+export interface FigureContext {
+  kind: EntryKind;
+  vatRegistered: boolean;
+  vatRate: string;
+}
+
+export interface EntryFigures extends Pick<
+  Transaction,
+  'amount' | 'vatStatus' | 'vatAmount' | 'vatWithheld' | 'whtRate' | 'whtAmount' | 'sellingCosts'
+> {
+  cash: string;
+}
+
+/** A business that is not registered charges no VAT, though it still pays it. */
+export const takesVat = ({ kind, vatRegistered }: Omit<FigureContext, 'vatRate'>): boolean =>
+  carriesVat(kind) && (vatRegistered || !isSale(kind));
+
+function vatOn({ amount, includesVat, vatAmount }: FigureValues, rate: string): string {
+  if (vatAmount !== null) return vatAmount;
+  return toAmount(
+    includesVat ? money(amount).times(rate).div(money(rate).plus(100)) : percentOf(amount, rate),
+  );
+}
+
+/** The value, VAT, WHT and cash of an entry. The form shows exactly what is then stored. */
+export function entryFigures(values: FigureValues, context: FigureContext): EntryFigures {
+  const { kind } = context;
+  const vatStatus = takesVat(context) ? values.vatStatus : 'none';
+  const isStandard = vatStatus === 'standard';
+  const vatAmount = isStandard ? vatOn(values, context.vatRate) : NIL_AMOUNT;
+  const amount = values.includesVat ? toAmount(money(values.amount).minus(vatAmount)) : values.amount;
+  const whtRate = carriesWht(kind) ? values.whtRate : '0';
+  const whtAmount = carriesWht(kind)
+    ? (values.whtAmount ?? toAmount(percentOf(amount, whtRate)))
+    : NIL_AMOUNT;
+  const vatWithheld = values.vatWithheld && isStandard && isSale(kind) && !isRefund(kind);
+  const sellingCosts = kind === 'disposal' ? values.sellingCosts : NIL_AMOUNT;
+  const cash = cashOf({
+    kind,
+    vatWithheld,
+    amount: koboOf(amount),
+    vatAmount: koboOf(vatAmount),
+    whtAmount: koboOf(whtAmount),
+    sellingCosts: koboOf(sellingCosts),
+  });
+  return {
+    amount,
+    vatStatus,
+    vatAmount,
+    vatWithheld,
+    whtRate,
+    whtAmount,
+    sellingCosts,
+    cash: amountOfKobo(cash),
+  };
+}

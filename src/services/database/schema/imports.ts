@@ -1,0 +1,3 @@
+export const importTables = {};
+
+export const importSchema = ``;

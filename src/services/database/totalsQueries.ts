@@ -1,0 +1,110 @@
+import type { StoredGroup } from '../../domain/ledger/totals';
+import type { Transaction } from '../../types/transaction';
+import type { SqlValue } from './driver';
+import type { Repository } from './repository';
+import { groupKeyOf, SPLIT, SUM_COLUMNS, sumPartsOf } from './schema/totals';
+import { queryJson } from './table';
+
+type TotalsRow = [key: string, count: number, ...parts: string[]];
+
+function groupOfRow([key, count, ...parts]: TotalsRow): StoredGroup {
+  // The order is that of `groupKeyOf`.
+  const [
+    month = '',
+    paidMonth,
+    type,
+    category,
+    vatStatus,
+    vatRegistered,
+    vatUse,
+    vatWithheld,
+    vatNotCharged,
+    deductible,
+    whtAuthority,
+    inventoryItemId,
+    taxPeriod,
+  ] = key.split('|');
+  const kobo = (index: number): bigint =>
+    BigInt(parts[index * 2] ?? 0) * SPLIT + BigInt(parts[index * 2 + 1] ?? 0);
+  return {
+    key,
+    count,
+    month,
+    paidMonth: paidMonth || null,
+    type: type as StoredGroup['type'],
+    category: category || null,
+    vatStatus: vatStatus as StoredGroup['vatStatus'],
+    vatRegistered: vatRegistered === '1',
+    vatUse: vatUse as StoredGroup['vatUse'],
+    vatWithheld: vatWithheld === '1',
+    vatNotCharged: vatNotCharged === '1',
+    deductible: deductible === '1',
+    whtAuthority: whtAuthority as StoredGroup['whtAuthority'],
+    inventoryItemId: inventoryItemId || null,
+    taxPeriod: taxPeriod || null,
+    amount: kobo(0),
+    vatAmount: kobo(1),
+    whtAmount: kobo(2),
+    sellingCosts: kobo(3),
+  };
+}
+
+async function readGroups(
+  repo: Repository,
+  source: string,
+  params?: readonly SqlValue[],
+): Promise<StoredGroup[]> {
+  const parts = SUM_COLUMNS.map((column) => `CAST(${column} AS TEXT)`).join();
+  const query = `SELECT json_group_array(json_array(key, count, ${parts})) AS json FROM ${source}`;
+  return (await queryJson<TotalsRow[]>(repo.sql, query, params)).map(groupOfRow);
+}
+
+const grouped = (where: string): string =>
+  `SELECT ${groupKeyOf('transactions')} AS key, count(*) AS count,
+   ${sumPartsOf('transactions')
+     .map((part, index) => `sum(${part}) AS ${SUM_COLUMNS[index]}`)
+     .join()}
+   FROM transactions ${where} GROUP BY key`;
+
+/** The whole ledger's totals. The cost does not grow with the count of entries. */
+export const storedGroups = (repo: Repository): Promise<StoredGroup[]> => readGroups(repo, 'entryTotals');
+
+/** Totals of the entries that a WHERE clause picks, summed now. */
+export const groupsWhere = (
+  repo: Repository,
+  where: string,
+  params?: readonly SqlValue[],
+): Promise<StoredGroup[]> => readGroups(repo, `(${grouped(where)})`, params);
+
+export type EntryCursor = Pick<Transaction, 'date' | 'id'>;
+
+/** The entries in some groups, oldest first, a page at a time. */
+export async function entriesInGroups(
+  repo: Repository,
+  groups: readonly StoredGroup[],
+  page: { after?: EntryCursor; limit: number },
+): Promise<Transaction[]> {
+  const months = groups.map((group) => group.month).sort();
+  if (months.length === 0) return [];
+  const { date, id } = page.after ?? { date: months[0] ?? '', id: '' };
+  return repo.transactions.select(
+    `WHERE (date, id) > (?, ?) AND date <= ? AND ${groupKeyOf('transactions')} IN (SELECT value FROM json_each(?))
+     ORDER BY date, id LIMIT ?`,
+    [date, id, `${months.at(-1)}-31`, JSON.stringify(groups.map((group) => group.key)), page.limit],
+  );
+}
+
+/**
+ * For bulk loads inside a transaction: runs `work` with no trigger firing, then sums the ledger afresh.
+ * The guards are off too, so the caller must have checked its rows.
+ */
+export async function withoutTriggers(repo: Repository, work: () => Promise<void>): Promise<void> {
+  const triggers = await repo.sql.all<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'",
+  );
+  await repo.sql.exec(triggers.map(({ name }) => `DROP TRIGGER ${name};`).join(''));
+  await work();
+  await repo.sql.exec(
+    `DELETE FROM entryTotals; INSERT INTO entryTotals ${grouped('')}; ${triggers.map(({ sql }) => `${sql};`).join('')}`,
+  );
+}

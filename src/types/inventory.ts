@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import * as stored from './stored';
+
+/** Every set of books has this item. Stock bought with no item counts under it. */
+export const GENERAL_STOCK = 'general';
+
+/** A year's opening is the last one's closing, and its purchases are the linked ledger entries. */
+export const inventoryItemSchema = z.object({
+  id: stored.id,
+  /** Null for general stock, whose name is translated. */
+  name: stored.name.nullable(),
+  /** Its value when the books began. */
+  opening: stored.amount,
+});
+export type InventoryItem = z.infer<typeof inventoryItemSchema>;
+
+export const stockCountSchema = z.object({
+  id: stored.id,
+  itemId: stored.id,
+  fiscalYearId: stored.id,
+  closing: stored.amount,
+});
+export type StockCount = z.infer<typeof stockCountSchema>;
