@@ -1,5 +1,4 @@
 export const device = {
-  couldNotSave: 'Could not save file. Storage is full: free some space, then try again.',
   couldNotRead: 'Could not read {{name}}. Check that it is still there, then pick it again.',
   couldNotShare: 'Could not open the share sheet. Close any that is open, then try again.',
   fileTooLarge: '{{name}} is too large. Pick a file of {{limit}} MB or less.',
@@ -7,5 +6,5 @@ export const device = {
   lockUnavailable: 'This device has no fingerprint, face or passcode lock that the app can use.',
   openElsewhere: 'Your books are open in another tab or window. Close that one to carry on here.',
   storageUnavailable:
-    'This browser will not let the app keep your books. Open it in an up-to-date browser, and not in a private window.',
+    'This browser will not let the app keep your books. Open it in an up-to-date browser, and not in a private window. ({{detail}})',
 };

@@ -1,7 +1,6 @@
 import type { device as english } from '../en/device';
 
 export const device: typeof english = {
-  couldNotSave: 'We no fit save di file. Storage don full: clear some space, then try again.',
   couldNotRead: 'We no fit read {{name}}. Check say e still dey there, then pick am again.',
   couldNotShare: 'We no fit open di share sheet. Close any one wey dey open, then try again.',
   fileTooLarge: '{{name}} too big. Pick file wey no pass {{limit}} MB.',
@@ -9,5 +8,5 @@ export const device: typeof english = {
   lockUnavailable: 'Dis device no get fingerprint, face or passcode lock wey di app fit use.',
   openElsewhere: 'Your books dey open for another tab or window. Close dat one make you continue here.',
   storageUnavailable:
-    'Dis browser no gree make di app keep your books. Open am for browser wey dey up to date, no be for private window.',
+    'Dis browser no gree make di app keep your books. Open am for browser wey dey up to date, no be for private window. ({{detail}})',
 };

@@ -25,7 +25,8 @@ export function refuseOversize(name: string, size: number, limitBytes: number): 
   }
 }
 
-export const couldNotSave = (cause?: unknown): Refusal => new Refusal('device.couldNotSave', {}, { cause });
+export const couldNotSave = (cause?: unknown): Refusal =>
+  new Refusal('faults.diskFull', undefined, { cause });
 
 export const couldNotRead = (name: string, cause: unknown): Refusal =>
   new Refusal('device.couldNotRead', { name }, { cause });
