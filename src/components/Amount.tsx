@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { textScale, useViewport, type TextVariant } from '../theme';
+import { naira, type MoneyLike } from '../utils/money';
+import { Text, type Ink } from './Text';
+
+/** What a page's and a card's padding leave out of the window's width. */
+const MARGINS = 72;
+
+/** The width of a figure in Inter's boldest tabular digits, so that it can be fitted before it is drawn. */
+export function figureWidth(text: string, variant: TextVariant): number {
+  const marks = text.replace(/[^.,]/g, '').length;
+  return Math.ceil(((text.length - marks) * 0.66 + marks * 0.3 + 0.2) * textScale[variant].fontSize);
+}
+
+/** How much of its size a figure keeps, with the reader's text size counted in, and the width that it then takes. */
+export function useFigureFit(text: string, variant: TextVariant): { scale: number; width: number } {
+  const { width: windowWidth, fontScale } = useViewport();
+  const wanted = figureWidth(text, variant) * fontScale;
+  const width = Math.min(wanted, windowWidth - MARGINS);
+  return { scale: width / wanted, width };
+}
+
+export interface AmountProps {
+  value: MoneyLike;
+  variant?: TextVariant;
+  tone?: Ink;
+  /** Puts a plus before an amount above nil. */
+  signed?: boolean;
+}
+
+/** A naira figure. It is never cut short or broken: where the window is too narrow, it is set smaller. */
+export function Amount({ value, variant = 'strong', tone = 'ink', signed }: AmountProps): ReactElement {
+  const written = naira(value);
+  const text = signed && /^₦.*[1-9]/.test(written) ? `+${written}` : written;
+  const { scale } = useFigureFit(text, variant);
+  return (
+    <Text
+      variant={variant}
+      tone={tone}
+      {...onOneLine}
+      style={[styles.figure, scale < 1 && { fontSize: textScale[variant].fontSize * scale }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const onOneLine = Platform.OS === 'web' ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };
+
+const styles = StyleSheet.create({
+  figure: {
+    fontVariant: ['tabular-nums'],
+    flexShrink: 0,
+    ...Platform.select({ web: { whiteSpace: 'nowrap' } as TextStyle }),
+  },
+});

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../i18n/useT';
+import { corner, space, themedStyles, useViewport } from '../theme';
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+
+export interface DialogProps {
+  title: string;
+  /** Called by Escape, Android's Back, the close button and a press outside. */
+  onClose: () => void;
+  visible?: boolean;
+  /** Buttons, kept in view under the scrolling content. */
+  actions?: ReactNode;
+  /** Kept in view above the scrolling content. */
+  pinned?: ReactNode;
+  /** No side padding, for ListRows. */
+  list?: boolean;
+  children?: ReactNode;
+}
+
+const SHEET_BELOW = 600;
+
+/** A sheet at the foot of a phone and a centred box on a desktop. The focus stays inside it while it is open. */
+export function Dialog({ visible = true, ...props }: DialogProps): ReactElement | null {
+  return visible ? <OpenDialog {...props} /> : null;
+}
+
+function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogProps): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useViewport().width < SHEET_BELOW;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, !sheet && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
+        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          accessibilityViewIsModal
+          testID="dialog"
+          style={[styles.panel, sheet ? { paddingBottom: insets.bottom + space.lg } : styles.box]}
+        >
+          <Row style={styles.head}>
+            <Text variant="title" level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={!list && styles.content}
+          >
+            {children}
+          </ScrollView>
+          {actions ? (
+            <Row wrap justify="flex-end" style={styles.actions}>
+              {actions}
+            </Row>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  centred: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: corner.xl,
+    borderTopRightRadius: corner.xl,
+    boxShadow: palette.liftedShadow,
+  },
+  box: { maxWidth: 520, maxHeight: 720, borderRadius: corner.xl, paddingBottom: space.lg, marginBottom: space.xl },
+  head: { paddingLeft: space.lg, padding: space.sm, paddingTop: space.md },
+  title: { flex: 1 },
+  pinned: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  scroller: { flexGrow: 0 },
+  content: { paddingHorizontal: space.lg, paddingVertical: 2, gap: space.lg },
+  actions: { paddingHorizontal: space.lg, paddingTop: space.lg },
+}));

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { corner, space, themedStyles, TOUCH_SIZE } from '../theme';
+import type { MoneyLike } from '../utils/money';
+import { Amount } from './Amount';
+import { Icon } from './Icon';
+import { Text, type Ink } from './Text';
+import { Touchable } from './Touchable';
+
+interface FigureRowProps {
+  label: string;
+  amount?: MoneyLike;
+  /** In place of an amount: a rate, a date or a count. */
+  text?: string;
+  note?: string;
+  /** `total` is ruled off from the rows above it. */
+  kind?: 'plain' | 'strong' | 'total';
+  tone?: Ink;
+  signed?: boolean;
+  onPress?: () => void;
+  testID?: string;
+}
+
+const variants = { plain: 'body', strong: 'strong', total: 'heading' } as const;
+
+/** A label and its figure. Stack them in `<Card gap="none">`. */
+export function FigureRow(props: FigureRowProps): ReactElement {
+  const { label, amount, text, note, kind = 'plain', tone, signed, onPress, testID } = props;
+  const styles = useStyles();
+  const variant = variants[kind];
+  const content = (
+    <>
+      <View style={styles.words}>
+        <Text variant={variant} tone={kind === 'plain' ? 'neutral' : 'ink'}>
+          {label}
+        </Text>
+        {note ? <Text variant="small">{note}</Text> : null}
+      </View>
+      <View style={styles.figure}>
+        {amount === undefined ? (
+          <Text variant={variant} tone={tone} align="right" style={styles.text}>
+            {text}
+          </Text>
+        ) : (
+          <Amount value={amount} variant={variant} tone={tone} signed={signed} />
+        )}
+        {onPress && <Icon name="chevron-right" size={16} />}
+      </View>
+    </>
+  );
+  const style = [styles.row, onPress && styles.pressable, kind === 'total' && styles.total];
+  return onPress ? (
+    <Touchable onPress={onPress} style={style} testID={testID}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style} testID={testID}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+    paddingVertical: space.sm - 2,
+  },
+  pressable: { minHeight: TOUCH_SIZE, borderRadius: corner.sm, outlineOffset: 2 },
+  total: {
+    marginTop: space.sm - 2,
+    paddingTop: space.md,
+    borderRadius: 0,
+    borderTopWidth: 1,
+    borderColor: palette.neutral.border,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
+  figure: { marginLeft: 'auto', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,2 @@
+// Nothing is swiped in a browser.
+export { View as GestureRoot } from 'react-native';

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { corner, space, usePalette } from '../theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+const icons = {
+  info: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+} as const;
+
+interface NoticeProps {
+  tone?: keyof typeof icons;
+  title?: string;
+  text?: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => unknown };
+  testID?: string;
+  children?: ReactNode;
+}
+
+/** A tinted message. A `danger` one is announced as soon as it appears. */
+export function Notice(props: NoticeProps): ReactElement {
+  const { tone = 'info', title, text, icon, action, testID, children } = props;
+  const { tint, border } = usePalette()[tone];
+  return (
+    <Row
+      gap="md"
+      align="flex-start"
+      role={tone === 'danger' ? 'alert' : undefined}
+      testID={testID}
+      style={[styles.notice, { backgroundColor: tint, borderColor: border }]}
+    >
+      <Icon name={icon ?? icons[tone]} tone={tone} size={18} />
+      <Stack grow gap="xs">
+        {title ? (
+          <Text variant="label" tone={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {text ? (
+          <Text variant="small" tone={tone}>
+            {text}
+          </Text>
+        ) : null}
+        {children}
+        {action && (
+          <Row style={styles.action}>
+            <Button kind="secondary" {...action} />
+          </Row>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, borderRadius: corner.md, borderWidth: 1 },
+  action: { marginTop: space.xs },
+});

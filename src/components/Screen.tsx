@@ -1,0 +1,105 @@
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../i18n/useT';
+import { pageWidth, space, themedStyles, useIsWide } from '../theme';
+import { IconButton } from './Button';
+import { FadeIn } from './FadeIn';
+import { Row } from './layout';
+import { PlaceContext } from './routing';
+import { Text } from './Text';
+
+export interface ScreenLayout {
+  /** By default, the title in the area's routes.ts. */
+  title?: string;
+  subtitle?: string;
+  /** Buttons at the end of the title. */
+  actions?: ReactNode;
+  /** Pinned at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** `form` is a narrow column, for fields and reading. */
+  width?: keyof typeof pageWidth;
+  /** False for a screen that is one FlashList; give the list `contentContainerStyle={useListPadding()}`. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  testID?: string;
+  children?: ReactNode;
+}
+
+/** The page's margins, for the content of a FlashList in `<Screen scroll={false}>`. */
+export function useListPadding(): ViewStyle {
+  const styles = useStyles();
+  return useIsWide() ? styles.listWide : styles.listNarrow;
+}
+
+/** Every screen's frame: title and Back, safe areas, scrolling, keyboard avoidance and a centred column. */
+export function Screen(props: ScreenLayout): ReactElement {
+  const place = useContext(PlaceContext);
+  const { title = place.title, subtitle, actions, footer, width = 'page', scroll = true, children } = props;
+  const t = useT();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useIsWide();
+  const column = [styles.column, { maxWidth: pageWidth[width] }];
+  const margins = { paddingHorizontal: wide ? space.xxl : space.lg };
+  // On a phone the tab bar already clears the home bar.
+  const paddingBottom = place.isTab && !wide ? 0 : insets.bottom;
+  const safe = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom };
+
+  return (
+    <View style={[styles.screen, safe]} testID={props.testID}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && (
+          <Row wrap style={[column, margins, styles.head, wide && styles.headWide]}>
+            {place.goBack && (
+              <View style={styles.back}>
+                <IconButton icon="arrow-left" tone="ink" label={t('common.back')} onPress={place.goBack} />
+              </View>
+            )}
+            <View style={styles.titles}>
+              <Text variant={place.isTab || wide ? 'display' : 'title'} level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {actions ? <Row wrap style={styles.actions}>{actions}</Row> : null}
+          </Row>
+        )}
+        <FadeIn style={styles.fill}>
+          {scroll ? (
+            <ScrollView ref={props.scrollRef} keyboardShouldPersistTaps="handled">
+              <View style={[column, margins, styles.content]}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fill]}>{children}</View>
+          )}
+        </FadeIn>
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[column, margins, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.ground },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  head: { minHeight: 64, paddingVertical: space.sm, alignContent: 'center' },
+  headWide: { paddingTop: space.xl, paddingBottom: space.md },
+  back: { marginLeft: -space.md, marginRight: -space.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
+  actions: { maxWidth: '100%' },
+  content: { gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
+  listNarrow: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
+  listWide: { paddingHorizontal: space.xxl, paddingTop: space.xs, paddingBottom: space.xxl },
+  footer: { borderTopWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },
+  footerContent: { gap: space.sm, paddingVertical: space.md },
+}));

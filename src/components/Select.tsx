@@ -1,0 +1,71 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, type View } from 'react-native';
+import { useT } from '../i18n/useT';
+import { space } from '../theme';
+import { Icon } from './Icon';
+import { useBoxStyles } from './InputBox';
+import { OptionPicker, type Option } from './OptionPicker';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SelectProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  onAdd?: (text: string) => void;
+  placeholder?: string;
+  disabled?: boolean;
+  faulty?: boolean;
+  ref?: Ref<View>;
+}
+
+/** A box that opens a list, for use outside a form. Wrap it in a FieldFrame to show its label. */
+export function Select<Value>(props: SelectProps<Value>): ReactElement {
+  const t = useT();
+  const { label, options, value, onChange, onAdd, placeholder = t('common.choose'), disabled, faulty } = props;
+  const box = useBoxStyles();
+  const [open, setOpen] = useState(false);
+  const added = onAdd && typeof value === 'string' && value !== '' ? value : undefined;
+  const shown = options.find((option) => option.value === value)?.label ?? added;
+  const thenClose =
+    <Given,>(take: (given: Given) => void) =>
+    (given: Given) => {
+      setOpen(false);
+      take(given);
+    };
+  return (
+    <>
+      <Touchable
+        ref={props.ref}
+        role="combobox"
+        aria-label={label}
+        aria-expanded={open}
+        {...(Platform.OS !== 'web' && { accessibilityValue: { text: shown } })}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[box.box, styles.box, faulty && box.faulty, disabled && box.off]}
+      >
+        <Text tone={shown === undefined ? 'muted' : 'ink'} style={styles.value}>
+          {shown ?? placeholder}
+        </Text>
+        <Icon name="chevron-down" />
+      </Touchable>
+      {open && (
+        <OptionPicker
+          title={label}
+          options={options}
+          value={value}
+          onPick={thenClose(onChange)}
+          onAdd={onAdd && thenClose(onAdd)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingRight: space.md + 2, paddingVertical: space.sm },
+  value: { flex: 1, fontSize: 16 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { corner, space, themedStyles } from '../theme';
+import { ActionMenu, type RowAction } from './ActionMenu';
+import { ListRow, type ListRowProps } from './ListRow';
+import { SwipeActions } from './SwipeActions';
+
+interface SwipeRowProps extends Omit<ListRowProps, 'trailing' | 'card'> {
+  /** The record's id. A recycled row closes when it changes. */
+  id: string;
+  actions: readonly RowAction[];
+}
+
+/** A card row whose actions come with a swipe on a phone, and from its "⋮" button everywhere. */
+export function SwipeRow({ id, actions, ...row }: SwipeRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <SwipeActions id={id} actions={actions}>
+        <ListRow {...row} trailing={actions.length > 0 && <ActionMenu title={row.title} actions={actions} />} />
+      </SwipeActions>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    marginBottom: space.sm,
+    borderRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    overflow: 'hidden',
+  },
+}));

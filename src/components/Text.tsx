@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { textScale, usePalette, type Palette, type TextVariant, type Tone } from '../theme';
+
+export type Ink = Tone | 'ink' | 'muted' | 'primary' | 'onPrimary' | 'onHeadline' | 'onHeadlineMuted';
+
+export function inkColor(palette: Palette, ink: Ink): string {
+  const entry = palette[ink];
+  return typeof entry === 'string' ? entry : entry.text;
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Ink;
+  align?: 'left' | 'center' | 'right';
+  /** Announces the text as a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+const variants = StyleSheet.create(textScale);
+
+/** All text. `small` and `overline` are muted unless given a tone. */
+export function Text({ variant = 'body', tone, align, level, style, ...rest }: TextProps): ReactElement {
+  const quiet = variant === 'small' || variant === 'overline';
+  const color = inkColor(usePalette(), tone ?? (quiet ? 'muted' : 'ink'));
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[variants[variant], { color, textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFeedback, type ToastAction } from '../contexts/feedback';
+import { corner, space, themedStyles, TOUCH_SIZE } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ToastContent {
+  text: string;
+  action?: ToastAction;
+}
+
+const READING_MS = 3500;
+const DECIDING_MS = 9000;
+/** Above the tab bar and a pinned footer together. */
+const CLEARANCE = 144;
+
+/** A passing message. Presses go through it, except on its action. */
+export function Toast(props: { content: ToastContent | null; onDone: (none: null) => void }): ReactElement {
+  const { content, onDone } = props;
+  const styles = useStyles();
+  const { showFailure } = useFeedback();
+  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+
+  useEffect(() => {
+    if (!content) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(content.text);
+    const timer = setTimeout(() => onDone(null), content.action ? DECIDING_MS : READING_MS);
+    return () => clearTimeout(timer);
+  }, [content, onDone]);
+
+  const act = (): void => {
+    onDone(null);
+    Promise.resolve(content?.action?.onPress()).catch(showFailure);
+  };
+
+  return (
+    <View role="status" aria-live="polite" style={[styles.place, { bottom }]}>
+      {content && (
+        <View style={[styles.toast, !content.action && styles.untouchable]}>
+          <Text variant="cell" tone="onHeadline" style={styles.words}>
+            {content.text}
+          </Text>
+          {content.action && (
+            <Touchable onPress={act} style={styles.action}>
+              <Text variant="label" style={styles.actionLabel}>
+                {content.action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.md,
+    backgroundColor: palette.headline,
+    boxShadow: palette.liftedShadow,
+  },
+  untouchable: { pointerEvents: 'none' },
+  words: { flexShrink: 1, padding: space.md },
+  action: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: corner.sm },
+  actionLabel: { color: palette.headlineAccent },
+}));

@@ -1,0 +1,2 @@
+export { themedStyles, useIsWide, usePalette, useViewport } from './appearance';
+export * from './tokens';

@@ -1,0 +1,50 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { darkPalette, typeface, type Palette } from './tokens';
+
+export function paperThemeFor(palette: Palette): MD3Theme {
+  const base = palette === darkPalette ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: typeface.regular, fontWeight: '400', letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary: palette.primary,
+      onPrimary: palette.onPrimary,
+      primaryContainer: palette.info.tint,
+      onPrimaryContainer: palette.info.text,
+      background: palette.ground,
+      surface: palette.card,
+      onSurface: palette.ink,
+      surfaceVariant: palette.hairline,
+      onSurfaceVariant: palette.muted,
+      outline: palette.outline,
+      outlineVariant: palette.hairline,
+      error: palette.danger.text,
+      backdrop: palette.scrim,
+      elevation: { ...base.colors.elevation, level3: palette.card },
+    },
+  };
+}
+
+export function navigationThemeFor(palette: Palette): Theme {
+  // Each weight is a family of its own, so none is thickened again.
+  const face = (fontFamily: string) => ({ fontFamily, fontWeight: '400' as const });
+  return {
+    dark: palette === darkPalette,
+    colors: {
+      ...DefaultTheme.colors,
+      primary: palette.primary,
+      background: palette.ground,
+      card: palette.card,
+      text: palette.ink,
+      border: palette.hairline,
+    },
+    fonts: {
+      regular: face(typeface.regular),
+      medium: face(typeface.medium),
+      bold: face(typeface.heavy),
+      heavy: face(typeface.heavy),
+    },
+  };
+}
