@@ -42,3 +42,4 @@ export { SwipeRow } from './SwipeRow';
 export { SwitchRow } from './SwitchRow';
 export { Text, type Ink } from './Text';
 export { Touchable } from './Touchable';
+export { YearSwitcher } from './YearSwitcher';

@@ -1,7 +1,6 @@
-import { getStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useToast } from '../../contexts/feedback';
+import { useDevice, useToast } from '../../contexts';
 import { useT } from '../../i18n/useT';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
@@ -20,11 +19,12 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
   const { label, signed, disabled, autoFocus, placeholder = '0.00' } = props;
   const t = useT();
   const toast = useToast();
+  const { clipboard } = useDevice();
   const field = useField(props);
   const text = textOf(field.value);
 
   const paste = async (): Promise<void> => {
-    const copied = (await getStringAsync()).trim();
+    const copied = (await clipboard.read()).trim();
     if (copied === '') toast(t('common.nothingToPaste'));
     else field.onChange(copied);
   };

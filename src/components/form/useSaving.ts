@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { get, useFormState, type FieldErrors, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { View } from 'react-native';
-import { Declined, fault, readFault, reasonFor, Refusal, type Message } from '../../types/message';
+import { Declined } from '../../services/books/books';
+import { fault, readFault, reasonFor, Refusal, type Message } from '../../types/message';
 import type { FieldHandle } from './scope';
 
 export type Save<Values> = (values: Values) => unknown;

@@ -1,1 +1,4 @@
-export const setup = {};
+export const setup = {
+  "title": "Set up your business",
+  "startFailed": "Could not open your books"
+};

@@ -1,3 +1,19 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  "profile": {
+    "title": "Business profile"
+  },
+  "opening": {
+    "title": "Opening balances"
+  },
+  "vat": {
+    "title": "VAT registration"
+  },
+  "language": {
+    "title": "Language"
+  },
+  "lock": {
+    "title": "Device lock"
+  }
+};

@@ -1,0 +1,105 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { Root } from '../../src/navigation/Root';
+import type { Books, BooksOptions } from '../../src/services/books/books';
+import { setUpBooks } from '../../src/services/books/company';
+import type { FirstRunInput } from '../../src/types/company';
+import { fakeDevice } from './fakeDevice';
+import { emptyBooks, TEST_COMPANY, TEST_NOW } from './testBooks';
+
+type Name = string | RegExp;
+
+interface AppOptions {
+  /** Changes to the test company, or null to start at first run. */
+  company?: Partial<FirstRunInput> | null;
+  /** Fills the books before the app opens. */
+  seed?: (books: Books) => Promise<unknown>;
+  device?: Parameters<typeof fakeDevice>[0];
+  now?: Date;
+  /** The window's width: 390 by default. */
+  width?: number;
+}
+
+/** Lets the database, the queries and the drawing that they cause come to rest. */
+export async function settle() {
+  for (let round = 0; round < 3; round += 1) await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+}
+
+/** The whole app on in-memory books with a fake device, on 6 January 2027. The active year is then 2027. */
+export async function renderApp({ company = {}, seed, device: answers, now = TEST_NOW, width = 390 }: AppOptions = {}) {
+  const size = { width, height: 844, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+
+  let askInApp: BooksOptions['confirmFiledChange'];
+  const { books, storage } = await emptyBooks({
+    now: () => now,
+    confirmFiledChange: async (changes) => (await askInApp?.(changes)) ?? false,
+  });
+  if (company) await setUpBooks(books, { ...TEST_COMPANY, ...company });
+  await seed?.(books);
+
+  const device = fakeDevice(answers);
+  const openBooks = async (options: Pick<BooksOptions, 'confirmFiledChange'>) => {
+    askInApp = options.confirmFiledChange;
+    return books;
+  };
+  const launch = async () => {
+    render(<Root host={{ device, openBooks }} />);
+    await settle();
+  };
+  await launch();
+
+  /** Closes the app and opens it again on the same books. */
+  const relaunch = async () => {
+    screen.unmount();
+    await launch();
+  };
+  return { books, storage, device, relaunch };
+}
+
+/** The dialog on top, or else the screen. */
+export function inView() {
+  const dialog = screen.queryAllByTestId('dialog').at(-1);
+  return dialog ? within(dialog) : screen;
+}
+
+async function pressRole(role: Name, name: Name) {
+  // A whole name wins over a row or an option that merely contains it.
+  const found = await waitFor(() => {
+    const all = inView().getAllByRole(role, { name });
+    return all.find((element) => (element.props['aria-label'] ?? element.props.accessibilityLabel) === name) ?? all[0]!;
+  });
+  fireEvent.press(found);
+  await settle();
+}
+
+/** Presses a button, a row or a link by its label, or by any one text inside it. */
+export const press = (name: Name) => pressRole(/^(button|link)$/, name);
+
+export const openTab = (name: 'Ledger' | 'Payroll' | 'Tax' | 'Reports' | 'Settings') => pressRole('tab', name);
+
+/** Presses a segment of a filter or of a ChoiceField, or an option of an open list. */
+export const pick = (option: Name) => pressRole('radio', option);
+
+export const toggle = (label: Name) => pressRole(/^(switch|checkbox)$/, label);
+
+/** Opens a SelectField and picks an option, searching for it if the list is long. */
+export async function choose(label: string, option: string) {
+  await pressRole('combobox', label);
+  const search = inView().queryByRole('searchbox');
+  if (search) fireEvent.changeText(search, option);
+  await pick(option);
+}
+
+/** Types into text, amount, rate and date fields: `fill({ Amount: '₦1,000', Date: '31/12/2026' })`. */
+export async function fill(values: Record<string, string>) {
+  for (const [label, text] of Object.entries(values)) {
+    fireEvent.changeText(await waitFor(() => inView().getByLabelText(label)), text);
+  }
+  await settle();
+}
+
+export async function switchYear(label: string) {
+  await press(/^Year: /);
+  await pick(label);
+}

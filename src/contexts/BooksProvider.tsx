@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Provider as StoreProvider } from 'react-redux';
+import type { Profile } from '../domain/profile';
+import { updateAppMeta } from '../services/books/appMeta';
+import { loadProfile } from '../services/books/profile';
+import { booksReplaced, createStore } from '../store';
+import { useFeedback } from './feedback';
+import { ProfileContext } from './profile';
+import { createQueryClient, refreshQueries } from './queries';
+import { ServicesContext, type Services } from './services';
+
+export interface Session extends Services {
+  profile: Profile | null;
+  activeYearId: string | null;
+}
+
+const fingerprint = (profile: Profile | null): string =>
+  JSON.stringify(profile && { ...profile, categories: [...profile.categories.values()] });
+
+/** Hands the open books to the screens, and keeps what they show current as the books change. */
+export function BooksProvider({ session, children }: { session: Session; children: ReactNode }): ReactElement {
+  const { showFailure } = useFeedback();
+  const [store] = useState(() => createStore(session.activeYearId));
+  const [queryClient] = useState(createQueryClient);
+  const [profile, setProfile] = useState(session.profile);
+
+  useEffect(() => {
+    const { books } = session;
+    let shown = session.profile;
+    const refresh = async (): Promise<void> => {
+      const latest = await loadProfile(books);
+      const otherBusiness = latest?.company.id !== shown?.company.id;
+      if (otherBusiness) store.dispatch(booksReplaced());
+      // Most changes leave the profile alone, and then nothing that reads it is drawn again.
+      if (fingerprint(latest) !== fingerprint(shown)) setProfile(latest);
+      shown = latest;
+      if (otherBusiness) await updateAppMeta(books, () => ({ activeYearId: null }));
+      if (latest) await refreshQueries(queryClient);
+    };
+    return books.subscribe(() => void refresh().catch(showFailure));
+  }, [session, store, queryClient, showFailure]);
+
+  return (
+    <ServicesContext value={session}>
+      <StoreProvider store={store}>
+        <QueryClientProvider client={queryClient}>
+          <ProfileContext value={profile}>{children}</ProfileContext>
+        </QueryClientProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

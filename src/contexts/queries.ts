@@ -1,0 +1,106 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type Query,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useId, useMemo } from 'react';
+import type { Books } from '../services/books/books';
+import { useBooks } from './services';
+
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        // An answer stands until the books change, and is dropped with the screen that asked.
+        staleTime: Infinity,
+        gcTime: 0,
+        structuralSharing: false,
+      },
+    },
+  });
+
+/** The screen in view reads again now, and the others when they come back into view. */
+export async function refreshQueries(client: QueryClient): Promise<void> {
+  const live = { predicate: (query: Query) => query.meta?.once !== true };
+  // A read that is under way may have seen the books from before the change.
+  await client.cancelQueries(live);
+  await client.invalidateQueries(live);
+}
+
+interface QueryOptions {
+  enabled?: boolean;
+  /** For the values that a form starts from: read once for each key, and never show another key's. */
+  once?: boolean;
+}
+
+/**
+ * Reads from the books, and again after each change. `key` lists what `read` depends on, and is private to the
+ * caller. While a new key loads, the last answer stays in `data`.
+ */
+export function useBooksQuery<Data>(
+  key: QueryKey,
+  read: (books: Books) => Promise<Data>,
+  { enabled = true, once = false }: QueryOptions = {},
+): UseQueryResult<Data> {
+  const books = useBooks();
+  const focused = useIsFocused();
+  return useQuery({
+    queryKey: [useId(), ...key],
+    queryFn: () => read(books),
+    enabled: enabled && focused,
+    meta: { once },
+    ...(!once && { placeholderData: keepPreviousData }),
+  });
+}
+
+export interface Page<Item, Cursor> {
+  items: readonly Item[];
+  /** Null on the last page. */
+  next: Cursor | null;
+}
+
+export interface Pages<Item> {
+  /** Every row read so far. */
+  data: Item[] | undefined;
+  error: unknown;
+  /** For a list's `onEndReached`. */
+  loadMore: () => void;
+  hasMore: boolean;
+  refetch: () => unknown;
+}
+
+/** `useBooksQuery` for a long list. The first page is read with a null cursor. */
+export function useBooksPages<Item, Cursor>(
+  key: QueryKey,
+  read: (books: Books, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
+): Pages<Item> {
+  type Read = Page<Item, Cursor>;
+  const books = useBooks();
+  const query = useInfiniteQuery<Read, Error, InfiniteData<Read>, QueryKey, Cursor | null>({
+    queryKey: [useId(), ...key],
+    queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  const { error, hasNextPage, refetch, fetchNextPage } = query;
+  const pages = query.data?.pages;
+  return {
+    data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    error,
+    refetch,
+    hasMore: hasNextPage,
+    loadMore: () => {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

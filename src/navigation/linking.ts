@@ -1,0 +1,29 @@
+import { getPathFromState, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { BOOK_ROUTES, FIRST_RUN_ROUTES, TABS, type NamedRoute } from './routes';
+
+type State = Parameters<typeof getPathFromState>[0];
+
+const pathsOf = (routes: readonly NamedRoute[]): Record<string, string> =>
+  Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+/** Anything but text would come back from a reload as text, and a prefilled form has no place in the browser's history. */
+function withTextParams(state: State): State {
+  const routes = state.routes.map((route) => ({
+    ...route,
+    params: route.params && Object.fromEntries(Object.entries(route.params).filter(([, value]) => typeof value === 'string')),
+    state: route.state && withTextParams(route.state),
+  }));
+  return { ...state, routes } as State;
+}
+
+/** Gives each screen an address, so that the browser's Back and reload work. A phone takes no outside links. */
+export const linkingFrom = (firstScreen: 'Tabs' | 'Welcome'): LinkingOptions<ParamListBase> => ({
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    initialRouteName: firstScreen,
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf([...BOOK_ROUTES, ...FIRST_RUN_ROUTES]) },
+  },
+  getPathFromState: (state, config) => getPathFromState(withTextParams(state), config),
+});
