@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { startSession } from '../../src/contexts/session';
 import { Root } from '../../src/navigation/Root';
 import type { Books, BooksOptions } from '../../src/services/books/books';
 import { setUpBooks } from '../../src/services/books/company';
@@ -18,15 +19,25 @@ interface AppOptions {
   now?: Date;
   /** The window's width: 390 by default. */
   width?: number;
+  restartedForFullDisk?: boolean;
 }
 
 /** Lets the database, the queries and the drawing that they cause come to rest. */
 export async function settle() {
-  for (let round = 0; round < 3; round += 1) await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  for (let round = 0; round < 3; round += 1)
+    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
 /** The whole app on in-memory books with a fake device, on 6 January 2027. The active year is then 2027. */
-export async function renderApp({ company = {}, seed, device: answers, now = TEST_NOW, width = 390 }: AppOptions = {}) {
+export async function renderApp(options: AppOptions = {}) {
+  const {
+    company = {},
+    seed,
+    device: answers,
+    now = TEST_NOW,
+    width = 390,
+    restartedForFullDisk = false,
+  } = options;
   const size = { width, height: 844, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
 
@@ -39,12 +50,12 @@ export async function renderApp({ company = {}, seed, device: answers, now = TES
   await seed?.(books);
 
   const device = fakeDevice(answers);
-  const openBooks = async (options: Pick<BooksOptions, 'confirmFiledChange'>) => {
-    askInApp = options.confirmFiledChange;
+  const openBooks = async ({ confirmFiledChange }: Pick<BooksOptions, 'confirmFiledChange'>) => {
+    askInApp = confirmFiledChange;
     return books;
   };
   const launch = async () => {
-    render(<Root host={{ device, openBooks }} />);
+    render(<Root starting={startSession({ device, openBooks, restartedForFullDisk })} />);
     await settle();
   };
   await launch();
@@ -67,7 +78,10 @@ async function pressRole(role: Name, name: Name) {
   // A whole name wins over a row or an option that merely contains it.
   const found = await waitFor(() => {
     const all = inView().getAllByRole(role, { name });
-    return all.find((element) => (element.props['aria-label'] ?? element.props.accessibilityLabel) === name) ?? all[0]!;
+    return (
+      all.find((element) => (element.props['aria-label'] ?? element.props.accessibilityLabel) === name) ??
+      all[0]!
+    );
   });
   fireEvent.press(found);
   await settle();
@@ -76,7 +90,8 @@ async function pressRole(role: Name, name: Name) {
 /** Presses a button, a row or a link by its label, or by any one text inside it. */
 export const press = (name: Name) => pressRole(/^(button|link)$/, name);
 
-export const openTab = (name: 'Ledger' | 'Payroll' | 'Tax' | 'Reports' | 'Settings') => pressRole('tab', name);
+export const openTab = (name: 'Ledger' | 'Payroll' | 'Tax' | 'Reports' | 'Settings') =>
+  pressRole('tab', name);
 
 /** Presses a segment of a filter or of a ChoiceField, or an option of an open list. */
 export const pick = (option: Name) => pressRole('radio', option);

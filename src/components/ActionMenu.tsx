@@ -21,13 +21,23 @@ export function useRunAction(): (action: RowAction) => void {
 }
 
 /** The "⋮" button, named "Actions for {title}", and the list that it opens. */
-export function ActionMenu({ title, actions }: { title: string; actions: readonly RowAction[] }): ReactElement {
+export function ActionMenu({
+  title,
+  actions,
+}: {
+  title: string;
+  actions: readonly RowAction[];
+}): ReactElement {
   const t = useT();
   const run = useRunAction();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <IconButton icon="more-vertical" label={t('common.actionsFor', { name: title })} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="more-vertical"
+        label={t('common.actionsFor', { name: title })}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Dialog title={title} onClose={() => setOpen(false)} list>
           <View>

@@ -23,7 +23,12 @@ export interface ButtonProps {
   testID?: string;
 }
 
-const inks: Record<ButtonKind, Ink> = { primary: 'onPrimary', secondary: 'ink', text: 'info', danger: 'danger' };
+const inks: Record<ButtonKind, Ink> = {
+  primary: 'onPrimary',
+  secondary: 'ink',
+  text: 'info',
+  danger: 'danger',
+};
 
 /** Fills the width of a Stack, and takes only what it needs in a Row. */
 export function Button(props: ButtonProps): ReactElement {

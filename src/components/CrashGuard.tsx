@@ -39,6 +39,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crash: Cras
 
   render(): ReactNode {
     const { crash } = this.state;
-    return crash ? <Crashed {...crash} onRetry={() => this.setState({ crash: null })} /> : this.props.children;
+    return crash ? (
+      <Crashed {...crash} onRetry={() => this.setState({ crash: null })} />
+    ) : (
+      this.props.children
+    );
   }
 }

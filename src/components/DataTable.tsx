@@ -25,7 +25,10 @@ export interface Column<Item> {
 export type SizedColumn<Item> = Column<Item> & { box: ViewStyle & { width: number } };
 
 /** Sizes columns for these rows, once, so that TableHead, TableRow and TableTotals line up in a FlashList. */
-export function useSizedColumns<Item>(columns: readonly Column<Item>[], rows: readonly Item[]): SizedColumn<Item>[] {
+export function useSizedColumns<Item>(
+  columns: readonly Column<Item>[],
+  rows: readonly Item[],
+): SizedColumn<Item>[] {
   const { fontScale } = useViewport();
   return useMemo(
     () =>
@@ -99,7 +102,13 @@ interface TableRowProps<Item> {
   trailing?: ReactNode;
 }
 
-export function TableRow<Item>({ columns, item, onPress, strong, trailing }: TableRowProps<Item>): ReactElement {
+export function TableRow<Item>({
+  columns,
+  item,
+  onPress,
+  strong,
+  trailing,
+}: TableRowProps<Item>): ReactElement {
   const styles = useStyles();
   const variant = strong ? 'label' : 'cell';
   const cells = columns.map(({ box, text, amount, render, align }, index) => {
@@ -147,11 +156,24 @@ export function DataTable<Item>(props: DataTableProps<Item>): ReactElement {
   const columns = useSizedColumns(props.columns, rows);
   const width = columns.reduce((sum, { box }) => sum + box.width, 2 * space.sm);
   return (
-    <ScrollView horizontal role="group" aria-label={label} tabIndex={0} style={styles.frame} contentContainerStyle={styles.fill}>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      style={styles.frame}
+      contentContainerStyle={styles.fill}
+    >
       <View style={[styles.fill, { width }]}>
         <TableHead columns={columns} />
         {rows.map((item, index) => (
-          <TableRow key={keyOf?.(item) ?? index} columns={columns} item={item} onPress={onRowPress} strong={isStrong?.(item)} />
+          <TableRow
+            key={keyOf?.(item) ?? index}
+            columns={columns}
+            item={item}
+            onPress={onRowPress}
+            strong={isStrong?.(item)}
+          />
         ))}
         {columns.some(({ total }) => total !== undefined) && <TableTotals columns={columns} />}
       </View>

@@ -34,12 +34,22 @@ function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogP
   const insets = useSafeAreaInsets();
   const sheet = useViewport().width < SHEET_BELOW;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, !sheet && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View
           accessibilityViewIsModal
           testID="dialog"
@@ -81,7 +91,13 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: corner.xl,
     boxShadow: palette.liftedShadow,
   },
-  box: { maxWidth: 520, maxHeight: 720, borderRadius: corner.xl, paddingBottom: space.lg, marginBottom: space.xl },
+  box: {
+    maxWidth: 520,
+    maxHeight: 720,
+    borderRadius: corner.xl,
+    paddingBottom: space.lg,
+    marginBottom: space.xl,
+  },
   head: { paddingLeft: space.lg, padding: space.sm, paddingTop: space.md },
   title: { flex: 1 },
   pinned: { paddingHorizontal: space.lg, paddingBottom: space.sm },

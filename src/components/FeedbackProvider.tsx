@@ -62,7 +62,12 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
       showFailure: (error) => {
         if (error instanceof Declined) return;
         const { key, values } = reasonFor(error);
-        void choose({ title: t('common.failed'), text: t(key, values), cancelLabel: t('common.ok'), choices: [] });
+        void choose({
+          title: t('common.failed'),
+          text: t(key, values),
+          cancelLabel: t('common.ok'),
+          choices: [],
+        });
       },
     };
   }, []);

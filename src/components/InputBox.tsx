@@ -15,7 +15,9 @@ export function InputBox({ before, after, faulty, onFocus, onBlur, ...rest }: In
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused, faulty && styles.faulty, rest.readOnly && styles.off]}>
+    <View
+      style={[styles.box, focused && styles.focused, faulty && styles.faulty, rest.readOnly && styles.off]}
+    >
       {before}
       <TextInput
         placeholderTextColor={palette.muted}

@@ -33,7 +33,11 @@ const SEARCH_FROM = 9;
 const MOST_SHOWN = 80;
 
 /** Without case or tone marks, so that "ola" finds "Ọlá". */
-const plain = (text: string): string => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+const plain = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
 
 /** The dialog behind SelectField and FilterChip. Typing narrows it, Enter takes the first match, arrows move. */
 export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactElement {
@@ -95,7 +99,9 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactEleme
           );
         })}
       </View>
-      {canAdd && <ListRow icon="plus" title={t('common.addNamed', { name: typed })} onPress={() => onAdd(typed)} />}
+      {canAdd && (
+        <ListRow icon="plus" title={t('common.addNamed', { name: typed })} onPress={() => onAdd(typed)} />
+      )}
       {!canAdd && matches.length === 0 && (
         <Text variant="small" style={styles.aside}>
           {t(onAdd ? 'common.typeToAdd' : 'common.noMatches')}

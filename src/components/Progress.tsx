@@ -29,7 +29,14 @@ export function Progress({ label, fraction, onCancel }: ProgressProps): ReactEle
         {onCancel && <Button kind="text" label={t('common.cancel')} onPress={onCancel} />}
       </Row>
       {fraction !== undefined && (
-        <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+        <View
+          role="progressbar"
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
           <View style={[styles.done, { width: `${percent}%` }]} />
         </View>
       )}

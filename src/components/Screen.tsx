@@ -44,7 +44,12 @@ export function Screen(props: ScreenLayout): ReactElement {
   const margins = { paddingHorizontal: wide ? space.xxl : space.lg };
   // On a phone the tab bar already clears the home bar.
   const paddingBottom = place.isTab && !wide ? 0 : insets.bottom;
-  const safe = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom };
+  const safe = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom,
+  };
 
   return (
     <View style={[styles.screen, safe]} testID={props.testID}>
@@ -57,7 +62,12 @@ export function Screen(props: ScreenLayout): ReactElement {
               </View>
             )}
             <View style={styles.titles}>
-              <Text variant={place.isTab || wide ? 'display' : 'title'} level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              <Text
+                variant={place.isTab || wide ? 'display' : 'title'}
+                level={1}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
                 {title}
               </Text>
               {subtitle ? (
@@ -66,7 +76,11 @@ export function Screen(props: ScreenLayout): ReactElement {
                 </Text>
               ) : null}
             </View>
-            {actions ? <Row wrap style={styles.actions}>{actions}</Row> : null}
+            {actions ? (
+              <Row wrap style={styles.actions}>
+                {actions}
+              </Row>
+            ) : null}
           </Row>
         )}
         <FadeIn style={styles.fill}>

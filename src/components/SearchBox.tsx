@@ -27,7 +27,9 @@ export function SearchBox({ label, value, onChange, ...rest }: SearchBoxProps): 
       autoCorrect={false}
       enterKeyHint="search"
       before={<Icon name="search" size={18} />}
-      after={value !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => onChange('')} />}
+      after={
+        value !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => onChange('')} />
+      }
     />
   );
 }

@@ -23,7 +23,16 @@ export interface SelectProps<Value> {
 /** A box that opens a list, for use outside a form. Wrap it in a FieldFrame to show its label. */
 export function Select<Value>(props: SelectProps<Value>): ReactElement {
   const t = useT();
-  const { label, options, value, onChange, onAdd, placeholder = t('common.choose'), disabled, faulty } = props;
+  const {
+    label,
+    options,
+    value,
+    onChange,
+    onAdd,
+    placeholder = t('common.choose'),
+    disabled,
+    faulty,
+  } = props;
   const box = useBoxStyles();
   const [open, setOpen] = useState(false);
   const added = onAdd && typeof value === 'string' && value !== '' ? value : undefined;

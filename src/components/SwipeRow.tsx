@@ -17,7 +17,10 @@ export function SwipeRow({ id, actions, ...row }: SwipeRowProps): ReactElement {
   return (
     <View style={styles.card}>
       <SwipeActions id={id} actions={actions}>
-        <ListRow {...row} trailing={actions.length > 0 && <ActionMenu title={row.title} actions={actions} />} />
+        <ListRow
+          {...row}
+          trailing={actions.length > 0 && <ActionMenu title={row.title} actions={actions} />}
+        />
       </SwipeActions>
     </View>
   );

@@ -18,7 +18,15 @@ interface SwitchRowProps {
 }
 
 /** A switch with its words, for use outside a form. The whole row is the control. */
-export function SwitchRow({ label, hint, value, onChange, disabled, checkbox, ref }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+  checkbox,
+  ref,
+}: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const { onPrimary } = usePalette();
   return (

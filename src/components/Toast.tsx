@@ -57,7 +57,13 @@ export function Toast(props: { content: ToastContent | null; onDone: (none: null
 }
 
 const useStyles = themedStyles((palette) => ({
-  place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  place: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -69,6 +75,11 @@ const useStyles = themedStyles((palette) => ({
   },
   untouchable: { pointerEvents: 'none' },
   words: { flexShrink: 1, padding: space.md },
-  action: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: corner.sm },
+  action: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: corner.sm,
+  },
   actionLabel: { color: palette.headlineAccent },
 }));

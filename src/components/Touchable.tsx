@@ -4,8 +4,10 @@ import { TouchableRipple } from 'react-native-paper';
 import { usePalette } from '../theme';
 import { onKeys } from './keys';
 
-export interface TouchableProps
-  extends Pick<PressableProps, 'role' | 'testID' | 'accessibilityValue' | 'accessibilityHint' | 'tabIndex'> {
+export interface TouchableProps extends Pick<
+  PressableProps,
+  'role' | 'testID' | 'accessibilityValue' | 'accessibilityHint' | 'tabIndex'
+> {
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

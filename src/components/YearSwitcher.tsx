@@ -21,7 +21,10 @@ export function YearSwitcher(): ReactElement {
   const options: Option[] = years.map(({ id, label, status, startDate, endDate }) => ({
     value: id,
     label,
-    hint: t(status === 'closed' ? 'common.closedYearSpan' : 'common.yearSpan', { from: startDate, to: endDate }),
+    hint: t(status === 'closed' ? 'common.closedYearSpan' : 'common.yearSpan', {
+      from: startDate,
+      to: endDate,
+    }),
   }));
   // One year ahead is enough to plan with, and a year cannot be removed.
   if (last.startDate <= books.today()) options.push({ value: NEXT_YEAR, label: t('common.addNextYear') });

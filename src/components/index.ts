@@ -4,7 +4,15 @@ export { Bullets } from './Bullets';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, FilterChip } from './Chip';
-export { DataTable, TableHead, TableRow, TableTotals, useSizedColumns, type Column, type SizedColumn } from './DataTable';
+export {
+  DataTable,
+  TableHead,
+  TableRow,
+  TableTotals,
+  useSizedColumns,
+  type Column,
+  type SizedColumn,
+} from './DataTable';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { EstimateNote } from './EstimateNote';

@@ -8,22 +8,28 @@ import { booksReplaced, createStore } from '../store';
 import { useFeedback } from './feedback';
 import { ProfileContext } from './profile';
 import { createQueryClient, refreshQueries } from './queries';
-import { ServicesContext, type Services } from './services';
-
-export interface Session extends Services {
-  profile: Profile | null;
-  activeYearId: string | null;
-}
+import { ServicesContext } from './services';
+import type { Session } from './session';
 
 const fingerprint = (profile: Profile | null): string =>
   JSON.stringify(profile && { ...profile, categories: [...profile.categories.values()] });
 
 /** Hands the open books to the screens, and keeps what they show current as the books change. */
-export function BooksProvider({ session, children }: { session: Session; children: ReactNode }): ReactElement {
-  const { showFailure } = useFeedback();
+export function BooksProvider({
+  session,
+  children,
+}: {
+  session: Session;
+  children: ReactNode;
+}): ReactElement {
+  const { confirm, showFailure } = useFeedback();
   const [store] = useState(() => createStore(session.activeYearId));
   const [queryClient] = useState(createQueryClient);
   const [profile, setProfile] = useState(session.profile);
+
+  useEffect(() => session.askWith(confirm), [session, confirm]);
+  // Files that were exported or picked in an earlier session have done their job.
+  useEffect(() => void session.device.files.clearCopies().catch(showFailure), [session, showFailure]);
 
   useEffect(() => {
     const { books } = session;

@@ -33,7 +33,11 @@ function Place({ name, children }: { name: string; children: ReactNode }): React
   const place = useMemo(() => {
     const key = routeNamed(name)?.title;
     const isTab = TABS.some((tab) => tab.name === name);
-    return { title: key && t(key), isTab, goBack: isTab || name === 'Welcome' ? undefined : () => nav.goBack() };
+    return {
+      title: key && t(key),
+      isTab,
+      goBack: isTab || name === 'Welcome' ? undefined : () => nav.goBack(),
+    };
   }, [name, nav, t]);
   return (
     <PlaceContext value={place}>
@@ -58,7 +62,9 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       screenOptions={noHeader}
       tabBar={({ state, navigation }) =>
-        !wide && <TabBar current={state.routes[state.index]?.name} onOpen={(name) => navigation.navigate(name)} />
+        !wide && (
+          <TabBar current={state.routes[state.index]?.name} onOpen={(name) => navigation.navigate(name)} />
+        )
       }
     >
       {TABS.map((tab) => (
@@ -102,7 +108,9 @@ export function AppNavigation(): ReactElement {
   const linking = useMemo(() => linkingFrom(isSetUp ? 'Tabs' : 'Welcome'), [isSetUp]);
   // The browser keeps titles in its history, so they name the screen and never a record.
   const formatter = (_options: unknown, route?: { name: string }): string =>
-    [routeNamed(route?.name)?.title, 'common.appName' as const].flatMap((key) => (key ? t(key) : [])).join(' · ');
+    [routeNamed(route?.name)?.title, 'common.appName' as const]
+      .flatMap((key) => (key ? t(key) : []))
+      .join(' · ');
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
@@ -119,4 +127,7 @@ export function AppNavigation(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shell: { flex: 1, flexDirection: 'row' }, main: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1, minWidth: 0 },
+});

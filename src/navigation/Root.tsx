@@ -6,24 +6,22 @@ import { AppearanceProvider } from '../components/AppearanceProvider';
 import { CrashGuard } from '../components/CrashGuard';
 import { FeedbackProvider } from '../components/FeedbackProvider';
 import { GestureRoot } from '../components/GestureRoot';
-import { useConfirm } from '../contexts';
-import { BooksProvider, type Session } from '../contexts/BooksProvider';
-import { startSession, type Host } from '../contexts/startSession';
+import { BooksProvider } from '../contexts/BooksProvider';
+import type { Session } from '../contexts/session';
 import { useT } from '../i18n/useT';
 import { reasonFor } from '../types/message';
 import { AppNavigation } from './AppNavigation';
 
-function Startup({ host }: { host: Host }): ReactElement | null {
+function Startup({ starting }: { starting: Promise<Session> }): ReactElement | null {
   const t = useT();
-  const confirm = useConfirm();
   const [outcome, setOutcome] = useState<{ session: Session } | { error: unknown } | null>(null);
 
   useEffect(() => {
-    startSession(host, confirm).then(
+    starting.then(
       (session) => setOutcome({ session }),
       (error: unknown) => setOutcome({ error }),
     );
-  }, [host, confirm]);
+  }, [starting]);
 
   if (!outcome) return null;
   if ('error' in outcome) {
@@ -41,8 +39,8 @@ function Startup({ host }: { host: Host }): ReactElement | null {
   );
 }
 
-/** The whole app, on whichever device and database the host gives it. */
-export function Root({ host }: { host: Host }): ReactElement {
+/** The whole app, on whichever device and database the session was started with. */
+export function Root({ starting }: { starting: Promise<Session> }): ReactElement {
   return (
     <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -50,7 +48,7 @@ export function Root({ host }: { host: Host }): ReactElement {
           <StatusBar />
           <FeedbackProvider>
             <CrashGuard>
-              <Startup host={host} />
+              <Startup starting={starting} />
             </CrashGuard>
           </FeedbackProvider>
         </AppearanceProvider>

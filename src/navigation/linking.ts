@@ -1,5 +1,6 @@
-import { getPathFromState, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import type { StackParams } from '../components/routing';
 import { BOOK_ROUTES, FIRST_RUN_ROUTES, TABS, type NamedRoute } from './routes';
 
 type State = Parameters<typeof getPathFromState>[0];
@@ -11,14 +12,16 @@ const pathsOf = (routes: readonly NamedRoute[]): Record<string, string> =>
 function withTextParams(state: State): State {
   const routes = state.routes.map((route) => ({
     ...route,
-    params: route.params && Object.fromEntries(Object.entries(route.params).filter(([, value]) => typeof value === 'string')),
+    params:
+      route.params &&
+      Object.fromEntries(Object.entries(route.params).filter(([, value]) => typeof value === 'string')),
     state: route.state && withTextParams(route.state),
   }));
   return { ...state, routes } as State;
 }
 
 /** Gives each screen an address, so that the browser's Back and reload work. A phone takes no outside links. */
-export const linkingFrom = (firstScreen: 'Tabs' | 'Welcome'): LinkingOptions<ParamListBase> => ({
+export const linkingFrom = (firstScreen: 'Tabs' | 'Welcome'): LinkingOptions<StackParams> => ({
   enabled: Platform.OS === 'web',
   prefixes: [],
   config: {

@@ -3,16 +3,40 @@ import type { TabParams } from '../components/routing';
 import { importRoutes, type ImportParams } from '../screens/ledger/import/routes';
 import { registerRoutes, type RegisterParams } from '../screens/ledger/registers/routes';
 import { ledgerRoutes, ledgerTab, type LedgerParams, type LedgerTabParams } from '../screens/ledger/routes';
-import { payrollRoutes, payrollTab, type PayrollParams, type PayrollTabParams } from '../screens/payroll/routes';
-import { reportRoutes, reportsTab, type ReportParams, type ReportsTabParams } from '../screens/reports/routes';
+import {
+  payrollRoutes,
+  payrollTab,
+  type PayrollParams,
+  type PayrollTabParams,
+} from '../screens/payroll/routes';
+import {
+  reportRoutes,
+  reportsTab,
+  type ReportParams,
+  type ReportsTabParams,
+} from '../screens/reports/routes';
 import { dataRoutes, type DataParams } from '../screens/settings/data/routes';
-import { settingsRoutes, settingsTab, type SettingsParams, type SettingsTabParams } from '../screens/settings/routes';
+import {
+  settingsRoutes,
+  settingsTab,
+  type SettingsParams,
+  type SettingsTabParams,
+} from '../screens/settings/routes';
 import { setupRoutes, type SetupParams } from '../screens/setup/routes';
 import { taxRoutes, taxTab, type TaxParams, type TaxTabParams } from '../screens/tax/routes';
 
 declare module '../components/routing' {
   interface StackRoutes
-    extends LedgerParams, ImportParams, RegisterParams, PayrollParams, TaxParams, ReportParams, DataParams, SettingsParams, SetupParams {}
+    extends
+      LedgerParams,
+      ImportParams,
+      RegisterParams,
+      PayrollParams,
+      TaxParams,
+      ReportParams,
+      DataParams,
+      SettingsParams,
+      SetupParams {}
 
   interface TabRoutes {
     Ledger: LedgerTabParams;

@@ -1,4 +1,10 @@
-import { combineSlices, configureStore, createAction, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createAction,
+  type Store,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { activeYear } from './activeYear';
 import { ledgerFilters } from './ledgerFilters';

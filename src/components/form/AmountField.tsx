@@ -45,7 +45,16 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
           </Text>
         )
       }
-      after={!disabled && <IconButton icon="clipboard" tone="muted" label={t('common.pasteInto', { label })} onPress={paste} />}
+      after={
+        !disabled && (
+          <IconButton
+            icon="clipboard"
+            tone="muted"
+            label={t('common.pasteInto', { label })}
+            onPress={paste}
+          />
+        )
+      }
     />
   );
 }

@@ -11,7 +11,9 @@ interface ChoiceFieldProps<Values extends FieldValues, Value> extends FieldProps
 }
 
 /** One of two to four short options, all in view. */
-export function ChoiceField<Values extends FieldValues, Value>(props: ChoiceFieldProps<Values, Value>): ReactElement {
+export function ChoiceField<Values extends FieldValues, Value>(
+  props: ChoiceFieldProps<Values, Value>,
+): ReactElement {
   const { label, options, disabled, onPicked } = props;
   const field = useField(props);
   return (

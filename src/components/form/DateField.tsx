@@ -47,14 +47,33 @@ export function DateField<Values extends FieldValues>(
           !disabled && (
             <Row gap="none">
               {optional && value !== '' && (
-                <IconButton icon="x" tone="muted" label={t('common.clearField', { label })} onPress={() => set('')} />
+                <IconButton
+                  icon="x"
+                  tone="muted"
+                  label={t('common.clearField', { label })}
+                  onPress={() => set('')}
+                />
               )}
-              <IconButton icon="calendar" tone="muted" label={t('common.calendarFor', { label })} onPress={() => setPicking(true)} />
+              <IconButton
+                icon="calendar"
+                tone="muted"
+                label={t('common.calendarFor', { label })}
+                onPress={() => setPicking(true)}
+              />
             </Row>
           )
         }
       />
-      {picking && <CalendarDialog title={label} day={day} min={min} max={max} onPick={set} onClose={() => setPicking(false)} />}
+      {picking && (
+        <CalendarDialog
+          title={label}
+          day={day}
+          min={min}
+          max={max}
+          onPick={set}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -17,7 +17,15 @@ interface FieldFrameProps {
 }
 
 /** A label above a control, and its fault or else its hint beneath. */
-export function FieldFrame({ label, hint, optional, fault, noteId, ref, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  optional,
+  fault,
+  noteId,
+  ref,
+  children,
+}: FieldFrameProps): ReactElement {
   const t = useT();
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>

@@ -13,8 +13,10 @@ import { FormScope } from './scope';
 import { useDiscardQuestion } from './useDiscardQuestion';
 import { useSaving, type Save, type Saving } from './useSaving';
 
-interface FormScreenProps<Values extends FieldValues>
-  extends Pick<ScreenLayout, 'title' | 'subtitle' | 'actions' | 'width' | 'testID' | 'children'> {
+interface FormScreenProps<Values extends FieldValues> extends Pick<
+  ScreenLayout,
+  'title' | 'subtitle' | 'actions' | 'width' | 'testID' | 'children'
+> {
   form: UseFormReturn<Values>;
   /** Saves and then navigates, as in `await save(values); nav.goBack()`. Return false if nothing was saved after all. */
   onSave: Save<Values>;
@@ -28,7 +30,10 @@ interface FormScreenProps<Values extends FieldValues>
 }
 
 /** Asks before a changed form is left by Back, by a tab, or by closing the browser's page. */
-function useLeaveGuard({ isDirty, wouldLoseTyping }: Pick<Saving<never>, 'isDirty' | 'wouldLoseTyping'>): void {
+function useLeaveGuard({
+  isDirty,
+  wouldLoseTyping,
+}: Pick<Saving<never>, 'isDirty' | 'wouldLoseTyping'>): void {
   const nav = useNav();
   const askToDiscard = useDiscardQuestion();
 
@@ -50,12 +55,22 @@ function useLeaveGuard({ isDirty, wouldLoseTyping }: Pick<Saving<never>, 'isDirt
 /** A form with Save pinned at its foot. A failed save is shown, on its field if it names one, and what was typed stays. */
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactElement {
   const t = useT();
-  const { form, onSave, saveLabel = t('common.save'), otherSave, summary, readOnly, children, ...screen } = props;
+  const {
+    form,
+    onSave,
+    saveLabel = t('common.save'),
+    otherSave,
+    summary,
+    readOnly,
+    children,
+    ...screen
+  } = props;
   const wide = useIsWide();
   const scroller = useRef<ScrollView>(null);
   const scrollTo = useCallback((box: View) => {
     const content = (scroller.current as { getInnerViewRef?: () => View | null } | null)?.getInnerViewRef?.();
-    if (content) box.measureLayout(content, (_x, y) => scroller.current?.scrollTo({ y: y - space.xl, animated: false }));
+    if (content)
+      box.measureLayout(content, (_x, y) => scroller.current?.scrollTo({ y: y - space.xl, animated: false }));
   }, []);
   const saving = useSaving(form, scrollTo);
   useLeaveGuard(saving);
@@ -69,7 +84,12 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
       {summary}
       <Row wrap justify="flex-end">
         {otherSave && (
-          <Button kind="secondary" grow={!wide} label={otherSave.label} onPress={() => void saving.run(otherSave.onSave)} />
+          <Button
+            kind="secondary"
+            grow={!wide}
+            label={otherSave.label}
+            onPress={() => void saving.run(otherSave.onSave)}
+          />
         )}
         <Button grow={!wide} icon="check" label={saveLabel} busy={saving.busy} onPress={submit} />
       </Row>

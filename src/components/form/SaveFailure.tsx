@@ -5,5 +5,7 @@ import { Notice } from '../Notice';
 
 export function SaveFailure({ failure }: { failure: Message | null }): ReactElement | null {
   const t = useT();
-  return failure && <Notice tone="danger" title={t('common.notSaved')} text={t(failure.key, failure.values)} />;
+  return (
+    failure && <Notice tone="danger" title={t('common.notSaved')} text={t(failure.key, failure.values)} />
+  );
 }

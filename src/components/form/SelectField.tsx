@@ -18,7 +18,9 @@ interface SelectFieldProps<Values extends FieldValues, Value> extends FieldProps
 }
 
 /** One of a list, which can be searched once it is long. */
-export function SelectField<Values extends FieldValues, Value>(props: SelectFieldProps<Values, Value>): ReactElement {
+export function SelectField<Values extends FieldValues, Value>(
+  props: SelectFieldProps<Values, Value>,
+): ReactElement {
   const { label, options, placeholder, disabled, onAdd, onPicked } = props;
   const { showFailure } = useFeedback();
   const field = useField<Values, View>(props);

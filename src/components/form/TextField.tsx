@@ -5,7 +5,8 @@ import { InputBox, type InputBoxProps } from '../InputBox';
 import { FieldFrame } from './FieldFrame';
 import { useField, type BoundField, type FieldProps } from './useField';
 
-export const textOf = (value: unknown): string => (value === null || value === undefined ? '' : String(value));
+export const textOf = (value: unknown): string =>
+  value === null || value === undefined ? '' : String(value);
 
 interface TypedFieldProps extends InputBoxProps {
   field: BoundField<TextInput>;
@@ -41,7 +42,13 @@ export function TypedField({ field, hint, disabled, ...input }: TypedFieldProps)
 
 type Typing = Pick<
   InputBoxProps,
-  'placeholder' | 'multiline' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'inputMode' | 'secureTextEntry'
+  | 'placeholder'
+  | 'multiline'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'inputMode'
+  | 'secureTextEntry'
 >;
 
 /** Free text. */

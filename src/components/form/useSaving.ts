@@ -1,5 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { get, useFormState, type FieldErrors, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  useFormState,
+  type FieldErrors,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { View } from 'react-native';
 import { Declined } from '../../services/books/books';
 import { fault, readFault, reasonFor, Refusal, type Message } from '../../types/message';
@@ -59,7 +66,7 @@ export function useSaving<Values extends FieldValues>(
   };
 
   const showFaults = (errors: FieldErrors<Values>): void => {
-    const shown = [...fields].filter(([name]) => get(errors, name)?.message).map(([, handle]) => handle);
+    const shown = [...fields].filter(([name]) => firstFault(get(errors, name))).map(([, handle]) => handle);
     leadTo(shown);
     if (shown.length === 0) setFailure(readFault(firstFault(errors) ?? ''));
   };
@@ -91,5 +98,12 @@ export function useSaving<Values extends FieldValues>(
     }
   };
 
-  return { fields, run, busy, failure, isDirty, wouldLoseTyping: () => isDirty && !running.current && !saved.current };
+  return {
+    fields,
+    run,
+    busy,
+    failure,
+    isDirty,
+    wouldLoseTyping: () => isDirty && !running.current && !saved.current,
+  };
 }

@@ -1,17 +1,17 @@
 export const settings = {
-  "profile": {
-    "title": "Business profile"
+  profile: {
+    title: 'Business profile',
   },
-  "opening": {
-    "title": "Opening balances"
+  opening: {
+    title: 'Opening balances',
   },
-  "vat": {
-    "title": "VAT registration"
+  vat: {
+    title: 'VAT registration',
   },
-  "language": {
-    "title": "Language"
+  language: {
+    title: 'Language',
   },
-  "lock": {
-    "title": "Device lock"
-  }
+  lock: {
+    title: 'Device lock',
+  },
 };

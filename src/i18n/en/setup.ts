@@ -1,4 +1,4 @@
 export const setup = {
-  "title": "Set up your business",
-  "startFailed": "Could not open your books"
+  title: 'Set up your business',
+  startFailed: 'Could not open your books',
 };

@@ -1,19 +1,19 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  "profile": {
-    "title": "Business profile"
+  profile: {
+    title: 'Business profile',
   },
-  "opening": {
-    "title": "Opening balances"
+  opening: {
+    title: 'Opening balances',
   },
-  "vat": {
-    "title": "VAT registration"
+  vat: {
+    title: 'VAT registration',
   },
-  "language": {
-    "title": "Language"
+  language: {
+    title: 'Language',
   },
-  "lock": {
-    "title": "Device lock"
-  }
+  lock: {
+    title: 'Device lock',
+  },
 };

@@ -3,7 +3,11 @@ import { Screen } from '../../components';
 
 export type SettingsTabParams = undefined;
 
-export const settingsTab: RouteEntry = { title: 'common.tabs.settings', path: 'settings', screen: () => Screen };
+export const settingsTab: RouteEntry = {
+  title: 'common.tabs.settings',
+  path: 'settings',
+  screen: () => Screen,
+};
 
 export type SettingsParams = {
   Profile: undefined;
