@@ -1,0 +1,93 @@
+import { type Day, isDay } from '../../utils/dates';
+import { plainText } from './cells';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+// prettier-ignore
+const MONTHS = [
+  'january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december',
+];
+const LONGEST = 64;
+const TIME =
+  /(?:[ T,]+|,? at | - )\d{1,2}(?::\d\d(?::\d\d(?:[.,:]\d+)?)?|\.\d\d\.\d\d(?:\.\d+)?) ?(?:[ap]\.?m\.?)? ?(?:z|wat|utc|gmt)? ?(?:[+-]\d\d?:?\d{0,2})?$/i;
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+const YEAR_FIRST = /^(\d{4})[-/. ]+(\d\d?|[a-z]+)[-/. ]+(\d\d?)$|^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{6})?$/;
+const NUMERIC = /^(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{4}|\d\d)$/;
+const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?(?: of)?[-/. ]*([a-z]+)[-/., ']*(\d{4}|\d\d)$/;
+const NAME_THEN_DAY = /^([a-z]+)[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)$/;
+/** Spreadsheets count days from the end of 1899. These span 1982 to 2091. */
+const SERIAL = /^([3-6]\d{4})(?:\.\d+)?$/;
+const SERIAL_OF_1970 = 25_569;
+const DAY_IN_MS = 86_400_000;
+
+function dayOf(year = '', month = '', day = ''): Day | null {
+  const monthNumber = /\d/.test(month)
+    ? month
+    : String(month.length < 3 ? 0 : MONTHS.findIndex((name) => name.startsWith(month)) + 1);
+  const fullYear = year.length === 4 ? year : `${year < '70' ? '20' : '19'}${year}`;
+  const found = `${fullYear}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return fullYear >= '1900' && isDay(found) ? found : null;
+}
+
+/** What a cell means in each order; null where it is no date in that order. */
+export type DateReadings = Record<DateOrder, Day | null>;
+
+const either = (day: Day | null): DateReadings => ({ dayFirst: day, monthFirst: day });
+
+function readingsOf(written: string): DateReadings {
+  const text = written.toLowerCase().replace(/^'/, '').replace(/ +/g, ' ').trim().replace(WEEKDAY, '');
+  let parts: RegExpExecArray | null;
+  if ((parts = NUMERIC.exec(text))) {
+    return { dayFirst: dayOf(parts[3], parts[2], parts[1]), monthFirst: dayOf(parts[3], parts[1], parts[2]) };
+  }
+  if ((parts = YEAR_FIRST.exec(text))) {
+    return either(dayOf(parts[1] ?? parts[4], parts[2] ?? parts[5], parts[3] ?? parts[6]));
+  }
+  if ((parts = DAY_THEN_NAME.exec(text))) return either(dayOf(parts[3], parts[2], parts[1]));
+  if ((parts = NAME_THEN_DAY.exec(text))) return either(dayOf(parts[3], parts[1], parts[2]));
+  if ((parts = SERIAL.exec(text))) {
+    return either(new Date((Number(parts[1]) - SERIAL_OF_1970) * DAY_IN_MS).toISOString().slice(0, 10));
+  }
+  return either(null);
+}
+
+export type DateReader = (cell: string) => DateReadings;
+
+/** Makes a reader for one file. It takes the day as written, whatever time or zone follows, and reads each day once. */
+export function createDateReader(): DateReader {
+  const known = new Map<string, DateReadings>();
+  return (cell) => {
+    const seen = known.get(cell);
+    if (seen) return seen;
+    const written = cell.length > LONGEST ? '' : plainText(cell).replace(TIME, '');
+    const readings = known.get(written) ?? readingsOf(written);
+    known.set(written, readings);
+    return readings;
+  };
+}
+
+export interface DateEvidence {
+  /** For each order, a cell that can be read only that way. */
+  proof: Partial<Record<DateOrder, string>>;
+  /** A cell that is a different day in each order. */
+  doubtful: string | undefined;
+}
+
+export function weighDates(cells: Iterable<string>, read: DateReader): DateEvidence {
+  const evidence: DateEvidence = { proof: {}, doubtful: undefined };
+  for (const cell of cells) {
+    const { dayFirst, monthFirst } = read(cell);
+    if (dayFirst === monthFirst) continue;
+    if (monthFirst === null) evidence.proof.dayFirst ??= cell;
+    else if (dayFirst === null) evidence.proof.monthFirst ??= cell;
+    else evidence.doubtful ??= cell;
+  }
+  return evidence;
+}
+
+/** The order that a file's dates prove. Null means ask: nothing proves one, or the cells disagree. */
+export function provenOrder({ proof, doubtful }: DateEvidence): DateOrder | null {
+  if (proof.monthFirst !== undefined) return proof.dayFirst === undefined ? 'monthFirst' : null;
+  return proof.dayFirst !== undefined || doubtful === undefined ? 'dayFirst' : null;
+}
