@@ -118,3 +118,11 @@ export async function switchYear(label: string) {
   await press(/^Year: /);
   await pick(label);
 }
+
+/** Goes through first run from the welcome screen, filling any other typed fields by their labels. */
+export async function completeFirstRun(name = TEST_COMPANY.name, fields: Record<string, string> = {}) {
+  await press('Set up my business');
+  await fill({ 'Business name': name, ...fields });
+  await toggle('I understand that the figures are estimates');
+  await press('Start my books');
+}

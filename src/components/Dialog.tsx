@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLock } from '../contexts/lock';
 import { useT } from '../i18n/useT';
 import { corner, space, themedStyles, useViewport } from '../theme';
 import { IconButton } from './Button';
 import { Row } from './layout';
+import { useQuestionOutlet } from './questionOutlet';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -25,12 +27,15 @@ const SHEET_BELOW = 600;
 
 /** A sheet at the foot of a phone and a centred box on a desktop. The focus stays inside it while it is open. */
 export function Dialog({ visible = true, ...props }: DialogProps): ReactElement | null {
-  return visible ? <OpenDialog {...props} /> : null;
+  // A native modal would otherwise stay above the lock screen.
+  const { locked } = useLock();
+  return visible && !locked ? <OpenDialog {...props} /> : null;
 }
 
 function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const question = useQuestionOutlet();
   const insets = useSafeAreaInsets();
   const sheet = useViewport().width < SHEET_BELOW;
   return (
@@ -76,6 +81,7 @@ function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogP
           ) : null}
         </View>
       </KeyboardAvoidingView>
+      {question}
     </Modal>
   );
 }

@@ -7,6 +7,7 @@ import { reasonFor, type Translate } from '../types/message';
 import { Bullets } from './Bullets';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { QuestionOutlets } from './questionOutlet';
 import { Text } from './Text';
 import { Toast, type ToastContent } from './Toast';
 
@@ -37,6 +38,7 @@ function QuestionDialog({ question, answer }: Asked): ReactElement {
 /** Draws the questions, failures and toasts that `useConfirm`, `useChoose`, `useAction` and `useToast` ask for. */
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [queue, setQueue] = useState<readonly Asked[]>([]);
+  const [dialogs, setDialogs] = useState<readonly string[]>([]);
   const [toast, setToast] = useState<ToastContent | null>(null);
 
   const feedback = useMemo((): Feedback => {
@@ -72,11 +74,16 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     };
   }, []);
 
+  const question = queue[0] && (
+    <QuestionOutlets value={null}>
+      <QuestionDialog {...queue[0]} />
+    </QuestionOutlets>
+  );
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <QuestionOutlets value={{ setDialogs, top: dialogs.at(-1), question }}>{children}</QuestionOutlets>
       <Toast content={toast} onDone={setToast} />
-      {queue[0] && <QuestionDialog {...queue[0]} />}
+      {dialogs.length === 0 && question}
     </FeedbackContext>
   );
 }

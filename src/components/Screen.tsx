@@ -12,6 +12,8 @@ import { Text } from './Text';
 export interface ScreenLayout {
   /** By default, the title in the area's routes.ts. */
   title?: string;
+  /** For a screen whose content has its own heading. */
+  untitled?: boolean;
   subtitle?: string;
   /** Buttons at the end of the title. */
   actions?: ReactNode;
@@ -21,6 +23,8 @@ export interface ScreenLayout {
   width?: keyof typeof pageWidth;
   /** False for a screen that is one FlashList; give the list `contentContainerStyle={useListPadding()}`. */
   scroll?: boolean;
+  /** Sets short content in the middle of the window. */
+  centred?: boolean;
   scrollRef?: Ref<ScrollView>;
   testID?: string;
   children?: ReactNode;
@@ -54,7 +58,8 @@ export function Screen(props: ScreenLayout): ReactElement {
   return (
     <View style={[styles.screen, safe]} testID={props.testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {title !== undefined && (
+        {place.banner}
+        {title !== undefined && !props.untitled && (
           <Row wrap style={[column, margins, styles.head, wide && styles.headWide]}>
             {place.goBack && (
               <View style={styles.back}>
@@ -85,8 +90,14 @@ export function Screen(props: ScreenLayout): ReactElement {
         )}
         <FadeIn style={styles.fill}>
           {scroll ? (
-            <ScrollView ref={props.scrollRef} keyboardShouldPersistTaps="handled">
-              <View style={[column, margins, styles.content]}>{children}</View>
+            <ScrollView
+              ref={props.scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={props.centred && styles.centred}
+            >
+              <View style={[column, margins, styles.content, props.untitled && styles.untitled]}>
+                {children}
+              </View>
             </ScrollView>
           ) : (
             <View style={[column, styles.fill]}>{children}</View>
@@ -112,6 +123,8 @@ const useStyles = themedStyles((palette) => ({
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
   actions: { maxWidth: '100%' },
   content: { gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
+  untitled: { paddingTop: space.lg },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   listNarrow: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   listWide: { paddingHorizontal: space.xxl, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: { borderTopWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },

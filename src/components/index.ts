@@ -28,6 +28,7 @@ export { RateField } from './form/RateField';
 export { SelectField } from './form/SelectField';
 export { SwitchField } from './form/SwitchField';
 export { TextField } from './form/TextField';
+export { typedAmountOf } from './form/typedAmount';
 export { useSchemaForm } from './form/useSchemaForm';
 export { Icon, IconTile, type IconName } from './Icon';
 export { InputBox } from './InputBox';

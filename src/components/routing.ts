@@ -1,6 +1,6 @@
 import { useNavigation, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { createContext, type ComponentType } from 'react';
+import { createContext, type ComponentType, type ReactNode } from 'react';
 import type { MessageKey } from '../types/message';
 
 /* eslint-disable @typescript-eslint/no-empty-object-type -- src/navigation fills these in from each area's routes.ts. */
@@ -36,4 +36,11 @@ export type Nav = NativeStackNavigationProp<StackParams>;
 export const useNav = (): Nav => useNavigation<Nav>();
 
 /** What the navigator tells a Screen about its place. */
-export const PlaceContext = createContext<{ title?: string; isTab?: boolean; goBack?: () => void }>({});
+export interface Place {
+  title?: string;
+  isTab?: boolean;
+  goBack?: () => void;
+  banner?: ReactNode;
+}
+
+export const PlaceContext = createContext<Place>({});

@@ -5,6 +5,7 @@ import type { Profile } from '../domain/profile';
 import { updateAppMeta } from '../services/books/appMeta';
 import { loadProfile } from '../services/books/profile';
 import { booksReplaced, createStore } from '../store';
+import { Refusal } from '../types/message';
 import { useFeedback } from './feedback';
 import { ProfileContext } from './profile';
 import { createQueryClient, refreshQueries } from './queries';
@@ -28,6 +29,9 @@ export function BooksProvider({
   const [profile, setProfile] = useState(session.profile);
 
   useEffect(() => session.askWith(confirm), [session, confirm]);
+  useEffect(() => {
+    if (session.restartedForFullDisk) showFailure(new Refusal('faults.diskFull'));
+  }, [session, showFailure]);
   // Files that were exported or picked in an earlier session have done their job.
   useEffect(() => void session.device.files.clearCopies().catch(showFailure), [session, showFailure]);
 

@@ -1,19 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import { EmptyState, Screen } from '../components';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from '../components/AppearanceProvider';
 import { CrashGuard } from '../components/CrashGuard';
 import { FeedbackProvider } from '../components/FeedbackProvider';
 import { GestureRoot } from '../components/GestureRoot';
 import { BooksProvider } from '../contexts/BooksProvider';
 import type { Session } from '../contexts/session';
-import { useT } from '../i18n/useT';
-import { reasonFor } from '../types/message';
+import { StartFailedScreen } from '../screens/setup/StartFailedScreen';
 import { AppNavigation } from './AppNavigation';
+import { LockGate } from './LockGate';
 
-function Startup({ starting }: { starting: Promise<Session> }): ReactElement | null {
-  const t = useT();
+interface RootProps {
+  starting: Promise<Session>;
+}
+
+function Startup({ starting }: RootProps): ReactElement | null {
   const [outcome, setOutcome] = useState<{ session: Session } | { error: unknown } | null>(null);
 
   useEffect(() => {
@@ -24,23 +26,21 @@ function Startup({ starting }: { starting: Promise<Session> }): ReactElement | n
   }, [starting]);
 
   if (!outcome) return null;
-  if ('error' in outcome) {
-    const { key, values } = reasonFor(outcome.error);
-    return (
-      <Screen>
-        <EmptyState icon="alert-triangle" title={t('setup.startFailed')} text={t(key, values)} />
-      </Screen>
-    );
-  }
+  if ('error' in outcome) return <StartFailedScreen error={outcome.error} />;
   return (
-    <BooksProvider session={outcome.session}>
-      <AppNavigation />
-    </BooksProvider>
+    <LockGate session={outcome.session}>
+      {/* The books' own questions and toasts can hold figures, so they stay behind the lock. */}
+      <FeedbackProvider>
+        <BooksProvider session={outcome.session}>
+          <AppNavigation />
+        </BooksProvider>
+      </FeedbackProvider>
+    </LockGate>
   );
 }
 
 /** The whole app, on whichever device and database the session was started with. */
-export function Root({ starting }: { starting: Promise<Session> }): ReactElement {
+export function Root({ starting }: RootProps): ReactElement {
   return (
     <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
