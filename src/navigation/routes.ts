@@ -22,6 +22,7 @@ import {
   type SettingsParams,
   type SettingsTabParams,
 } from '../screens/settings/routes';
+import { ruleRoutes, type RuleParams } from '../screens/settings/rules/routes';
 import { setupRoutes, type SetupParams } from '../screens/setup/routes';
 import { taxRoutes, taxTab, type TaxParams, type TaxTabParams } from '../screens/tax/routes';
 
@@ -35,6 +36,7 @@ declare module '../components/routing' {
       TaxParams,
       ReportParams,
       DataParams,
+      RuleParams,
       SettingsParams,
       SetupParams {}
 
@@ -70,6 +72,7 @@ export const BOOK_ROUTES = [
   taxRoutes,
   reportRoutes,
   dataRoutes,
+  ruleRoutes,
   settingsRoutes,
 ].flatMap(named);
 

@@ -14,11 +14,13 @@ export type WhtKind = (typeof WHT_KINDS)[number];
 export const WHT_PAYEES = ['company', 'foreignCompany', 'individual', 'foreignIndividual'] as const;
 export type WhtPayee = (typeof WHT_PAYEES)[number];
 
+export const MOST_BANDS = 20;
+
 /** A band is as wide as `width`; the last has none and takes the rest. */
 const bandsSchema = z
   .array(z.object({ width: stored.amount.nullable(), rate: stored.rate }))
   .min(1)
-  .max(20)
+  .max(MOST_BANDS)
   .superRefine((bands, context) => {
     bands.forEach((band, index) => {
       const isLast = index === bands.length - 1;

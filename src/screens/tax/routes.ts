@@ -5,10 +5,6 @@ export type TaxTabParams = undefined;
 
 export const taxTab: RouteEntry = { title: 'common.tabs.tax', path: 'tax', screen: () => Screen };
 
-export type TaxParams = {
-  Rules: undefined;
-};
+export type TaxParams = Record<never, never>;
 
-export const taxRoutes: RouteTable<TaxParams> = {
-  Rules: { title: 'common.appName', path: 'rules', screen: () => Screen },
-};
+export const taxRoutes: RouteTable<TaxParams> = {};
