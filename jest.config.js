@@ -25,7 +25,7 @@ module.exports = {
           'babel-jest',
           {
             presets: [['@babel/preset-typescript']],
-            plugins: ['@babel/plugin-transform-modules-commonjs'],
+            plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'],
             babelrc: false,
             configFile: false,
           },

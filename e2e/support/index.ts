@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { Desktop, type DesktopOptions } from './desktop';
 
 export { expect };
+export * from './actions';
 export * from './inspect';
 
 /**

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
 const SOURCES =
-  /^(App\.tsx|index\..*|app\.json|metro\.config\.js|package(-lock)?\.json|assets|bin|public|scripts|src)$/;
+  /^(App\.tsx|index\..*|app\.json|(babel|metro)\.config\.js|package(-lock)?\.json|assets|bin|public|scripts|src)$/;
 
 /** Every file at or under a path, in a fixed order. */
 export const filesUnder = (path: string): string[] =>

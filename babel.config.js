@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Bundles only the parts of Paper that are imported.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest has no `import()` of its own.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};
