@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { couldNotSave, refuseOversize } from '../../src/services/device/fileRules';
 import type { Device, Handover, OutgoingFile, UnlockOutcome } from '../../src/services/device/types';
+import type { Printout } from '../../src/services/reports/paper/printout';
 
 /** What the fake device answers. A test changes these at any time. */
 interface Answers {
@@ -19,6 +20,7 @@ interface Answers {
 /** What the app asked of the fake device. */
 interface Calls {
   handedOver: OutgoingFile[];
+  printed: Printout[];
   copiesCleared: number;
   unlockPrompts: string[];
   hiddenInSwitcher: boolean;
@@ -42,6 +44,7 @@ export function fakeDevice(overrides: Partial<Answers> = {}): FakeDevice {
   };
   const calls: Calls = {
     handedOver: [],
+    printed: [],
     copiesCleared: 0,
     unlockPrompts: [],
     hiddenInSwitcher: false,
@@ -68,6 +71,14 @@ export function fakeDevice(overrides: Partial<Answers> = {}): FakeDevice {
       },
       async clearCopies() {
         calls.copiesCleared += 1;
+      },
+    },
+    pdf: {
+      // The "PDF" is the printout's lines of text, so that a test can read a handed-over file.
+      async make(printout) {
+        calls.printed.push(printout);
+        const lines = printout.pages.flatMap((page) => page.texts.map(({ text }) => text));
+        return Uint8Array.from(Buffer.from(lines.join('\n')));
       },
     },
     lock: {

@@ -4,6 +4,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Refusal } from '../../types/message';
 import { files } from './files';
 import { lock } from './lock';
+import { pdf } from './pdf';
 import { persistence } from './persistence';
 import { review } from './review';
 import type { Device } from './types';
@@ -25,6 +26,7 @@ async function readClipboard(): Promise<string> {
 export const device: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
   files,
+  pdf,
   clipboard: { read: readClipboard },
   lock,
   review,

@@ -1,3 +1,5 @@
+import type { Printout } from '../reports/paper/printout';
+
 export interface PickedFile {
   name: string;
   size: number;
@@ -24,6 +26,10 @@ export interface Files {
   handOver(file: OutgoingFile): Promise<Handover>;
   /** Removes the app's own copies of exported and picked files, so that none outlives a reset. */
   clearCopies(): Promise<void>;
+}
+
+export interface PdfMaker {
+  make(printout: Printout): Promise<Uint8Array>;
 }
 
 export interface Clipboard {
@@ -57,6 +63,7 @@ export interface Persistence {
 export interface Device {
   appVersion: string;
   files: Files;
+  pdf: PdfMaker;
   clipboard: Clipboard;
   lock: Lock;
   review: ReviewDialog;

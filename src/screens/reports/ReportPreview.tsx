@@ -1,0 +1,123 @@
+import { useMemo, type ReactElement } from 'react';
+import {
+  Card,
+  type Column,
+  DataTable,
+  EstimateNote,
+  FigureRow,
+  Notice,
+  Section,
+  Stack,
+  Text,
+} from '../../components';
+import { useT } from '../../i18n/useT';
+import {
+  isFigure,
+  type Report,
+  rowCountOf,
+  type ShownRow,
+  shownTable,
+  type Table,
+} from '../../services/reports/model';
+
+/** Rough widths in px, for sizing a column to its longest cell. */
+const LETTER = 8.5;
+const PADDING = 18;
+const WIDEST_TEXT = 220;
+const LONGEST_CELL = 160;
+
+const FIGURE_KINDS = { detail: 'plain', subtotal: 'strong', total: 'total' } as const;
+
+/** A label and a figure to each row, which needs no sideways scrolling on a phone. */
+function Statement({ rows }: { rows: readonly ShownRow[] }): ReactElement {
+  return (
+    <Card gap="none">
+      {rows.map(({ texts: [label = '', text], style }, index) =>
+        style === 'heading' ? (
+          <FigureRow key={index} label={label} kind="strong" />
+        ) : (
+          <FigureRow
+            key={index}
+            label={label}
+            text={text}
+            kind={style && FIGURE_KINDS[style]}
+            tone={style === 'detail' ? 'muted' : undefined}
+          />
+        ),
+      )}
+    </Card>
+  );
+}
+
+function TablePreview({ table }: { table: Table }): ReactElement {
+  const t = useT();
+  const { columns, rows } = useMemo(() => {
+    const shown = shownTable(table);
+    const sized = shown.columns.map(({ heading, kind }, index): Column<ShownRow> => {
+      const text = ({ texts }: ShownRow): string => {
+        const whole = texts[index] ?? '';
+        return whole.length > LONGEST_CELL ? `${whole.slice(0, LONGEST_CELL)}…` : whole;
+      };
+      const longest = Math.max(
+        ...[...heading.split(' '), ...shown.rows.map(text)].map(({ length }) => length),
+      );
+      const width = longest * LETTER + PADDING;
+      return isFigure(kind)
+        ? { title: heading, text, width, align: 'right' }
+        : { title: heading, text, width: Math.min(width, WIDEST_TEXT) };
+    });
+    return { columns: sized, rows: shown.rows };
+  }, [table]);
+
+  if (rows.length === 0) return <Notice text={t('reports.page.noRows')} />;
+  if (columns.length === 2 && !table.totals) return <Statement rows={rows} />;
+  const [shown, all] = [table.rows.length, rowCountOf(table)];
+  return (
+    <>
+      <DataTable
+        label={table.title}
+        columns={columns}
+        rows={rows}
+        isStrong={({ style }) => style !== undefined && style !== 'detail'}
+      />
+      {shown < all && <Text variant="small">{t('reports.screen.firstRows', { shown, all })}</Text>}
+    </>
+  );
+}
+
+/** A report as its PDF will read, with only the first rows of a long list. */
+export function ReportPreview({ report }: { report: Report }): ReactElement {
+  const t = useT();
+  const { issuer, period, ruleVersion: version, stamp, facts = [] } = report;
+  return (
+    <Stack gap="lg" testID="report-preview">
+      <Card gap="xs">
+        <Text variant="heading">{issuer.name}</Text>
+        {issuer.taxId ? (
+          <Text variant="small">{t('reports.page.taxId', { taxId: issuer.taxId })}</Text>
+        ) : null}
+        <Text variant="small">{t('reports.page.periodAndRules', { period, version })}</Text>
+        {facts.map(([label, value]) => (
+          <Text key={label} variant="small">
+            {t('reports.screen.fact', { label, value })}
+          </Text>
+        ))}
+      </Card>
+      {stamp ? <Notice tone="warning" title={stamp} /> : null}
+      {report.warnings.map((warning) => (
+        <Notice key={warning} tone="warning" text={warning} />
+      ))}
+      {report.tables.map((table) => (
+        <Section key={table.title} title={table.title}>
+          <TablePreview table={table} />
+        </Section>
+      ))}
+      {report.footnotes.map((note) => (
+        <Text key={note} variant="small">
+          {note}
+        </Text>
+      ))}
+      <EstimateNote />
+    </Stack>
+  );
+}
