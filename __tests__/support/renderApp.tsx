@@ -10,6 +10,9 @@ import { emptyBooks, TEST_COMPANY, TEST_NOW } from './testBooks';
 
 type Name = string | RegExp;
 
+/** The tab navigator sets its own state shortly after each change of tab. */
+const TAB_TIMER_MS = 40;
+
 interface AppOptions {
   /** Changes to the test company, or null to start at first run. */
   company?: Partial<FirstRunInput> | null;
@@ -23,8 +26,9 @@ interface AppOptions {
 }
 
 /** Lets the database, the queries and the drawing that they cause come to rest. */
-export async function settle() {
-  for (let round = 0; round < 3; round += 1)
+export async function settle(firstWait = 0) {
+  await act(() => new Promise((resolve) => setTimeout(resolve, firstWait)));
+  for (let round = 0; round < 2; round += 1)
     await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
@@ -57,6 +61,7 @@ export async function renderApp(options: AppOptions = {}) {
   const launch = async () => {
     render(<Root starting={startSession({ device, openBooks, restartedForFullDisk })} />);
     await settle();
+    await settle(TAB_TIMER_MS);
   };
   await launch();
 
@@ -84,7 +89,7 @@ async function pressRole(role: Name, name: Name) {
     );
   });
   fireEvent.press(found);
-  await settle();
+  await settle(role === 'tab' ? TAB_TIMER_MS : 0);
 }
 
 /** Presses a button, a row or a link by its label, or by any one text inside it. */

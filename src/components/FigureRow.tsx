@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles, TOUCH_SIZE } from '../theme';
+import { space, themedStyles, TOUCH_SIZE } from '../theme';
 import type { MoneyLike } from '../utils/money';
 import { Amount } from './Amount';
 import { Icon } from './Icon';
@@ -69,15 +69,15 @@ const useStyles = themedStyles((palette) => ({
     columnGap: space.md,
     paddingVertical: space.sm - 2,
   },
-  pressable: { minHeight: TOUCH_SIZE, borderRadius: corner.sm, outlineOffset: 2 },
+  // The chevron hangs in the margin, so that figures line up whether or not their rows can be pressed.
+  pressable: { minHeight: TOUCH_SIZE, marginHorizontal: -space.lg, paddingLeft: space.lg },
   total: {
     marginTop: space.sm - 2,
     paddingTop: space.md,
-    borderRadius: 0,
     borderTopWidth: 1,
     borderColor: palette.neutral.border,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
-  figure: { marginLeft: 'auto', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  figure: { marginLeft: 'auto', maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1 },
 }));

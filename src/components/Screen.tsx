@@ -117,7 +117,7 @@ const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.ground },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  head: { minHeight: 64, paddingVertical: space.sm, alignContent: 'center' },
+  head: { minHeight: 64, paddingTop: space.md, paddingBottom: space.sm, alignContent: 'center' },
   headWide: { paddingTop: space.xl, paddingBottom: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },

@@ -60,7 +60,7 @@ export function SideRail(props: TabBarProps): ReactElement {
   return (
     <View role="navigation" style={[styles.rail, { paddingTop: useSafeAreaInsets().top + space.xl }]}>
       <Row gap="md" style={styles.inset}>
-        <IconTile name="book" size={40} />
+        <IconTile name="book-open" size={40} />
         <Stack grow gap="none">
           <Text variant="heading">{t('common.appName')}</Text>
           <Text variant="small" numberOfLines={2}>

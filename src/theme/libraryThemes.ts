@@ -4,9 +4,12 @@ import { darkPalette, typeface, type Palette } from './tokens';
 
 export function paperThemeFor(palette: Palette): MD3Theme {
   const base = palette === darkPalette ? MD3DarkTheme : MD3LightTheme;
+  const fonts = configureFonts({
+    config: { fontFamily: typeface.regular, fontWeight: '400', letterSpacing: 0 },
+  });
   return {
     ...base,
-    fonts: configureFonts({ config: { fontFamily: typeface.regular, fontWeight: '400', letterSpacing: 0 } }),
+    fonts: { ...fonts, bodySmall: fonts.bodyMedium },
     colors: {
       ...base.colors,
       primary: palette.primary,
@@ -17,7 +20,8 @@ export function paperThemeFor(palette: Palette): MD3Theme {
       surface: palette.card,
       onSurface: palette.ink,
       surfaceVariant: palette.hairline,
-      onSurfaceVariant: palette.muted,
+      // The calendar fades this colour, and must still have contrast.
+      onSurfaceVariant: palette.ink,
       outline: palette.outline,
       outlineVariant: palette.hairline,
       error: palette.danger.text,

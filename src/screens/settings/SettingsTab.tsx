@@ -77,7 +77,9 @@ export function SettingsTab(): ReactElement {
     <Screen subtitle={company.name} actions={<YearSwitcher />}>
       <Columns min={380} gap="xl">
         <Stack gap="xl">
-          <StorageCard />
+          <Section title={t('settings.storage.title')}>
+            <StorageCard />
+          </Section>
           <BusinessSection />
         </Stack>
         <Stack gap="xl">

@@ -27,7 +27,7 @@ export function StorageCard(): ReactElement {
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   return (
-    <Card title={t('settings.storage.title')} icon="hard-drive" tone="success">
+    <Card>
       <QueryView query={query}>
         {(summary) => (
           <>
