@@ -14,10 +14,14 @@ export function figureWidth(text: string, variant: TextVariant): number {
 }
 
 /** How much of its size a figure keeps, with the reader's text size counted in, and the width that it then takes. */
-export function useFigureFit(text: string, variant: TextVariant): { scale: number; width: number } {
+export function useFigureFit(
+  text: string,
+  variant: TextVariant,
+  beside = 0,
+): { scale: number; width: number } {
   const { width: windowWidth, fontScale } = useViewport();
   const wanted = figureWidth(text, variant) * fontScale;
-  const width = Math.min(wanted, windowWidth - MARGINS);
+  const width = Math.min(wanted, windowWidth - MARGINS - beside);
   return { scale: width / wanted, width };
 }
 
@@ -27,13 +31,21 @@ export interface AmountProps {
   tone?: Ink;
   /** Puts a plus before an amount above nil. */
   signed?: boolean;
+  /** The px that icons or buttons take on the same line. */
+  beside?: number;
 }
 
 /** A naira figure. It is never cut short or broken: where the window is too narrow, it is set smaller. */
-export function Amount({ value, variant = 'strong', tone = 'ink', signed }: AmountProps): ReactElement {
+export function Amount({
+  value,
+  variant = 'strong',
+  tone = 'ink',
+  signed,
+  beside,
+}: AmountProps): ReactElement {
   const written = naira(value);
   const text = signed && /^₦.*[1-9]/.test(written) ? `+${written}` : written;
-  const { scale } = useFigureFit(text, variant);
+  const { scale } = useFigureFit(text, variant, beside);
   return (
     <Text
       variant={variant}

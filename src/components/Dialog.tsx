@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLock } from '../contexts/lock';
 import { useT } from '../i18n/useT';
@@ -32,9 +32,18 @@ export function Dialog({ visible = true, ...props }: DialogProps): ReactElement 
   return visible && !locked ? <OpenDialog {...props} /> : null;
 }
 
+/** The browser's Modal notes its opener too late when a field inside takes the focus at once. */
+function useFocusReturn(): void {
+  const [opener] = useState(() =>
+    Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null,
+  );
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+}
+
 function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  useFocusReturn();
   const question = useQuestionOutlet();
   const insets = useSafeAreaInsets();
   const sheet = useViewport().width < SHEET_BELOW;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles, TOUCH_SIZE } from '../theme';
+import { space, themedStyles, TOUCH_SIZE, useViewport } from '../theme';
 import type { MoneyLike } from '../utils/money';
 import { Amount } from './Amount';
 import { Icon } from './Icon';
@@ -21,6 +21,7 @@ interface FigureRowProps {
   testID?: string;
 }
 
+const WORDS_WIDTH = 120;
 const variants = { plain: 'body', strong: 'strong', total: 'heading' } as const;
 
 /** A label and its figure. Stack them in `<Card gap="none">`. */
@@ -28,9 +29,10 @@ export function FigureRow(props: FigureRowProps): ReactElement {
   const { label, amount, text, note, kind = 'plain', tone, signed, onPress, testID } = props;
   const styles = useStyles();
   const variant = variants[kind];
+  const flexBasis = WORDS_WIDTH * useViewport().fontScale;
   const content = (
     <>
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis }]}>
         <Text variant={variant} tone={kind === 'plain' ? 'neutral' : 'ink'}>
           {label}
         </Text>
@@ -77,7 +79,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.neutral.border,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   figure: { marginLeft: 'auto', maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1 },
 }));

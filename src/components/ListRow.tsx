@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles, type Tone } from '../theme';
+import { corner, space, themedStyles, useViewport, type Tone } from '../theme';
 import type { MoneyLike } from '../utils/money';
 import { Amount } from './Amount';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -29,16 +29,20 @@ export interface ListRowProps {
   testID?: string;
 }
 
+const WORDS_WIDTH = 110;
+
 /** A row of a list. An amount that does not fit beside the title moves under it. */
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, tone, amount, detail, pills, onPress, trailing, card, testID } = props;
   const { chevron = onPress !== undefined && amount === undefined && !trailing } = props;
   const styles = useStyles();
+  const flexBasis = WORDS_WIDTH * useViewport().fontScale;
+  const beside = (icon ? 48 : 0) + (chevron ? 30 : 0) + (trailing ? 36 : 0);
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} />}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis }]}>
           <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
@@ -53,7 +57,9 @@ export function ListRow(props: ListRowProps): ReactElement {
         </View>
         {amount !== undefined || detail ? (
           <View style={styles.end}>
-            {amount !== undefined && <Amount value={amount} tone={props.amountTone} signed={props.signed} />}
+            {amount !== undefined && (
+              <Amount value={amount} tone={props.amountTone} signed={props.signed} beside={beside} />
+            )}
             {detail ? (
               <Text variant="small" align="right">
                 {detail}
@@ -100,7 +106,7 @@ const useStyles = themedStyles((palette) => ({
   },
   beforeTrailing: { paddingRight: space.xs },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 0 },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
   end: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },

@@ -27,6 +27,8 @@ interface OptionPickerProps<Value> {
   /** Offers to add the typed text where no option has that label. */
   onAdd?: (text: string) => void;
   onClose: () => void;
+  /** The id of the list, for the control that opened it. */
+  id?: string;
 }
 
 const SEARCH_FROM = 9;
@@ -72,7 +74,7 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactEleme
 
   return (
     <Dialog title={title} onClose={onClose} pinned={searchBox} list>
-      <View role="radiogroup" aria-label={title} {...arrowKeysMoveFocus}>
+      <View id={props.id} role="radiogroup" aria-label={title} {...arrowKeysMoveFocus}>
         {matches.slice(0, MOST_SHOWN).map((option, index) => {
           const chosen = option.value === value;
           return (

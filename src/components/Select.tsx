@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useId, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, type View } from 'react-native';
 import { useT } from '../i18n/useT';
 import { space } from '../theme';
@@ -35,6 +35,12 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
   } = props;
   const box = useBoxStyles();
   const [open, setOpen] = useState(false);
+  const listId = useId();
+  const forBrowsers = {
+    'aria-haspopup': 'dialog',
+    'aria-controls': open ? listId : undefined,
+    'aria-invalid': faulty,
+  };
   const added = onAdd && typeof value === 'string' && value !== '' ? value : undefined;
   const shown = options.find((option) => option.value === value)?.label ?? added;
   const thenClose =
@@ -50,7 +56,7 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
         role="combobox"
         aria-label={label}
         aria-expanded={open}
-        {...(Platform.OS !== 'web' && { accessibilityValue: { text: shown } })}
+        {...(Platform.OS === 'web' ? forBrowsers : { accessibilityValue: { text: shown } })}
         disabled={disabled}
         onPress={() => setOpen(true)}
         style={[box.box, styles.box, faulty && box.faulty, disabled && box.off]}
@@ -62,6 +68,7 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
       </Touchable>
       {open && (
         <OptionPicker
+          id={listId}
           title={label}
           options={options}
           value={value}
