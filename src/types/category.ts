@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import * as field from './fields';
+import { fault } from './message';
 import * as stored from './stored';
 
 export const INCOME_TREATMENTS = ['turnover', 'dividend', 'purchaseRefund', 'funding', 'cashOnly'] as const;
@@ -32,3 +34,28 @@ export const categorySchema = z.object({
   archived: z.boolean(),
 });
 export type Category = z.infer<typeof categorySchema>;
+
+export const TREATMENTS_OF: Record<Category['type'], readonly Treatment[]> = {
+  income: INCOME_TREATMENTS,
+  expense: EXPENSE_TREATMENTS,
+};
+
+export const categoryForm = categorySchema
+  .pick({ type: true, treatment: true, defaultVat: true, supply: true })
+  .extend({ name: field.requiredName })
+  .refine(({ type, treatment }) => TREATMENTS_OF[type].includes(treatment), {
+    path: ['treatment'],
+    error: fault('faults.choose'),
+  });
+export type CategoryInput = z.input<typeof categoryForm>;
+
+/** A blank VAT status or WHT rate leaves each entry's own. */
+export const recategoriseForm = z.object({
+  category: field.requiredChoice,
+  vatStatus: field.optionalOneOf(VAT_STATUSES),
+  whtRate: field.optionalRate,
+});
+export type RecategoriseInput = z.input<typeof recategoriseForm>;
+export type Recategorising = z.output<typeof recategoriseForm>;
+
+export const mergeForm = z.object({ into: field.requiredChoice });

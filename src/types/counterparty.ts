@@ -26,3 +26,14 @@ export const counterpartyForm = z.object({
   state: field.optionalOneOf(STATES),
 });
 export type CounterpartyInput = z.input<typeof counterpartyForm>;
+
+/** What is known of someone who is only named on an entry. */
+export const partyNamed = (id: string, name: string): Counterparty => ({
+  id,
+  name,
+  taxId: null,
+  kind: null,
+  resident: true,
+  address: '',
+  state: null,
+});

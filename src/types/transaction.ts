@@ -24,6 +24,8 @@ export const GAIN_RELIEFS = [
 ] as const;
 export type GainRelief = (typeof GAIN_RELIEFS)[number];
 
+const TAX_PERIOD = /^\d{4}(-\d\d)?$/;
+
 export const transactionSchema = z.object({
   id: stored.id,
   fiscalYearId: stored.id,
@@ -59,10 +61,7 @@ export const transactionSchema = z.object({
   inventoryItemId: stored.id.nullable(),
   payrollRunId: stored.id.nullable(),
   /** The month, or the fiscal year's id, that a tax payment settles. */
-  taxPeriod: z
-    .string()
-    .regex(/^\d{4}(-\d\d)?$/)
-    .nullable(),
+  taxPeriod: z.string().regex(TAX_PERIOD).nullable(),
   importId: stored.id.nullable(),
   updatedAt: stored.instant,
 });
@@ -80,6 +79,8 @@ export const transactionForm = z
     amount: field.amountAboveNil,
     vatStatus: z.enum(VAT_STATUSES),
     includesVat: z.boolean(),
+    /** For a bank line: `amount` is the cash that moved, and the value is worked back from it. */
+    amountIsCash: z.boolean(),
     /** Blank is worked out from the rate; a figure is kept, to match the invoice. So too `whtAmount`. */
     vatAmount: field.optionalAmount,
     vatUse: z.enum(VAT_USES),
@@ -101,7 +102,9 @@ export const transactionForm = z
     gainRelief: field.optionalOneOf(GAIN_RELIEFS),
     reinvested: field.amountOrNil,
     inventoryItemId: field.optionalChoice,
-    taxPeriod: field.optionalChoice,
+    taxPeriod: field.optionalChoice.refine((period) => period === null || TAX_PERIOD.test(period), {
+      error: fault('faults.choose'),
+    }),
   })
   .refine((form) => (form.type !== 'income' && form.type !== 'expense') || Boolean(form.category), {
     path: ['category'],
@@ -126,6 +129,7 @@ export const BLANK_TRANSACTION: TransactionInput = {
   amount: '',
   vatStatus: 'none',
   includesVat: false,
+  amountIsCash: false,
   vatAmount: '',
   vatUse: 'shared',
   vatWithheld: false,
@@ -147,3 +151,5 @@ export const BLANK_TRANSACTION: TransactionInput = {
   inventoryItemId: '',
   taxPeriod: '',
 };
+
+export const paymentForm = z.object({ paidOn: field.requiredDay });

@@ -4,17 +4,25 @@ import type { Day } from '../../utils/dates';
 import { koboOf, NIL_AMOUNT } from '../../utils/money';
 import type { Profile } from '../profile';
 import { rulesOn } from '../rules/versions';
-import { openYearFor, vatRegisteredOn } from '../years';
-import { canBeDisallowed, entryKindOf, isCashOnly, isMoneyIn, isPurchase, movesNoCash } from './categories';
-import { entryFigures, type FigureContext } from './entryFigures';
+import { openYearFor, vatRegisteredOn, yearHolding } from '../years';
+import { canBeDisallowed, isCashOnly, isMoneyIn, isPurchase, isSale, movesNoCash } from './categories';
+import type { FigureContext } from './entryFigures';
+import { figuresOf } from './cashFigures';
+import { kindOfEntry } from './totals';
 
 export const figureContextOf = (
   profile: Profile,
   { type, category, date }: Pick<TransactionValues, 'type' | 'category' | 'date'>,
+  before?: Transaction,
 ): FigureContext => ({
-  kind: entryKindOf(type, category === null ? undefined : profile.categories.get(category)),
+  kind: kindOfEntry({ type, category }, profile.categories),
   vatRegistered: vatRegisteredOn(profile.company, date),
   vatRate: rulesOn(profile.ruleVersions, date).rules.vat.rate,
+  invoicedWithVat:
+    before !== undefined &&
+    before.date === date &&
+    before.vatStatus !== 'none' &&
+    isSale(kindOfEntry(before, profile.categories)),
 });
 
 /** A payment may fall in a year that is not added yet, but not before the books began or in a closed year. */
@@ -28,7 +36,12 @@ export type EntryLinks = Pick<
 >;
 
 /** Turns a form's values into the stored entry. Fields that do not apply to its kind are set aside. */
-export function buildEntry(values: TransactionValues, links: EntryLinks, profile: Profile): Transaction {
+export function buildEntry(
+  values: TransactionValues,
+  links: EntryLinks,
+  profile: Profile,
+  before?: Transaction,
+): Transaction {
   const { type, date } = values;
   const year = openYearFor(profile.years, date, 'date');
   const category = type === 'income' || type === 'expense' ? values.category : null;
@@ -36,7 +49,7 @@ export function buildEntry(values: TransactionValues, links: EntryLinks, profile
     throw new Refusal('faults.entry.category', undefined, { field: 'category' });
   }
 
-  const context = figureContextOf(profile, { type, category, date });
+  const context = figureContextOf(profile, { type, category, date }, before);
   const { kind } = context;
   if (kind === 'payroll' && links.payrollRunId === null) {
     throw new Refusal('faults.entry.payrollCategory', undefined, { field: 'category' });
@@ -44,7 +57,9 @@ export function buildEntry(values: TransactionValues, links: EntryLinks, profile
   const paidOn = movesNoCash(kind) ? date : values.paid ? (values.paidOn ?? date) : null;
   if (paidOn !== null && paidOn !== date) checkPaymentDay(profile, paidOn);
 
-  const { cash: _cash, ...figures } = entryFigures(values, context);
+  const worked = figuresOf(values, context);
+  if (!worked) throw new Refusal('entry.faults.noValue', undefined, { field: 'amount' });
+  const { cash: _cash, ...figures } = worked;
   const amount = koboOf(figures.amount);
   if (amount <= 0n || koboOf(figures.vatAmount) > amount) {
     throw new Refusal('faults.entry.vatTooLarge', undefined, { field: 'vatAmount' });
@@ -79,3 +94,12 @@ export function buildEntry(values: TransactionValues, links: EntryLinks, profile
     taxPeriod: isCashOnly(kind) ? values.taxPeriod : null,
   };
 }
+
+/** Why an entry cannot be edited or deleted, if it cannot. The database holds the same rule. */
+export function lockOf(entry: Transaction, years: Profile['years']): 'payroll' | 'closed' | null {
+  if (entry.payrollRunId !== null) return 'payroll';
+  return isClosedOn(entry.date, years) || isClosedOn(entry.paidOn, years) ? 'closed' : null;
+}
+
+export const isClosedOn = (day: Day | null, years: Profile['years']): boolean =>
+  day !== null && yearHolding(years, day)?.status === 'closed';

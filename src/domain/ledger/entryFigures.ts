@@ -19,6 +19,8 @@ export interface FigureContext {
   kind: EntryKind;
   vatRegistered: boolean;
   vatRate: string;
+  /** The sale was invoiced with VAT, so it keeps that VAT even if the registration has since been backdated away. */
+  invoicedWithVat?: boolean;
 }
 
 export interface EntryFigures extends Pick<
@@ -29,8 +31,12 @@ export interface EntryFigures extends Pick<
 }
 
 /** A business that is not registered charges no VAT, though it still pays it. */
-export const takesVat = ({ kind, vatRegistered }: Omit<FigureContext, 'vatRate'>): boolean =>
-  carriesVat(kind) && (vatRegistered || !isSale(kind));
+export const takesVat = ({
+  kind,
+  vatRegistered,
+  invoicedWithVat = false,
+}: Omit<FigureContext, 'vatRate'>): boolean =>
+  carriesVat(kind) && (vatRegistered || invoicedWithVat || !isSale(kind));
 
 function vatOn({ amount, includesVat, vatAmount }: FigureValues, rate: string): string {
   if (vatAmount !== null) return vatAmount;

@@ -2,7 +2,7 @@ import type { Category } from '../../types/category';
 import { GENERAL_STOCK } from '../../types/inventory';
 import type { Transaction } from '../../types/transaction';
 import { type Month, monthOf } from '../../utils/dates';
-import { koboOf } from '../../utils/money';
+import { amountOfKobo, koboOf } from '../../utils/money';
 import { type EntryKind, entryKindOf, isMoneyIn, movesNoCash } from './categories';
 
 /** The fields, besides the two months, in which entries must agree to be summed together. */
@@ -59,6 +59,18 @@ export function classify(group: StoredGroup, categories: CategoryIndex): EntryGr
   };
 }
 
+export const kindOfEntry = (
+  entry: Pick<Transaction, 'type' | 'category'>,
+  categories: CategoryIndex,
+): EntryKind => entryKindOf(entry.type, entry.category === null ? undefined : categories.get(entry.category));
+
+const koboOfEntry = (entry: Transaction): Pick<StoredGroup, (typeof SUMMED_FIELDS)[number]> => ({
+  amount: koboOf(entry.amount),
+  vatAmount: koboOf(entry.vatAmount),
+  whtAmount: koboOf(entry.whtAmount),
+  sellingCosts: koboOf(entry.sellingCosts),
+});
+
 /** One entry as a group of one, so that the same measures serve a total and each record behind it. */
 export const groupOfEntry = (entry: Transaction, categories: CategoryIndex): EntryGroup =>
   classify(
@@ -68,21 +80,22 @@ export const groupOfEntry = (entry: Transaction, categories: CategoryIndex): Ent
       month: monthOf(entry.date),
       paidMonth: entry.paidOn === null ? null : monthOf(entry.paidOn),
       count: 1,
-      amount: koboOf(entry.amount),
-      vatAmount: koboOf(entry.vatAmount),
-      whtAmount: koboOf(entry.whtAmount),
-      sellingCosts: koboOf(entry.sellingCosts),
+      ...koboOfEntry(entry),
     },
     categories,
   );
 
 type Sums = Pick<EntryGroup, 'kind' | 'vatWithheld' | (typeof SUMMED_FIELDS)[number]>;
 
+const settledOf = (sums: Omit<Sums, 'kind'>): bigint =>
+  sums.amount + (sums.vatWithheld ? 0n : sums.vatAmount) - sums.whtAmount - sums.sellingCosts;
+
 /** The money that changes hands when these entries are paid, whichever way it goes. */
-export const cashOf = (group: Sums): bigint =>
-  movesNoCash(group.kind)
-    ? 0n
-    : group.amount + (group.vatWithheld ? 0n : group.vatAmount) - group.whtAmount - group.sellingCosts;
+export const cashOf = (group: Sums): bigint => (movesNoCash(group.kind) ? 0n : settledOf(group));
+
+/** What settles one entry: its cash, or its value where it is a cost that moves none. */
+export const settlementOf = (entry: Transaction): string =>
+  amountOfKobo(settledOf({ vatWithheld: entry.vatWithheld, ...koboOfEntry(entry) }));
 
 /** `cashOf`, negative for money out. */
 export const signedCashOf = (group: EntryGroup): bigint =>

@@ -1,10 +1,18 @@
 import type { RouteEntry, RouteTable } from '../../components';
-import { Screen } from '../../components';
 import type { TransactionInput } from '../../types/transaction';
+import { EntryScreen } from './entry/EntryScreen';
+import { LedgerScreen } from './list/LedgerScreen';
+import { CategoriesScreen } from './lists/CategoriesScreen';
+import { CounterpartiesScreen } from './lists/CounterpartiesScreen';
+import { UnpaidScreen } from './lists/UnpaidScreen';
 
 export type LedgerTabParams = undefined;
 
-export const ledgerTab: RouteEntry = { title: 'common.tabs.ledger', path: 'ledger', screen: () => Screen };
+export const ledgerTab: RouteEntry = {
+  title: 'common.tabs.ledger',
+  path: 'ledger',
+  screen: () => LedgerScreen,
+};
 
 export type LedgerParams = {
   Entry: { id?: string; copyOf?: string; prefill?: Partial<TransactionInput> } | undefined;
@@ -14,8 +22,12 @@ export type LedgerParams = {
 };
 
 export const ledgerRoutes: RouteTable<LedgerParams> = {
-  Entry: { title: 'common.appName', path: 'entry', screen: () => Screen },
-  Unpaid: { title: 'common.appName', path: 'unpaid', screen: () => Screen },
-  Counterparties: { title: 'common.appName', path: 'counterparties', screen: () => Screen },
-  Categories: { title: 'common.appName', path: 'categories', screen: () => Screen },
+  Entry: { title: 'entry.title', path: 'entry', screen: () => EntryScreen },
+  Unpaid: { title: 'lists.unpaid.title', path: 'unpaid', screen: () => UnpaidScreen },
+  Counterparties: {
+    title: 'lists.parties.title',
+    path: 'counterparties',
+    screen: () => CounterpartiesScreen,
+  },
+  Categories: { title: 'lists.categories.title', path: 'categories', screen: () => CategoriesScreen },
 };

@@ -1,5 +1,6 @@
 import { buildEntry } from '../../domain/ledger/entry';
 import { rulesOn } from '../../domain/rules/versions';
+import { partyNamed } from '../../types/counterparty';
 import { parseForm } from '../../types/fields';
 import { Refusal } from '../../types/message';
 import { type Transaction, transactionForm, type TransactionInput } from '../../types/transaction';
@@ -25,15 +26,7 @@ async function counterpartyIdFor(
   const known = await counterpartyNamed(repo, name);
   if (known) return known.id;
   const id = books.newId();
-  await repo.counterparties.put({
-    id,
-    name,
-    taxId: null,
-    kind: null,
-    resident: true,
-    address: '',
-    state: null,
-  });
+  await repo.counterparties.put(partyNamed(id, name));
   return id;
 }
 
@@ -54,7 +47,7 @@ export async function writeEntry(
     importId: before?.importId ?? null,
     updatedAt: books.now().toISOString(),
   };
-  const entry = buildEntry(values, links, profile);
+  const entry = buildEntry(values, links, profile, before);
   await checkDisposal(repo, entry);
   if (before?.type === 'capex') await followSourceEntry(repo, before, entry);
   await repo.transactions.put(entry);

@@ -1,9 +1,10 @@
-import { foldText } from '../../../domain/ledger/searchText';
+import { foldText, otherAmountsOf } from '../../../domain/ledger/searchText';
 import { type Category, categorySchema } from '../../../types/category';
 import { type Counterparty, counterpartySchema } from '../../../types/counterparty';
 import { type Transaction, transactionSchema } from '../../../types/transaction';
 import type { TableDefinition } from '../table';
 import { inClosedYear, refuseWhen } from './guards';
+import { koboIn } from './totals';
 
 const categories: TableDefinition<Category> = { name: 'categories', schema: categorySchema, order: 'rowid' };
 const counterparties: TableDefinition<Counterparty> = {
@@ -19,6 +20,7 @@ const transactions: TableDefinition<Transaction> = {
   derived: {
     searchText: (entry) =>
       foldText(entry.invoiceNumber ? `${entry.description} ${entry.invoiceNumber}` : entry.description),
+    otherAmounts: otherAmountsOf,
   },
 };
 
@@ -48,6 +50,7 @@ CREATE INDEX counterparties_by_name ON counterparties (searchText);
 
 CREATE TABLE transactions (
   id TEXT PRIMARY KEY, date TEXT NOT NULL, searchText TEXT NOT NULL, amount TEXT NOT NULL,
+  otherAmounts TEXT NOT NULL DEFAULT '', kobo INTEGER AS (${koboIn('amount')}) STORED,
   counterpartyId TEXT REFERENCES counterparties, type TEXT NOT NULL, category TEXT REFERENCES categories, paidOn TEXT,
   fiscalYearId TEXT NOT NULL REFERENCES years, description TEXT NOT NULL, invoiceNumber TEXT NOT NULL,
   vatStatus TEXT NOT NULL, vatAmount TEXT NOT NULL, vatRegistered INTEGER NOT NULL, vatUse TEXT NOT NULL,
@@ -58,7 +61,9 @@ CREATE TABLE transactions (
   taxPeriod TEXT, importId TEXT, updatedAt TEXT NOT NULL,
   CHECK ((type = 'disposal') = (assetId IS NOT NULL))
 ) STRICT;
-CREATE INDEX transactions_by_date ON transactions (date, id);
+CREATE INDEX transactions_by_date ON transactions (date, id, category, type);
+CREATE INDEX transactions_unpaid ON transactions (date, id) WHERE paidOn IS NULL;
+CREATE INDEX transactions_by_party ON transactions (counterpartyId, date) WHERE counterpartyId IS NOT NULL;
 CREATE UNIQUE INDEX transactions_one_disposal ON transactions (assetId) WHERE assetId IS NOT NULL;
 CREATE UNIQUE INDEX transactions_posted_once ON transactions (payrollRunId, category) WHERE payrollRunId IS NOT NULL;
 

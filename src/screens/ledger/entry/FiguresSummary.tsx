@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Amount, Row, Stack, Text } from '../../../components';
+import { isMoneyIn, movesNoCash } from '../../../domain/ledger/categories';
+import type { Draft } from '../../../domain/ledger/entryDraft';
+import { useT } from '../../../i18n/useT';
+import { NIL_AMOUNT } from '../../../utils/money';
+
+/** The value, VAT, WHT and cash that Save will store. */
+export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Draft }): ReactElement {
+  const t = useT();
+  const isPaid = input.paid || movesNoCash(kind);
+  const [paid, unpaid] = isMoneyIn(input.type)
+    ? (['cashIn', 'toCollect'] as const)
+    : (['cashOut', 'toPay'] as const);
+  const cells = [
+    ['value', t('entry.figures.value'), figures?.amount],
+    ['vat', t('entry.figures.vat'), figures?.vatAmount],
+    ['wht', t('entry.figures.wht'), figures?.whtAmount],
+    ['cash', t(`entry.figures.${isPaid ? paid : unpaid}`), figures?.cash],
+  ] as const;
+  return (
+    <Row
+      wrap
+      justify="space-between"
+      align="flex-start"
+      gap="xs"
+      role="group"
+      aria-label={t('entry.figures.title')}
+    >
+      {cells.map(([name, label, amount]) => (
+        <Stack key={name} gap="none" testID={`figure-${name}`}>
+          <Text variant="tag" tone="muted">
+            {label}
+          </Text>
+          <Amount
+            value={amount ?? NIL_AMOUNT}
+            variant={name === 'cash' ? 'label' : 'small'}
+            tone={amount ? 'ink' : 'muted'}
+          />
+        </Stack>
+      ))}
+    </Row>
+  );
+}

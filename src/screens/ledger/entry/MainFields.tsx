@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import {
+  AmountField,
+  Card,
+  ChoiceField,
+  Columns,
+  DateField,
+  Notice,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../../../components';
+import { useBooks } from '../../../contexts';
+import { isMoneyIn, movesNoCash } from '../../../domain/ledger/categories';
+import type { Draft } from '../../../domain/ledger/entryDraft';
+import { startYearOf, yearStartingIn } from '../../../domain/years';
+import { useT } from '../../../i18n/useT';
+import { addYearAfter } from '../../../services/books/years';
+import type { MessageKey } from '../../../types/message';
+import { TRANSACTION_TYPES } from '../../../types/transaction';
+import { CategoryFields, SoldAssetField } from './CategoryFields';
+import type { EntryFields } from './useEntryForm';
+
+function amountHintOf({ input, context, figures }: Draft): MessageKey | undefined {
+  if (input.amountIsCash) return 'entry.amountIsCash';
+  const vatStatus = figures?.vatStatus ?? (context.vatRegistered ? input.vatStatus : 'none');
+  if (vatStatus !== 'standard') return undefined;
+  return input.includesVat ? 'entry.amountWithVat' : 'entry.amountBeforeVat';
+}
+
+/** A date in the year after the last one needs only that year to be added. */
+function NextYearOffer({ draft: { date, profile } }: { draft: Draft }): ReactElement | null {
+  const t = useT();
+  const books = useBooks();
+  const { fyStartMonth } = profile.company;
+  const lastId = profile.years.at(-1)?.id ?? '';
+  const startYear = startYearOf(date, fyStartMonth);
+  if (startYear !== Number(lastId) + 1) return null;
+  const year = yearStartingIn(startYear, fyStartMonth).label;
+  const action = { label: t('entry.addYear', { year }), onPress: () => addYearAfter(books, lastId) };
+  return <Notice tone="warning" text={t('entry.yearMissing', { year })} action={action} />;
+}
+
+export function MainFields(fields: EntryFields): ReactElement {
+  const { control, draft, choices } = fields;
+  const { input, kind } = draft;
+  const t = useT();
+  const amountHint = amountHintOf(draft);
+  const parties = [
+    { value: '', label: t('entry.nobody') },
+    ...choices.counterparties.map(({ name }) => ({ value: name, label: name })),
+  ];
+  return (
+    <Card>
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('entry.type')}
+        hint={kind === 'capex' || kind === 'disposal' ? t(`entry.typeHints.${kind}`) : undefined}
+        options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`entry.types.${value}`) }))}
+      />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('entry.amount')}
+        hint={amountHint && t(amountHint)}
+        autoFocus={Platform.OS === 'web' || !draft.before}
+      />
+      {kind === 'disposal' ? <SoldAssetField {...fields} /> : <CategoryFields {...fields} />}
+      <SelectField
+        control={control}
+        name="counterparty"
+        label={t('entry.counterparty')}
+        hint={t(isMoneyIn(input.type) ? 'entry.counterpartyIn' : 'entry.counterpartyOut')}
+        optional
+        options={parties}
+        onAdd={(name) => name}
+      />
+      <TextField control={control} name="description" label={t('entry.description')} optional />
+      <Columns min={240}>
+        <DateField control={control} name="date" label={t('entry.date')} hint={t('entry.dateHint')} />
+        {!movesNoCash(kind) && input.paid && (
+          <DateField
+            control={control}
+            name="paidOn"
+            label={t('entry.paidOn')}
+            hint={t('entry.paidOnHint')}
+            optional
+          />
+        )}
+      </Columns>
+      <NextYearOffer draft={draft} />
+      {!movesNoCash(kind) && (
+        <SwitchField
+          control={control}
+          name="paid"
+          label={t('entry.paid')}
+          hint={t(input.paid ? 'entry.paidHint' : 'entry.unpaidHint')}
+        />
+      )}
+    </Card>
+  );
+}
