@@ -5,10 +5,10 @@ import * as stored from './stored';
 
 // prettier-ignore
 export const MEASURE_IDS = [
-  'turnover', 'sectorIncome', 'dividends', 'purchases', 'cost', 'payroll', 'disallowed', 'vatNotCharged', 'donations',
-  'salesStandard', 'salesZero', 'salesExempt', 'salesOutside', 'vatOutput', 'vatWithheld',
+  'turnover', 'dividends', 'purchases', 'cost', 'payroll', 'disallowed', 'vatNotCharged', 'donations',
+  'salesStandard', 'salesZero', 'salesExempt', 'salesOutside', 'salesTaxable', 'assetSales', 'vatOutput', 'vatWithheld',
   'vatOnGoods', 'vatOnServices', 'vatOnAssets', 'vatForTaxable', 'vatForExempt', 'vatShared',
-  'whtSuffered', 'whtFinal', 'whtFederal', 'whtState', 'cashIn', 'cashOut', 'uncategorised',
+  'whtSuffered', 'whtFinal', 'whtFederal', 'whtState', 'cashIn', 'cashOut',
 ] as const;
 export type MeasureId = (typeof MEASURE_IDS)[number];
 

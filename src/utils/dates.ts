@@ -1,4 +1,6 @@
-import { format, getDaysInMonth, isExists } from 'date-fns';
+import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { isExists } from 'date-fns/isExists';
 
 /** A calendar date, `2026-12-31`. It is text throughout, so no time zone can move it and it sorts as it reads. */
 export type Day = string;

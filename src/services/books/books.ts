@@ -96,7 +96,7 @@ export async function createBooks({
   async function command<Result>(work: Work<Result>, mayChangeFiled: boolean): Promise<Result> {
     const result = await change(() =>
       inTransaction(live, async () => {
-        const filedChanges = mayChangeFiled ? undefined : await watchFilings(repo);
+        const filedChanges = mayChangeFiled ? undefined : await watchFilings(repo, dayOfDate(now()));
         changedRows = 0;
         const outcome = await work(repo);
         const changes = (await filedChanges?.()) ?? [];

@@ -12,7 +12,7 @@ export interface SqlDriver {
 }
 
 /** Short and few, because the browser's file pool has six slots, journals included. */
-export type DatabaseName = 'books' | 'restore' | 'undo';
+export type DatabaseName = 'books' | 'restore' | 'undo' | 'undo2';
 
 /** Where the database files live: expo-sqlite in the app, memory in tests and scripts. */
 export interface Storage {

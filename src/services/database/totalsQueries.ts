@@ -82,16 +82,27 @@ export type EntryCursor = Pick<Transaction, 'date' | 'id'>;
 export async function entriesInGroups(
   repo: Repository,
   groups: readonly StoredGroup[],
-  page: { after?: EntryCursor; limit: number },
+  page: { after?: EntryCursor; limit: number; withWhtOnly?: boolean },
 ): Promise<Transaction[]> {
   const months = groups.map((group) => group.month).sort();
   if (months.length === 0) return [];
   const { date, id } = page.after ?? { date: months[0] ?? '', id: '' };
   return repo.transactions.select(
-    `WHERE (date, id) > (?, ?) AND date <= ? AND ${groupKeyOf('transactions')} IN (SELECT value FROM json_each(?))
+    `WHERE (date, id) > (?, ?) AND date <= ? ${page.withWhtOnly ? "AND whtAmount <> '0.00'" : ''}
+     AND ${groupKeyOf('transactions')} IN (SELECT value FROM json_each(?))
      ORDER BY date, id LIMIT ?`,
     [date, id, `${months.at(-1)}-31`, JSON.stringify(groups.map((group) => group.key)), page.limit],
   );
+}
+
+/** The names of some entries' counterparties, by id. */
+export async function counterpartyNames(
+  repo: Repository,
+  entries: readonly Transaction[],
+): Promise<Map<string, string>> {
+  const ids = JSON.stringify([...new Set(entries.map((entry) => entry.counterpartyId))]);
+  const parties = await repo.counterparties.select('WHERE id IN (SELECT value FROM json_each(?))', [ids]);
+  return new Map(parties.map(({ id, name }) => [id, name]));
 }
 
 /**

@@ -1,0 +1,262 @@
+import type { MessageKey } from '../../types/message';
+import type { Line, YearFigures } from '../../types/yearFigures';
+import type { Month } from '../../utils/dates';
+import { money, NIL_AMOUNT, toAmount } from '../../utils/money';
+import { lineOf } from './lines';
+
+/** Which lines each computation shows, and in what order. Screens and reports both draw these. */
+
+export interface LayoutRow {
+  line: Line;
+  /** As it counts in the column: negative where the line is subtracted. */
+  amount: string;
+  /** A `detail` is part of the row above it; a `memo` is outside the column's sum. */
+  weight: 'item' | 'detail' | 'memo' | 'subtotal' | 'total';
+}
+
+export interface LayoutSection {
+  title: MessageKey;
+  values?: Record<string, string>;
+  rows: LayoutRow[];
+}
+
+type RowMaker = (id: string) => LayoutRow[];
+
+function rowsOf(
+  figures: YearFigures,
+): Record<'item' | 'optional' | 'details' | 'terms' | 'memo' | 'subtotal' | 'total', RowMaker> {
+  const row = (id: string, weight: LayoutRow['weight']): LayoutRow => {
+    const line = lineOf(figures, id);
+    return { line, weight, amount: id.startsWith('-') ? money(line.amount).neg().toFixed() : line.amount };
+  };
+  const unlessNil = (rows: LayoutRow[]): LayoutRow[] =>
+    rows.filter(({ amount }) => toAmount(amount) !== NIL_AMOUNT);
+  /** The terms of a sum, with the sign that they take where the sum itself is subtracted. */
+  const termsOf = (id: string, weight: LayoutRow['weight']): LayoutRow[] =>
+    unlessNil(
+      (lineOf(figures, id).sum ?? []).map((term) =>
+        row(id.startsWith('-') ? `-${term}`.replace('--', '') : term, weight),
+      ),
+    );
+  return {
+    item: (id) => [row(id, 'item')],
+    optional: (id) => unlessNil([row(id, 'item')]),
+    details: (id) => [row(id, 'item'), ...termsOf(id, 'detail')],
+    terms: (id) => termsOf(id, 'item'),
+    memo: (id) => unlessNil([row(id, 'memo')]),
+    subtotal: (id) => [row(id, 'subtotal')],
+    total: (id) => [row(id, 'total')],
+  };
+}
+
+/** Turnover down to accounting profit. */
+export function profitLayout(figures: YearFigures): LayoutSection {
+  const { details, optional, total } = rowsOf(figures);
+  const id = `profit/${figures.yearId}`;
+  const rows = [
+    details(`${id}/turnover`),
+    details(`-${id}/cogs`),
+    details(`-${id}/otherCosts`),
+    optional(`-${id}/payroll`),
+    total(`${id}/accounting`),
+  ];
+  return { title: 'lines.sections.profit', rows: rows.flat() };
+}
+
+function adjustedProfitLayout(figures: YearFigures): LayoutSection {
+  const { item, details, optional, subtotal } = rowsOf(figures);
+  const id = `profit/${figures.yearId}`;
+  const ownDeductions = (lineOf(figures, `${id}/adjusted`).sum ?? []).filter((term) =>
+    term.includes('/adjustment/'),
+  );
+  const exempt = optional(`-${id}/exemptIncome`).length > 0 ? details(`-${id}/exemptIncome`) : [];
+  const rows = [
+    item(`${id}/accounting`),
+    details(`${id}/addBacks`),
+    exempt,
+    ...ownDeductions.map(item),
+    subtotal(`${id}/adjusted`),
+  ];
+  return { title: 'lines.sections.adjusted', rows: rows.flat() };
+}
+
+/** Allowances stand above loss relief, though the amounts are the Act's, where losses are used first. */
+export function citLayout(figures: YearFigures): LayoutSection[] {
+  const { item, optional, subtotal, total } = rowsOf(figures);
+  const { yearId } = figures;
+  const [id, relief] = [`cit/${yearId}`, `relief/${yearId}`];
+  const taxable = [
+    item(`profit/${yearId}/adjusted`),
+    optional(`${relief}/lossArising`),
+    optional(`cgt/${yearId}/chargeableGains`),
+    item(`-${relief}/allowanceUsed`),
+    item(`-${relief}/lossUsed`),
+    subtotal(`${id}/taxableProfit`),
+  ];
+  return [
+    adjustedProfitLayout(figures),
+    { title: 'lines.sections.taxable', rows: taxable.flat() },
+    {
+      title: 'lines.sections.tax',
+      rows: [item(`${id}/tax`), item(`${id}/levy`), item(`-${id}/whtUsed`), total(`${id}/payable`)].flat(),
+    },
+  ];
+}
+
+export function sizeLayout(figures: YearFigures): LayoutSection {
+  const { item } = rowsOf(figures);
+  return {
+    title: 'lines.sections.size',
+    rows: [item(`size/${figures.yearId}/turnover`), item(`size/${figures.yearId}/fixedAssets`)].flat(),
+  };
+}
+
+export function etrLayout(figures: YearFigures): LayoutSection {
+  const { item } = rowsOf(figures);
+  const ids = ['netIncome', 'taxes', 'etrShortfall'].map((name) => `cit/${figures.yearId}/${name}`);
+  return { title: 'lines.sections.etr', rows: ids.filter((id) => id in figures.lines).flatMap(item) };
+}
+
+export function pitLayout(
+  figures: YearFigures,
+): Record<'business' | 'income' | 'bands' | 'payable', LayoutSection> {
+  const { item, optional, details, terms, memo, subtotal, total } = rowsOf(figures);
+  const id = `pit/${figures.yearId}`;
+  const income = [
+    terms(`${id}/remainder`),
+    optional(`-relief/${figures.yearId}/allowanceUsed`),
+    subtotal(`${id}/totalIncome`),
+    details(`-${id}/deductions`),
+    subtotal(`${id}/chargeableIncome`),
+  ];
+  const payable = [
+    item(`${id}/tax`),
+    optional(`-${id}/payeUsed`),
+    item(`-${id}/whtUsed`),
+    total(`${id}/payable`),
+    memo(`${id}/payeOverpaid`),
+  ];
+  return {
+    business: adjustedProfitLayout(figures),
+    income: { title: 'lines.sections.income', rows: income.flat() },
+    bands: {
+      title: 'lines.sections.bands',
+      rows: [...(lineOf(figures, `${id}/tax`).sum ?? []).flatMap(item), ...subtotal(`${id}/tax`)],
+    },
+    payable: { title: 'lines.sections.tax', rows: payable.flat() },
+  };
+}
+
+/** A section for each disposal, then the year's gains and the tax on them. */
+export function cgtLayout(figures: YearFigures): { disposals: LayoutSection[]; summary: LayoutSection[] } {
+  const { item, optional, subtotal, total } = rowsOf(figures);
+  const id = `cgt/${figures.yearId}`;
+  const disposals = (lineOf(figures, `${id}/netGains`).sum ?? []).map((taxed): LayoutSection => {
+    const asset = taxed.replace(/\/taxedGain$/, '');
+    const rows = [
+      item(`${asset}/proceeds`),
+      optional(`-${asset}/sellingCosts`),
+      item(`-${asset}/taxCost`),
+      subtotal(`${asset}/gain`),
+      item(`-${asset}/exempt`),
+      subtotal(taxed),
+    ];
+    return { title: 'lines.sections.disposal', values: lineOf(figures, taxed).values, rows: rows.flat() };
+  });
+  const gains = [
+    item(`${id}/netGains`),
+    optional(`${id}/lossArising`),
+    optional(`-${id}/lossAgainstGains`),
+    subtotal(`${id}/chargeableGains`),
+  ];
+  const tax = [
+    item(`${figures.incomeTax}/${figures.yearId}/tax`),
+    item(`-${id}/taxWithout`),
+    total(`${id}/tax`),
+  ];
+  return {
+    disposals,
+    summary: [
+      { title: 'lines.sections.gains', rows: gains.flat() },
+      { title: 'lines.sections.gainsTax', rows: tax.flat() },
+    ],
+  };
+}
+
+export function vatLayout(figures: YearFigures, month: Month): LayoutSection[] {
+  const { item, optional, memo, subtotal, total } = rowsOf(figures);
+  const id = `vat/${month}`;
+  const sales = [
+    item(`${id}/standard`),
+    item(`${id}/zero`),
+    item(`${id}/exempt`),
+    optional(`${id}/outside`),
+    optional(`${id}/assetSales`),
+  ];
+  const input = [
+    item(`${id}/goods`),
+    item(`${id}/services`),
+    item(`${id}/assets`),
+    optional(`-${id}/unclaimed`),
+    subtotal(`${id}/input`),
+    memo(`${id}/forExempt`),
+  ];
+  const net = [
+    item(`${id}/output`),
+    optional(`-${id}/withheld`),
+    item(`-${id}/input`),
+    item(`-${id}/creditBroughtForward`),
+    subtotal(`${id}/net`),
+    total(`${id}/payable`),
+    memo(`${id}/creditCarried`),
+  ];
+  return [
+    { title: 'lines.sections.sales', rows: sales.flat() },
+    { title: 'lines.sections.inputVat', rows: input.flat() },
+    { title: 'lines.sections.netVat', rows: net.flat() },
+  ];
+}
+
+/** The employer's PAYE for the year, by month and by state. */
+export function payeLayout(figures: YearFigures): LayoutSection[] {
+  const { item, total } = rowsOf(figures);
+  const section = (title: MessageKey, id: string): LayoutSection => ({
+    title,
+    rows: [...(lineOf(figures, id).sum ?? []).flatMap(item), ...total(id)],
+  });
+  return [
+    section('lines.sections.payeByMonth', `paye/${figures.yearId}/total`),
+    section('lines.sections.payeByState', `paye/${figures.yearId}/byState`),
+  ];
+}
+
+/** Brought forward, arising, used and carried, for each balance that outlives a year. */
+export function movementLayouts(
+  figures: YearFigures,
+): Record<'losses' | 'allowances' | 'capitalLosses' | 'whtCredit', LayoutSection> {
+  const { item, subtotal } = rowsOf(figures);
+  const { yearId, incomeTax } = figures;
+  const movement = (title: MessageKey, stem: string, arising: string): LayoutSection => ({
+    title,
+    rows: [
+      item(`${stem}BroughtForward`),
+      item(arising),
+      item(`-${stem}Used`),
+      subtotal(`${stem}Carried`),
+    ].flat(),
+  });
+  return {
+    losses: movement('lines.sections.losses', `relief/${yearId}/loss`, `relief/${yearId}/lossArising`),
+    allowances: movement(
+      'lines.sections.allowances',
+      `relief/${yearId}/allowance`,
+      `relief/${yearId}/allowanceForYear`,
+    ),
+    capitalLosses: movement(
+      'lines.sections.capitalLosses',
+      `cgt/${yearId}/loss`,
+      `cgt/${yearId}/lossArising`,
+    ),
+    whtCredit: movement('lines.sections.whtCredit', `${incomeTax}/${yearId}/wht`, `wht/${yearId}/suffered`),
+  };
+}
