@@ -6,10 +6,16 @@ import { ledgerSchema } from './schema/ledger';
 import { payrollSchema } from './schema/payroll';
 import { registerSchema } from './schema/registers';
 import { totalsSchema } from './schema/totals';
+import { undoSchema } from './schema/undo';
 
-/** Entry N takes a database from version N to N + 1. What a released entry makes must never change. */
-const MIGRATIONS: readonly string[] = [
-  [coreSchema, payrollSchema, registerSchema, ledgerSchema, totalsSchema, importSchema].join('\n'),
+/**
+ * Entry N takes a database from version N to N + 1. What a released entry makes must never change.
+ * Each new one needs its twin for backups, in `BACKUP_FORMAT`.
+ */
+export const MIGRATIONS: readonly string[] = [
+  [coreSchema, payrollSchema, registerSchema, ledgerSchema, totalsSchema, importSchema, undoSchema].join(
+    '\n',
+  ),
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

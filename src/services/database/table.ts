@@ -32,7 +32,8 @@ export interface Table<Entity extends Row> {
 /** Each call into SQLite is costly in the browser, so rows cross in bulk, as JSON. */
 const ROWS_EACH_CALL = 5000;
 
-function columnAsJson(column: string, schema: z.ZodType): string {
+/** The SQL for a column as a JSON value of its field's type. */
+export function columnAsJson(column: string, schema: z.ZodType): string {
   const inner = schema instanceof z.ZodNullable ? schema.unwrap() : schema;
   if (inner instanceof z.ZodBoolean)
     return `json(CASE "${column}" WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;

@@ -1,5 +1,7 @@
 import type { RouteTable } from '../../../components';
-import { Screen } from '../../../components';
+import { BackupScreen } from './BackupScreen';
+import { ResetScreen } from './ResetScreen';
+import { RestoreScreen } from './RestoreScreen';
 
 export type DataParams = {
   Backup: undefined;
@@ -8,7 +10,7 @@ export type DataParams = {
 };
 
 export const dataRoutes: RouteTable<DataParams> = {
-  Backup: { title: 'common.appName', path: 'backup', screen: () => Screen },
-  Restore: { title: 'common.appName', path: 'restore', screen: () => Screen, inFirstRun: true },
-  Reset: { title: 'common.appName', path: 'reset', screen: () => Screen },
+  Backup: { title: 'backup.title', path: 'backup', screen: () => BackupScreen },
+  Restore: { title: 'backup.restore.title', path: 'restore', screen: () => RestoreScreen, inFirstRun: true },
+  Reset: { title: 'backup.reset.title', path: 'reset', screen: () => ResetScreen },
 };

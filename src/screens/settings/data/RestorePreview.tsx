@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { Columns, HeadlineCard, StatCard, StatRow, Text } from '../../../components';
+import { useT } from '../../../i18n/useT';
+import type { Comparison } from '../../../services/backup/compare';
+import type { CheckedBackup } from '../../../services/backup/inspectBackup';
+import type { BooksSummary } from '../../../services/backup/summary';
+import { businessFacts, recordFacts, yearFacts } from './previewFacts';
+import { RestoreEffect } from './RestoreEffect';
+import { type Fact, SideBySide } from './SideBySide';
+import { countText, momentText } from './wording';
+
+export interface Preview {
+  backup: CheckedBackup;
+  /** Null before first run. */
+  comparison: Comparison | null;
+}
+
+/** What is in a file, beside what is on this device. */
+export function RestorePreview({ backup, comparison }: Preview): ReactElement {
+  const t = useT();
+  const file = backup.summary;
+  const here = comparison?.here;
+  const both = (factsOf: (summary: BooksSummary) => Fact[]): { file: Fact[]; here?: Fact[] } => ({
+    file: factsOf(file),
+    here: here && factsOf(here),
+  });
+  const years = [...new Map([...(here?.years ?? []), ...file.years].map((year) => [year.id, year])).values()];
+
+  return (
+    <>
+      <StatRow>
+        <HeadlineCard
+          icon="check-circle"
+          label={t('backup.preview.sound')}
+          caption={t('backup.preview.made', { when: momentText(backup.createdAt, t) })}
+          text={file.company.name}
+          testID="backup-heading"
+        />
+        {(['transactions', 'assets'] as const).map((kind) => (
+          <StatCard
+            key={kind}
+            label={t(`backup.records.${kind}`)}
+            text={countText(file.counts[kind])}
+            testID={`backup-${kind}`}
+          />
+        ))}
+      </StatRow>
+      {comparison && <RestoreEffect backup={backup} comparison={comparison} />}
+      <Columns min={400}>
+        <SideBySide
+          title={t('backup.preview.business')}
+          icon="briefcase"
+          cell={128}
+          testID="preview-business"
+          {...both((books) => businessFacts(books, t))}
+        />
+        <SideBySide
+          title={t('backup.preview.records')}
+          icon="layers"
+          testID="preview-records"
+          {...both((books) => recordFacts(books, t))}
+        />
+        {years
+          .sort((a, b) => Number(b.id) - Number(a.id))
+          .map(({ id, label }) => (
+            <SideBySide
+              key={id}
+              title={t('backup.preview.year', { year: label })}
+              icon="calendar"
+              testID={`preview-${id}`}
+              {...both((books) => yearFacts(books, id, t))}
+            />
+          ))}
+      </Columns>
+      <Text variant="small">{t('backup.preview.totalsNote')}</Text>
+    </>
+  );
+}
