@@ -2,7 +2,16 @@ import { render, screen } from '@testing-library/react-native';
 import { Root } from '../../src/navigation/Root';
 import { loadProfile } from '../../src/services/books/profile';
 import { Refusal } from '../../src/types/message';
-import { choose, completeFirstRun, fill, pick, press, renderApp, toggle } from '../support/renderApp';
+import {
+  choose,
+  completeFirstRun,
+  fill,
+  openTab,
+  pick,
+  press,
+  renderApp,
+  toggle,
+} from '../support/renderApp';
 
 const ACCEPT = 'I understand that the figures are estimates';
 
@@ -80,4 +89,23 @@ test.each([
 test('after a restart for a full disk, the app says that nothing was saved', async () => {
   await renderApp({ restartedForFullDisk: true });
   expect(screen.getByText(/^Could not save file/)).toBeVisible();
+});
+
+test('the sample books are marked on every screen, and leaving them returns to first run', async () => {
+  const { books } = await renderApp({ company: null });
+  await press('Try sample books');
+  await openTab('Settings');
+  await press('Business profile');
+  expect(screen.getByText(/nothing here is real/)).toBeVisible();
+
+  await press('Leave the sample');
+  await press('Cancel');
+  expect((await loadProfile(books))!.company.isSample).toBe(true);
+
+  await press('Leave the sample');
+  await press('Erase the sample');
+  await completeFirstRun();
+  expect(await screen.findByRole('tab', { name: 'Ledger' })).toBeSelected();
+  expect(screen.queryByText(/nothing here is real/)).toBeNull();
+  expect(await books.read((repo) => repo.transactions.count())).toBe(0);
 });

@@ -14,6 +14,7 @@ import { CrashGuard } from '../components/CrashGuard';
 import { PlaceContext } from '../components/routing';
 import { useProfileIfSetUp } from '../contexts';
 import { useT } from '../i18n/useT';
+import { SampleBanner } from '../screens/setup/SampleBanner';
 import { useIsWide, usePalette } from '../theme';
 import { navigationThemeFor } from '../theme/libraryThemes';
 import { linkingFrom } from './linking';
@@ -36,6 +37,7 @@ function Place({ name, children }: { name: string; children: ReactNode }): React
     return {
       title: key && t(key),
       isTab,
+      banner: <SampleBanner />,
       goBack: isTab || name === 'Welcome' ? undefined : () => nav.goBack(),
     };
   }, [name, nav, t]);

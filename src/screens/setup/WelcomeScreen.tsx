@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button, Card, EstimateNote, ListRow, Row, Screen, useNav } from '../../components';
+import { useBooks } from '../../contexts';
 import { useT } from '../../i18n/useT';
+import { loadSampleBooks } from '../../services/books/sample';
 import { LanguageChoice } from '../settings/LanguageChoice';
 import { Hero } from './Hero';
 
@@ -8,6 +10,7 @@ import { Hero } from './Hero';
 export function WelcomeScreen(): ReactElement {
   const t = useT();
   const nav = useNav();
+  const books = useBooks();
   const waysIn = (
     <>
       <Button label={t('setup.welcome.start')} onPress={() => nav.navigate('Setup')} />
@@ -18,7 +21,12 @@ export function WelcomeScreen(): ReactElement {
           label={t('setup.welcome.restore')}
           onPress={() => nav.navigate('Restore')}
         />
-        {/*SAMPLE*/}
+        <Button
+          grow
+          kind="secondary"
+          label={t('setup.welcome.sample')}
+          onPress={() => loadSampleBooks(books)}
+        />
       </Row>
     </>
   );
