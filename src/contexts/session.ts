@@ -1,4 +1,5 @@
 import type { Profile } from '../domain/profile';
+import { lineLabel } from '../domain/tax/lines';
 import { i18n } from '../i18n';
 import { loadAppMeta } from '../services/books/appMeta';
 import type { Books, BooksOptions } from '../services/books/books';
@@ -32,9 +33,11 @@ function filedChangeQuestion(changes: readonly FiledChange[]): Confirmation {
   return {
     title: t('common.filedChange.title'),
     text: t('common.filedChange.text'),
-    points: changes.map(({ title, before, after }) =>
-      t('common.filedChange.point', { title: t(title.key, title.values), before, after }),
-    ),
+    points: changes.map(({ title: { key, values }, line, before, after }) => {
+      const name = t(key, values);
+      const title = line ? t('common.filedChange.figure', { title: name, figure: lineLabel(line, t) }) : name;
+      return t('common.filedChange.point', { title, before, after });
+    }),
     confirmLabel: t('common.filedChange.confirm'),
   };
 }

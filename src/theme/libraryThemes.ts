@@ -1,17 +1,19 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as paperDefault, type MD3Theme } from 'react-native-paper';
 import { darkPalette, typeface, type Palette } from './tokens';
 
 export function paperThemeFor(palette: Palette): MD3Theme {
-  const base = palette === darkPalette ? MD3DarkTheme : MD3LightTheme;
   const fonts = configureFonts({
     config: { fontFamily: typeface.regular, fontWeight: '400', letterSpacing: 0 },
   });
   return {
-    ...base,
+    ...paperDefault,
+    dark: palette === darkPalette,
     fonts: { ...fonts, bodySmall: fonts.bodyMedium },
     colors: {
-      ...base.colors,
+      ...paperDefault.colors,
+      onBackground: palette.ink,
+      onSurfaceDisabled: palette.outline,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: palette.info.tint,
@@ -26,7 +28,7 @@ export function paperThemeFor(palette: Palette): MD3Theme {
       outlineVariant: palette.hairline,
       error: palette.danger.text,
       backdrop: palette.scrim,
-      elevation: { ...base.colors.elevation, level3: palette.card },
+      elevation: { ...paperDefault.colors.elevation, level3: palette.card },
     },
   };
 }

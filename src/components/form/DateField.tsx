@@ -1,15 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useT } from '../../i18n/useT';
 import { dayText, isDay, type Day } from '../../utils/dates';
 import { IconButton } from '../Button';
 import { Row } from '../layout';
-import { CalendarDialog } from './CalendarDialog';
 import { textOf, TypedField } from './TextField';
 import { readTypedDay, writeTypedDay } from './typedDay';
 import { useField, type FieldProps } from './useField';
 
-/** A date. The form holds a `Day`, or the raw text while it cannot be read, or '' when empty. `min` and `max` bound the calendar only. */
+const CalendarDialog = lazy(async () => ({ default: (await import('./CalendarDialog')).CalendarDialog }));
+
+/**
+ * A date. The form holds a `Day`, or the raw text while it cannot be read, or '' when empty.
+ * `min` and `max` bound the calendar only.
+ */
 export function DateField<Values extends FieldValues>(
   props: FieldProps<Values> & { min?: Day; max?: Day },
 ): ReactElement {
@@ -65,14 +69,16 @@ export function DateField<Values extends FieldValues>(
         }
       />
       {picking && (
-        <CalendarDialog
-          title={label}
-          day={day}
-          min={min}
-          max={max}
-          onPick={set}
-          onClose={() => setPicking(false)}
-        />
+        <Suspense>
+          <CalendarDialog
+            title={label}
+            day={day}
+            min={min}
+            max={max}
+            onPick={set}
+            onClose={() => setPicking(false)}
+          />
+        </Suspense>
       )}
     </>
   );

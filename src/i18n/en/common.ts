@@ -61,6 +61,7 @@ export const common = {
     title: 'Change a period that you have filed?',
     text: 'This changes a return that you marked as filed, so you may need to file it again.',
     point: '{{title}}: from {{before, naira}} to {{after, naira}}',
+    figure: '{{title}}, {{figure}}',
     confirm: 'Change it anyway',
   },
   onThisDevice: 'Kept on this device',

@@ -63,6 +63,7 @@ export const common: typeof english = {
     title: 'You wan change period wey you don file?',
     text: 'This one go change return wey you mark say you don file, so you fit need to file am again.',
     point: '{{title}}: from {{before, naira}} go {{after, naira}}',
+    figure: '{{title}}, {{figure}}',
     confirm: 'Change am like that',
   },
   onThisDevice: 'E dey only this device',
