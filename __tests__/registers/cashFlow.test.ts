@@ -86,6 +86,16 @@ describe('cash flow', () => {
     expect((await cashFlowOf(entries)).runway.state).toBe(state);
   });
 
+  it('shows the VAT and WHT that are not paid over yet, and no income tax', async () => {
+    const flow = await cashFlowOf([
+      earn('2026-11-10', '200000000', { vatStatus: 'standard' }),
+      spend('2026-12-21', '14000000', { category: 'vat-paid', taxPeriod: '2026-11' }),
+      spend('2027-01-02', '500000', { whtRate: '10' }),
+      earn('2027-03-01', '4000', { vatStatus: 'standard' }),
+    ]);
+    expect(flow.heldForOthers).toBe('1050000.00');
+  });
+
   it('gives an overdrawn business no runway', async () => {
     const { runway } = await cashFlowOf([spend('2026-11-01', '5')]);
     expect(runway.state === 'burning' && [runway.months.toFixed(), runway.runsOutOn]).toEqual(['0', null]);

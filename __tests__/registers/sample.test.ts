@@ -2,6 +2,7 @@ import { loadCashFlow } from '../../src/services/books/cashFlow';
 import { loadRuns } from '../../src/services/books/payrollRuns';
 import { loadProfile } from '../../src/services/books/profile';
 import { loadSampleBooks } from '../../src/services/books/sample';
+import { loadDues } from '../../src/services/books/taxes';
 import { transactionSchema } from '../../src/types/transaction';
 import { emptyBooks, testBooks } from '../support/testBooks';
 
@@ -40,11 +41,12 @@ describe('sample books', () => {
     [new Date(2027, 0, 6, 9), ['2026', '2027']],
     [new Date(2028, 1, 29, 9), ['2027', '2028']],
     [new Date(2030, 11, 31, 9), ['2029', '2030']],
-  ])('end on the day they are made, and are never overdrawn: %s', async (now, yearIds) => {
+  ])('end on the day they are made, and are never overdrawn or overdue: %s', async (now, yearIds) => {
     const { books, entries } = await sampleOn(now);
     expect((await loadProfile(books))?.years.map((year) => year.id)).toEqual(yearIds);
     expect(entries.filter((entry) => (entry.paidOn ?? entry.date) > books.today())).toEqual([]);
     expect(entries.filter((entry) => !transactionSchema.safeParse(entry).success)).toEqual([]);
+    expect((await loadDues(books)).items.filter(({ status }) => status === 'overdue')).toEqual([]);
     const { months } = await loadCashFlow(books, yearIds.at(-1)!);
     expect(months.filter((month) => month.closing < 0n)).toEqual([]);
   });

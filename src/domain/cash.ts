@@ -1,8 +1,11 @@
-import { addDays, addMonths, differenceInCalendarDays } from 'date-fns';
-import { dateOfDay, type Day, dayOfDate, type Month } from '../utils/dates';
-import { amountOfKobo, atLeastNil, money, type Money } from '../utils/money';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { dateOfDay, type Day, dayOfDate, type Month, monthOf } from '../utils/dates';
+import { amountOfKobo, atLeastNil, money, type Money, sumOf, toAmount } from '../utils/money';
 import { isMoneyIn, movesNoCash } from './ledger/categories';
 import { cashOf, type EntryGroup, signedCashOf } from './ledger/totals';
+import type { DueItem } from './tax/payments';
 
 /** One month's cash, in kobo. */
 export interface CashMonth {
@@ -35,6 +38,16 @@ export function cashByMonth(
     return { ...flow, closing: balance };
   });
 }
+
+/** VAT, WHT and payroll's deductions up to this month that are not paid over yet. Income tax is the business's own. */
+export const heldForOthers = (dues: readonly DueItem[], today: Day): string =>
+  toAmount(
+    sumOf(
+      dues
+        .filter(({ kind, lastMonth }) => kind !== 'cit' && kind !== 'pit' && lastMonth <= monthOf(today))
+        .map(({ outstanding }) => atLeastNil(outstanding)),
+    ),
+  );
 
 /** Capital, loans received and transfers say nothing of how fast a business spends. */
 export const countsTowardsBurn = ({ kind }: EntryGroup): boolean =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import * as field from './fields';
 import * as stored from './stored';
 
 /** Every set of books has this item. Stock bought with no item counts under it. */
@@ -21,3 +22,11 @@ export const stockCountSchema = z.object({
   closing: stored.amount,
 });
 export type StockCount = z.infer<typeof stockCountSchema>;
+
+/** An item with its count for one year. `opening` is read only in the first year, and a blank count is no count. */
+export const itemForm = z.object({
+  name: field.requiredName,
+  opening: field.amountOrNil,
+  closing: field.optionalAmount,
+});
+export type ItemInput = z.input<typeof itemForm>;

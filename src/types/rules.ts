@@ -115,7 +115,6 @@ export const rulesSchema = z.object({
     pensionWorkingDays: dayOfMonth,
     employerReturnDay: dayOfMonth,
     citMonths: z.int().min(1).max(24),
-    firstCitMonths: z.int().min(1).max(36),
     pitMonth: z.int().min(1).max(12),
   }),
 });

@@ -95,7 +95,6 @@ const PLAIN: { [Name in Part]: PlainValues<Name> } = {
     pensionWorkingDays: [dayOfMonth, `${PENSION_ACT}, s.11`],
     employerReturnDay: [dayOfMonth, `${NTAA}, s.14`],
     citMonths: [whole(1, 24), `${NTAA}, ss.11(5) and 49`],
-    firstCitMonths: [whole(1, 36), `${NTAA}, s.11(5)`],
     pitMonth: [whole(1, 12), 'Joint Revenue Board, Personal Income Tax Guidelines 2026, para 11'],
   },
 };

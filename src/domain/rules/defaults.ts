@@ -118,7 +118,6 @@ export const DEFAULT_RULES: Rules = {
     pensionWorkingDays: 7,
     employerReturnDay: 31,
     citMonths: 6,
-    firstCitMonths: 18,
     pitMonth: 3,
   },
 };

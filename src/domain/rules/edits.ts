@@ -3,6 +3,7 @@ import * as field from '../../types/fields';
 import { fault } from '../../types/message';
 import type { Rules } from '../../types/rules';
 import type { Day } from '../../utils/dates';
+import type { Profile } from '../profile';
 import { RULE_SECTIONS, type RuleSection, type RuleSetting, settingsOf } from './catalogue';
 import type { TypedRule, Wording } from './valueKinds';
 import { rulesOn, type RuleVersion } from './versions';
@@ -23,6 +24,10 @@ export function valueInWords(setting: RuleSetting, rules: Rules, wording: Wordin
   const value = setting.read(rules);
   return value === undefined ? wording.t('rules.absent') : setting.kind.words(value, wording);
 }
+
+/** The earliest day that a change of rules can reach. */
+export const firstOpenDay = ({ years }: Profile): Day =>
+  (years.find((year) => year.status === 'open') ?? years.at(-1))?.startDate ?? '';
 
 export interface DatedRules {
   effectiveFrom: Day;
@@ -79,6 +84,12 @@ export const sectionForm = (
 
 export const typedValues = (settings: readonly RuleSetting[], rules: Rules): SectionInput['values'] =>
   Object.fromEntries(settings.map((setting) => [setting.id, setting.kind.typed(setting.read(rules))]));
+
+/** The classes, with their rates, that an asset acquired on this day can be put in. */
+export function assetClassesFor(profile: Profile, acquiredOn: Day): Rules['assetClasses'] {
+  const earliest = firstOpenDay(profile);
+  return rulesOn(profile.ruleVersions, acquiredOn > earliest ? acquiredOn : earliest).rules.assetClasses;
+}
 
 export const assetClassForm = z.object({
   /** The name is kept as the class's id, with `_` for each space, so it takes only what an id can hold. */

@@ -135,7 +135,6 @@ export const rules = {
       pensionWorkingDays: 'Pension: working days after payday',
       employerReturnDay: 'Employer’s yearly return: day in January',
       citMonths: 'CIT: months after the year ends',
-      firstCitMonths: 'A new company’s first CIT: months after it began',
       pitMonth: 'Personal tax return: month of the next year (1 to 12)',
     },
   },

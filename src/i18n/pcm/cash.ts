@@ -1,3 +1,38 @@
 import type { cash as english } from '../en/cash';
 
-export const cash: typeof english = {};
+export const cash: typeof english = {
+  title: 'Cash flow',
+  balance: 'Cash wey dey',
+  asOf: 'For {{date, day}}',
+  runway: 'How long cash go last',
+  cashPositive: 'Cash dey enter',
+  cashPositiveText: 'Money wey enter reach or pass the one wey comot.',
+  notEnoughData: 'Record never reach',
+  notEnoughDataText: 'We need one month of entry wey don pay before we fit talk.',
+  months_one: '{{months}} month',
+  months_other: '{{months}} months',
+  runsOut: 'If e continue like this, cash go reach {{date, day}}.',
+  noCashLeft: 'Cash don finish.',
+  burn: 'Wetin you dey burn every month',
+  surplus: 'Wetin dey remain every month',
+  burnText: 'From {{from, day}} reach {{to, day}}. We no count capital, loan wey you collect and transfer.',
+  held: 'Tax wey you hold for others',
+  heldText:
+    'VAT, WHT and payroll deduction wey you never pay. If you comot am, na {{amount, naira}} you get.',
+  openingMissing: 'You never put the cash wey you start with, so balance start from zero.',
+  enterOpening: 'Put opening balance',
+  paidLater_one: '{{count}} entry get payment date wey never reach, so we never count am.',
+  paidLater_other: '{{count}} entries get payment date wey never reach, so we never count dem.',
+  chart: 'Money wey enter and comot',
+  chartAlternative:
+    'Bar chart of money wey enter and comot every month, from {{from, month}} reach {{to, month}}. The same figures dey the table below.',
+  byMonth: 'Month by month',
+  month: 'Month',
+  inflow: 'Money wey enter',
+  outflow: 'Money wey comot',
+  closing: 'Balance',
+  inAndOut: '{{inflow, naira}} enter, {{outflow, naira}} comot',
+  emptyTitle: 'Money never move',
+  emptyText: 'Ledger entry wey don pay go show here, month by month.',
+  addEntry: 'Add transaction',
+};

@@ -137,7 +137,6 @@ export const rules: typeof english = {
       pensionWorkingDays: 'Pension: how many work days after payday',
       employerReturnDay: 'Employer yearly return: which day for January',
       citMonths: 'CIT: how many months after year end',
-      firstCitMonths: 'First CIT for new company: how many months after e start',
       pitMonth: 'Personal tax return: which month for next year (1 to 12)',
     },
   },

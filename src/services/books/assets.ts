@@ -1,10 +1,10 @@
-import { rulesOn } from '../../domain/rules/versions';
+import { assetClassesFor } from '../../domain/rules/edits';
 import { openYearFor } from '../../domain/years';
 import { assetForm, type AssetInput } from '../../types/asset';
 import { parseForm } from '../../types/fields';
 import { Refusal } from '../../types/message';
 import { money } from '../../utils/money';
-import { assetBoughtBy } from '../database/assetQueries';
+import { assetBoughtBy, disposalOf } from '../database/assetQueries';
 import type { Repository } from '../database/repository';
 import { checkBoughtBeforeSold } from './assetLinks';
 import type { Books } from './books';
@@ -20,9 +20,10 @@ async function checkSourceEntry(repo: Repository, assetId: string, entryId: stri
 export const saveAsset = (books: Books, id: string, input: AssetInput): Promise<void> =>
   books.write(async (repo) => {
     const values = parseForm(assetForm, input);
-    const { years, ruleVersions } = await profileIn(repo);
+    const profile = await profileIn(repo);
+    const { years } = profile;
     const before = await repo.assets.get(id);
-    if (!Object.hasOwn(rulesOn(ruleVersions, values.acquiredOn).rules.assetClasses, values.assetClass)) {
+    if (!Object.hasOwn(assetClassesFor(profile, values.acquiredOn), values.assetClass)) {
       throw new Refusal('faults.asset.class', undefined, { field: 'assetClass' });
     }
     if (values.sourceTransactionId !== null) await checkSourceEntry(repo, id, values.sourceTransactionId);
@@ -36,5 +37,14 @@ export const saveAsset = (books: Books, id: string, input: AssetInput): Promise<
       throw new Refusal('faults.asset.wdvMissing', undefined, { field: 'openingWdv' });
     if (money(values.openingWdv).gt(values.cost))
       throw new Refusal('faults.asset.wdvAboveCost', undefined, { field: 'openingWdv' });
-    return repo.assets.put({ ...values, id });
+    // Nothing in these books can have paid for it.
+    return repo.assets.put({ ...values, id, sourceTransactionId: null });
+  });
+
+/** The entry that bought it stays in the ledger. A sale has moved cash and VAT, so it must be deleted there first. */
+export const deleteAsset = (books: Books, id: string): Promise<void> =>
+  books.write(async (repo) => {
+    const sale = await disposalOf(repo, id);
+    if (sale) throw new Refusal('assets.faults.sold', { date: sale.date });
+    await repo.assets.remove(id);
   });

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import {
   type Burn,
   burnAndRunway,
@@ -7,8 +7,10 @@ import {
   cashByMonth,
   type CashMonth,
   countsTowardsBurn,
+  heldForOthers,
   netCashOf,
 } from '../../domain/cash';
+import { countOf } from '../../domain/ledger/ledgerTotals';
 import { classify, type EntryGroup } from '../../domain/ledger/totals';
 import {
   dateOfDay,
@@ -24,6 +26,7 @@ import { firstPaymentDay, groupsPaidInMonthTo } from '../database/cashQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { entryGroupsIn, profileIn } from './profile';
+import { duesIn } from './taxes';
 
 export interface CashFlow extends Burn {
   /** Today, or the last day of a past year. */
@@ -31,6 +34,8 @@ export interface CashFlow extends Burn {
   balance: string;
   /** Opening cash was never entered, so the balance starts from nil. */
   openingMissing: boolean;
+  /** Null for a past year, since it is known only as it stands today. */
+  heldForOthers: string | null;
   window: BurnWindow;
   /** Up to twelve months, the last of them ending on `asOf`. */
   months: CashMonth[];
@@ -51,9 +56,6 @@ async function groupsPaidBy(repo: Repository, day: Day): Promise<EntryGroup[]> {
   const part = await groupsPaidInMonthTo(repo, totals, day);
   return [...earlier, ...part.map((group) => classify(group, categories))];
 }
-
-const countOf = (groups: readonly EntryGroup[]): number =>
-  groups.reduce((sum, group) => sum + group.count, 0);
 
 export const loadCashFlow = (books: Books, yearId: string): Promise<CashFlow> =>
   books.read(async (repo) => {
@@ -79,6 +81,7 @@ export const loadCashFlow = (books: Books, yearId: string): Promise<CashFlow> =>
       asOf,
       balance: amountOfKobo(balance),
       openingMissing: company.opening === null,
+      heldForOthers: asOf === today ? heldForOthers((await duesIn(repo, today)).items, today) : null,
       window,
       months: cashByMonth(paid, opening, months),
       paidLater:

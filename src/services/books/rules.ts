@@ -1,10 +1,10 @@
 import { assetClassIdOf, isBuiltInClass } from '../../domain/assets';
-import type { Profile } from '../../domain/profile';
 import { type RuleSection, settingsOf } from '../../domain/rules/catalogue';
 import { DEFAULT_RULES } from '../../domain/rules/defaults';
 import {
   assetClassForm,
   type AssetClassInput,
+  firstOpenDay,
   isSameValue,
   sectionForm,
   type SectionInput,
@@ -19,10 +19,6 @@ import type { Day } from '../../utils/dates';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { profileIn } from './profile';
-
-/** The earliest day that a change of rules can reach. */
-export const firstOpenDay = ({ years }: Profile): Day =>
-  (years.find((year) => year.status === 'open') ?? years.at(-1))?.startDate ?? '';
 
 /** Returns whether anything changed. */
 async function writeEdit(

@@ -1,17 +1,28 @@
 import { buildEntry } from '../../domain/ledger/entry';
+import { PAID_BY } from '../../domain/tax/dueItems';
 import { startableYears } from '../../domain/years';
 import { BLANK_EMPLOYEE } from '../../types/employee';
 import { parseForm } from '../../types/fields';
 import { GENERAL_STOCK } from '../../types/inventory';
 import { BLANK_EXTRAS, PAID_AT_MONTH_END } from '../../types/payrollRun';
 import { BLANK_TRANSACTION, transactionForm } from '../../types/transaction';
-import { dayInMonth, type Month, monthNumberOf, monthOf, monthRange, shiftMonth } from '../../utils/dates';
+import {
+  dayInMonth,
+  type Month,
+  monthNumberOf,
+  monthOf,
+  monthRange,
+  monthText,
+  shiftMonth,
+} from '../../utils/dates';
+import { NIL_AMOUNT } from '../../utils/money';
 import type { Repository } from '../database/repository';
 import { saveAsset } from './assets';
 import type { Books } from './books';
 import { saveOpeningBalances, writeNewBooks } from './company';
 import { saveEmployee } from './employees';
 import { saveEntry } from './entries';
+import { markFiled } from './filings';
 import { saveStockCount } from './inventory';
 import { lockRun, saveExtras, startRun } from './payrollRuns';
 import { loadRunSlips } from './payslips';
@@ -25,6 +36,7 @@ import {
   STOCK_ITEMS,
 } from './sample/business';
 import { type SampleEntry, tradeOf } from './sample/trading';
+import { duesIn } from './taxes';
 
 const sampleId = (key: string): string => `sample-${key}`;
 
@@ -152,6 +164,22 @@ async function addPayroll(books: Books, months: readonly Month[]): Promise<void>
   }
 }
 
+/** Whatever has fallen due was paid, or filed as nil, on its last day. What falls due next is left to be seen. */
+async function settleTaxes(repo: Repository, books: Books): Promise<void> {
+  const overdue = (await duesIn(repo, books.today())).items.filter(({ status }) => status === 'overdue');
+  const payments = overdue.flatMap(({ kind, period, dueOn, outstanding }): SampleEntry[] => {
+    const entry = PAID_BY[kind];
+    if (!entry || outstanding === NIL_AMOUNT) return [];
+    const description = `Paid for ${kind === 'cit' ? period : monthText(period)}`;
+    return [{ ...entry, date: dueOn, amount: outstanding, taxPeriod: period, description }];
+  });
+  await addEntries(repo, books, payments);
+  await markFiled(
+    books,
+    overdue.filter(({ amount }) => amount === NIL_AMOUNT).map(({ id }) => id),
+  );
+}
+
 /** Sets up an invented company with last year's books and this year's up to today, wholly or not at all. */
 export const loadSampleBooks = (outer: Books): Promise<void> =>
   outer.write(async (repo) => {
@@ -168,4 +196,5 @@ export const loadSampleBooks = (outer: Books): Promise<void> =>
     await addEntries(repo, books, months.flatMap(tradeOf));
     await addAssets(books, first, monthOf(today));
     await addPayroll(books, months);
+    await settleTaxes(repo, books);
   });

@@ -1,5 +1,10 @@
 import type { RouteTable } from '../../../components';
-import { Screen } from '../../../components';
+import { AssetScreen } from './AssetScreen';
+import { AssetsScreen } from './AssetsScreen';
+import { CashFlowScreen } from './CashFlowScreen';
+import { CloseYearScreen } from './CloseYearScreen';
+import { InventoryScreen } from './InventoryScreen';
+import { YearsScreen } from './YearsScreen';
 
 export type RegisterParams = {
   Assets: undefined;
@@ -7,12 +12,14 @@ export type RegisterParams = {
   Inventory: undefined;
   CashFlow: undefined;
   Years: undefined;
+  CloseYear: { yearId: string };
 };
 
 export const registerRoutes: RouteTable<RegisterParams> = {
-  Assets: { title: 'common.appName', path: 'asset-register', screen: () => Screen },
-  Asset: { title: 'common.appName', path: 'asset', screen: () => Screen },
-  Inventory: { title: 'common.appName', path: 'inventory', screen: () => Screen },
-  CashFlow: { title: 'common.appName', path: 'cash-flow', screen: () => Screen },
-  Years: { title: 'common.appName', path: 'years', screen: () => Screen },
+  Assets: { title: 'assets.title', path: 'asset-register', screen: () => AssetsScreen },
+  Asset: { title: 'assets.form.edit', path: 'asset', screen: () => AssetScreen },
+  Inventory: { title: 'assets.stock.title', path: 'inventory', screen: () => InventoryScreen },
+  CashFlow: { title: 'cash.title', path: 'cash-flow', screen: () => CashFlowScreen },
+  Years: { title: 'years.title', path: 'years', screen: () => YearsScreen },
+  CloseYear: { title: 'years.close.title', path: 'years/:yearId/close', screen: () => CloseYearScreen },
 };

@@ -3,10 +3,10 @@ import { Button, Card, type IconName, ListRow, Notice, Screen, useNav } from '..
 import { useBooks, useFeedback, useProfile } from '../../../contexts';
 import { RULE_SECTIONS, type RuleSection } from '../../../domain/rules/catalogue';
 import { DEFAULT_RULES } from '../../../domain/rules/defaults';
-import { differences, rulesFrom } from '../../../domain/rules/edits';
+import { differences, firstOpenDay, rulesFrom } from '../../../domain/rules/edits';
 import { rulesOn } from '../../../domain/rules/versions';
 import { useT } from '../../../i18n/useT';
-import { firstOpenDay, restoreDefaultRules } from '../../../services/books/rules';
+import { restoreDefaultRules } from '../../../services/books/rules';
 import { effectsOf } from './EffectiveDate';
 
 const ICONS: Record<RuleSection, IconName> = {

@@ -4,6 +4,7 @@ import { useSchemaForm } from '../../../components';
 import { useProfile } from '../../../contexts';
 import { type RuleSection, type RuleSetting, settingsOf } from '../../../domain/rules/catalogue';
 import {
+  firstOpenDay,
   isSameValue,
   lastChangedOn,
   sectionForm,
@@ -11,7 +12,6 @@ import {
   typedValues,
 } from '../../../domain/rules/edits';
 import { rulesOn } from '../../../domain/rules/versions';
-import { firstOpenDay } from '../../../services/books/rules';
 import type { Rules } from '../../../types/rules';
 import { isDay } from '../../../utils/dates';
 

@@ -1,0 +1,157 @@
+import type { ReactElement } from 'react';
+import {
+  Card,
+  type Column,
+  DataTable,
+  EmptyState,
+  HeadlineCard,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  Section,
+  StatCard,
+  StatRow,
+  useNav,
+  YearSwitcher,
+} from '../../../components';
+import { useActiveYear, useBooksQuery } from '../../../contexts';
+import type { CashMonth, Runway } from '../../../domain/cash';
+import { useT } from '../../../i18n/useT';
+import { type CashFlow, loadCashFlow } from '../../../services/books/cashFlow';
+import { useIsWide } from '../../../theme';
+import { monthText } from '../../../utils/dates';
+import { amountOfKobo, money, toAmount } from '../../../utils/money';
+import { CashChart } from './CashChart';
+
+function RunwayCard({ runway }: { runway: Runway }): ReactElement {
+  const t = useT();
+  const card = { label: t('cash.runway'), icon: 'clock', testID: 'runway' } as const;
+  if (runway.state !== 'burning') {
+    const tone = runway.state === 'cashPositive' ? 'success' : 'muted';
+    return (
+      <StatCard
+        {...card}
+        tone={tone}
+        text={t(`cash.${runway.state}`)}
+        caption={t(`cash.${runway.state}Text`)}
+      />
+    );
+  }
+  const { months, runsOutOn } = runway;
+  const shown = months.toDP(1);
+  const noDate = months.isZero() ? t('cash.noCashLeft') : undefined;
+  return (
+    <StatCard
+      {...card}
+      tone={months.lt(3) ? 'danger' : 'ink'}
+      text={t('cash.months', { count: shown.toNumber(), months: shown.toFixed() })}
+      caption={runsOutOn ? t('cash.runsOut', { date: runsOutOn }) : noDate}
+    />
+  );
+}
+
+function MonthTable({ months }: { months: readonly CashMonth[] }): ReactElement {
+  const t = useT();
+  const wide = useIsWide();
+  const rows = [...months].reverse();
+  if (wide) {
+    const columns: Column<CashMonth>[] = [
+      { title: t('cash.month'), text: (row) => monthText(row.month) },
+      ...(['inflow', 'outflow', 'closing'] as const).map((figure) => ({
+        title: t(`cash.${figure}`),
+        amount: (row: CashMonth) => amountOfKobo(row[figure]),
+      })),
+    ];
+    return <DataTable label={t('cash.byMonth')} columns={columns} rows={rows} keyOf={(row) => row.month} />;
+  }
+  return (
+    <Card list>
+      {rows.map(({ month, inflow, outflow, closing }) => (
+        <ListRow
+          key={month}
+          title={monthText(month)}
+          subtitle={t('cash.inAndOut', { inflow: amountOfKobo(inflow), outflow: amountOfKobo(outflow) })}
+          amount={amountOfKobo(closing)}
+          detail={t('cash.closing')}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function Figures({ flow }: { flow: CashFlow }): ReactElement {
+  const t = useT();
+  const nav = useNav();
+  const { balance, burn, heldForOthers, months, window } = flow;
+  return (
+    <>
+      <StatRow>
+        <HeadlineCard
+          label={t('cash.balance')}
+          icon="credit-card"
+          amount={balance}
+          caption={t('cash.asOf', { date: flow.asOf })}
+          testID="balance"
+        />
+        {heldForOthers !== null && (
+          <StatCard
+            label={t('cash.held')}
+            icon="shield"
+            amount={heldForOthers}
+            caption={t('cash.heldText', { amount: toAmount(money(balance).minus(heldForOthers)) })}
+            onPress={() => nav.popTo('Tabs', { screen: 'Tax' })}
+            testID="held"
+          />
+        )}
+      </StatRow>
+      <StatRow>
+        <RunwayCard runway={flow.runway} />
+        {burn && (
+          <StatCard
+            label={t(burn.lt(0) ? 'cash.surplus' : 'cash.burn')}
+            icon={burn.lt(0) ? 'trending-up' : 'trending-down'}
+            amount={burn.abs()}
+            caption={t('cash.burnText', { from: window.from, to: window.to })}
+            testID="burn"
+          />
+        )}
+      </StatRow>
+      {flow.openingMissing && (
+        <Notice
+          tone="warning"
+          text={t('cash.openingMissing')}
+          action={{ label: t('cash.enterOpening'), onPress: () => nav.navigate('OpeningBalances') }}
+        />
+      )}
+      {flow.paidLater > 0 && <Notice text={t('cash.paidLater', { count: flow.paidLater })} />}
+      {months.some(({ inflow, outflow }) => inflow !== 0n || outflow !== 0n) ? (
+        <>
+          <Card title={t('cash.chart')}>
+            <CashChart months={months} />
+          </Card>
+          <Section title={t('cash.byMonth')}>
+            <MonthTable months={months} />
+          </Section>
+        </>
+      ) : (
+        <EmptyState
+          icon="bar-chart-2"
+          title={t('cash.emptyTitle')}
+          text={t('cash.emptyText')}
+          action={{ icon: 'plus', label: t('cash.addEntry'), onPress: () => nav.navigate('Entry') }}
+        />
+      )}
+    </>
+  );
+}
+
+export function CashFlowScreen(): ReactElement {
+  const { id } = useActiveYear();
+  const query = useBooksQuery([id], (books) => loadCashFlow(books, id));
+  return (
+    <Screen actions={<YearSwitcher />}>
+      <QueryView query={query}>{(flow) => <Figures flow={flow} />}</QueryView>
+    </Screen>
+  );
+}
