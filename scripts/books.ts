@@ -3,6 +3,7 @@ import { failureText } from './books/failure';
 /** The app's own services under Node, on the in-memory database: for tests, benchmarks and support. */
 const VERBS: Record<string, () => Promise<{ run(args: string[]): Promise<void> }>> = {
   check: () => import('./books/check'),
+  reports: () => import('./books/reports'),
 };
 
 async function main([verb = '', ...args]: string[]): Promise<void> {

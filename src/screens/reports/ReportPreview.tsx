@@ -32,14 +32,14 @@ const FIGURE_KINDS = { detail: 'plain', subtotal: 'strong', total: 'total' } as 
 function Statement({ rows }: { rows: readonly ShownRow[] }): ReactElement {
   return (
     <Card gap="none">
-      {rows.map(({ texts: [label = '', text], style }, index) =>
+      {rows.map(({ texts: [label = '', ...rest], style }, index) =>
         style === 'heading' ? (
           <FigureRow key={index} label={label} kind="strong" />
         ) : (
           <FigureRow
             key={index}
             label={label}
-            text={text}
+            text={rest.at(-1)}
             kind={style && FIGURE_KINDS[style]}
             tone={style === 'detail' ? 'muted' : undefined}
           />
@@ -70,7 +70,7 @@ function TablePreview({ table }: { table: Table }): ReactElement {
   }, [table]);
 
   if (rows.length === 0) return <Notice text={t('reports.page.noRows')} />;
-  if (columns.length === 2 && !table.totals) return <Statement rows={rows} />;
+  if (table.statement) return <Statement rows={rows} />;
   const [shown, all] = [table.rows.length, rowCountOf(table)];
   return (
     <>

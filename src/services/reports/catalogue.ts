@@ -23,7 +23,17 @@ interface Listing {
 
 /** Each id also names the report's file. */
 const LISTINGS = {
+  'company-tax': { group: 'tax', period: 'year' },
+  'personal-tax': { group: 'tax', period: 'year' },
+  'vat-schedule': { group: 'tax', period: 'span' },
+  'wht-schedule': { group: 'tax', period: 'span' },
+  'wht-credits': { group: 'tax', period: 'span' },
+  'capital-allowances': { group: 'tax', period: 'year' },
+  'capital-gains': { group: 'tax', period: 'year' },
+  'profit-and-loss': { group: 'books', period: 'year' },
   'cash-flow': { group: 'books', period: 'span' },
+  inventory: { group: 'books', period: 'year' },
+  ledger: { group: 'books', period: 'span' },
   'payroll-summary': { group: 'payroll', period: 'run' },
   'paye-schedule': { group: 'payroll', period: 'run' },
   'paye-lagos-upload': { group: 'payroll', period: 'run', formats: ['csv', 'excelCsv', 'xlsx'] },
@@ -39,7 +49,7 @@ export const REPORTS: Record<ReportId, Listing> = LISTINGS;
 /** A company or an NGO has no personal computation, and an individual no corporate one. */
 export const reportsFor = ({ company }: Profile): ReportId[] =>
   (Object.keys(REPORTS) as ReportId[]).filter(
-    (id: string) => id !== (company.entityType === 'individual' ? 'company-tax' : 'personal-tax'),
+    (id) => id !== (company.entityType === 'individual' ? 'company-tax' : 'personal-tax'),
   );
 
 export interface ReportRequest {

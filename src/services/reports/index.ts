@@ -4,6 +4,7 @@ import type { Books } from '../books/books';
 import { profileIn } from '../books/profile';
 import type { OutgoingFile, PdfMaker } from '../device/types';
 import { cashFlowStatement } from './books/cashFlow';
+import { ledgerReport } from './books/ledger';
 import { type ExportFormat, MOST_PDF_ROWS, type ReportId, type ReportRequest } from './catalogue';
 import { type OnProgress, pdfFile, sheetFile, zipOfPdfs } from './files';
 import type { Report } from './model';
@@ -19,11 +20,25 @@ import {
 } from './payroll/monthly';
 import { marksOf, slipReport } from './payroll/slip';
 import type { BuildReport } from './source';
+import { capitalAllowances, capitalGains, inventorySchedule } from './tax/schedules';
+import { companyTax, personalTax, profitAndLoss } from './tax/computations';
+import { vatSchedule } from './tax/vat';
+import { whtCredits, whtSchedule } from './tax/wht';
 
 /** The way in to the reports. Screens load it with `import()`, so that it costs nothing at start. */
 
 const BUILDERS: Record<ReportId, BuildReport> = {
+  'company-tax': companyTax,
+  'personal-tax': personalTax,
+  'vat-schedule': vatSchedule,
+  'wht-schedule': whtSchedule,
+  'wht-credits': whtCredits,
+  'capital-allowances': capitalAllowances,
+  'capital-gains': capitalGains,
+  'profit-and-loss': profitAndLoss,
   'cash-flow': cashFlowStatement,
+  inventory: inventorySchedule,
+  ledger: ledgerReport,
   'payroll-summary': payrollSummary,
   'paye-schedule': payeSchedule,
   'paye-lagos-upload': lagosUpload,
@@ -33,6 +48,17 @@ const BUILDERS: Record<ReportId, BuildReport> = {
   'bank-payments': bankPayments,
 };
 
+/** A long list asks for the same few words on every row, and translating is slow. */
+function rememberingWords(t: Translate): Translate {
+  const words = new Map<string, string>();
+  return (key, values) => {
+    if (values) return t(key, values);
+    const word = words.get(key) ?? t(key);
+    words.set(key, word);
+    return word;
+  };
+}
+
 /** With a `rowLimit`, a long list holds only its first rows, and still the totals of them all. */
 export const buildReport = (
   books: Books,
@@ -41,7 +67,13 @@ export const buildReport = (
   rowLimit = Infinity,
 ): Promise<Report> =>
   books.read(async (repo) =>
-    BUILDERS[request.report]({ repo, profile: await profileIn(repo), request, t, rowLimit }),
+    BUILDERS[request.report]({
+      repo,
+      profile: await profileIn(repo),
+      request,
+      t: rememberingWords(t),
+      rowLimit,
+    }),
   );
 
 export interface Printing {

@@ -32,6 +32,8 @@ export interface Table {
   totals?: readonly Cell[];
   /** This is the table that a CSV holds. Without one so marked, it is the first. */
   main?: boolean;
+  /** Each row is a label and, in the last column of the page, its figure. */
+  statement?: boolean;
 }
 
 export interface Issuer {

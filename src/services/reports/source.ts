@@ -20,4 +20,4 @@ export const titleOf = ({ request, t }: ReportSource): string => t(`reports.name
 
 /** The part of a report that differs from one to the next. */
 export type ReportBody = Pick<Report, 'tables'> &
-  Partial<Pick<Report, 'warnings' | 'footnotes' | 'facts' | 'authorities'>>;
+  Partial<Pick<Report, 'stamp' | 'warnings' | 'footnotes' | 'facts' | 'authorities'>>;

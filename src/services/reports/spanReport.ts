@@ -1,14 +1,25 @@
-import { rulesOn } from '../../domain/rules/versions';
+import type { TaxFacts } from '../../domain/tax/context';
+import type { YearFigures } from '../../types/yearFigures';
+import { figuresOfYear, taxPositionIn } from '../books/taxes';
 import { type Span, spanOf } from './periods';
 import { type BuildReport, type ReportBody, type ReportSource, titleOf } from './source';
 
+export interface SpanSource extends ReportSource {
+  span: Span;
+  /** The tax engine's lines for the year. A closed year's are its snapshot. */
+  figures: YearFigures;
+  facts: TaxFacts;
+}
+
 /** A report on a fiscal year or one of its months. */
 export const spanReport =
-  (bodyOf: (source: ReportSource, span: Span) => Promise<ReportBody>): BuildReport =>
+  (bodyOf: (source: SpanSource) => ReportBody | Promise<ReportBody>): BuildReport =>
   async (source) => {
-    const { profile, request, t } = source;
+    const { repo, profile, request, t } = source;
     const span = spanOf(profile, request.period, t);
-    const body = await bodyOf(source, span);
+    const position = await taxPositionIn(repo);
+    const figures = figuresOfYear(position, span.year.id);
+    const body = await bodyOf({ ...source, span, figures, facts: position.facts });
     return {
       warnings: [],
       footnotes: [],
@@ -16,7 +27,7 @@ export const spanReport =
       title: titleOf(source),
       issuer: profile.company,
       period: span.text,
-      ruleVersion: rulesOn(profile.ruleVersions, span.year.endDate).version,
+      ruleVersion: figures.ruleVersion,
       nameParts: [
         profile.company.name,
         request.report,

@@ -51,15 +51,3 @@ export const firstRowsOf = (table: Table, limit: number): Table => ({
   rows: table.rows.slice(0, limit),
   rowCount: table.rows.length,
 });
-
-/** In the order in which each key first appears. */
-export function groupedBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}

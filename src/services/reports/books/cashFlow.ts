@@ -1,12 +1,12 @@
 import { cashByMonth, type CashMonth, netCashOf } from '../../../domain/cash';
 import { categoryName, isMoneyIn, movesNoCash } from '../../../domain/ledger/categories';
 import type { EntryGroup } from '../../../domain/ledger/totals';
+import { listsBy } from '../../../domain/tax/context';
 import { amountOfKobo, koboOf, NIL_AMOUNT } from '../../../utils/money';
-import { entryGroupsIn } from '../../books/profile';
 import { type ReportSource, titleOf } from '../source';
 import { spanReport } from '../spanReport';
 import { type StatementLine, statementTable } from '../statement';
-import { type ColumnOf, columnOf, groupedBy, tableOf } from '../tables';
+import { type ColumnOf, columnOf, tableOf } from '../tables';
 
 const ACTIVITIES = ['operating', 'investing', 'financing', 'transfers'] as const;
 
@@ -27,7 +27,7 @@ function labelOf({ profile, t }: ReportSource, { type, category }: EntryGroup): 
 
 /** Receipts and then payments, the largest of each first. */
 function linesOf(source: ReportSource, groups: readonly EntryGroup[]): StatementLine[] {
-  const flows = [...groupedBy(groups, (group) => labelOf(source, group))].map(([label, own]) => ({
+  const flows = [...listsBy(groups, (group) => labelOf(source, group))].map(([label, own]) => ({
     label,
     kobo: netCashOf(own),
   }));
@@ -35,9 +35,13 @@ function linesOf(source: ReportSource, groups: readonly EntryGroup[]): Statement
   return flows.map(({ label, kobo }) => ({ label, amount: amountOfKobo(kobo) }));
 }
 
-export const cashFlowStatement = spanReport(async (source, span) => {
-  const { repo, profile, t } = source;
-  const groups = await entryGroupsIn(repo);
+export const cashFlowStatement = spanReport((source) => {
+  const {
+    profile,
+    span,
+    facts: { groups },
+    t,
+  } = source;
   const { opening } = profile.company;
   const months = cashByMonth(groups, koboOf(opening?.cash ?? NIL_AMOUNT), span.months);
   const paid = groups.filter(

@@ -13,7 +13,7 @@ export const isBold = (row: ShownRow): boolean => row.style !== undefined && row
 export interface ColumnSpan {
   least: number;
   wanted: number;
-  wraps: boolean;
+  isText: boolean;
 }
 
 const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
@@ -32,7 +32,7 @@ export function measureColumns(columns: readonly Column[], rows: readonly ShownR
     const wraps = kind === 'text' || kind === 'id';
     const least = Math.max(longestWord, wraps ? Math.min(content, NARROWEST_TEXT) : content);
     const wanted = Math.max(least, Math.min(content, WIDEST_TEXT), widthOf(heading, true));
-    return { least: least + 2 * CELL_PADDING, wanted: wanted + 2 * CELL_PADDING, wraps };
+    return { least: least + 2 * CELL_PADDING, wanted: wanted + 2 * CELL_PADDING, isText: kind === 'text' };
   });
 }
 
@@ -46,7 +46,7 @@ export function columnWidths(spans: readonly ColumnSpan[], room: number, size: n
   const wishes = total(spans.map((span) => span.wanted - span.least));
   const granted = wishes <= spare ? 1 : spare / wishes;
   const rest = Math.max(0, spare - wishes);
-  const takers = spans.some((span) => span.wraps) ? spans.filter((span) => span.wraps) : spans;
+  const takers = spans.some((span) => span.isText) ? spans.filter((span) => span.isText) : spans;
   return spans.map(
     (span) =>
       size *

@@ -16,6 +16,7 @@ import { A4, type Lettering, type Printout } from './printout';
 const SMALLEST_UPRIGHT = 7.5;
 const SMALL_PRINT: Lettering = { size: 7.5, ink: 'dimgray' };
 const GAP = 14;
+const MOST_ROWS_KEPT_TOGETHER = 13;
 const INSET = BODY_SIZE * CELL_PADDING;
 
 interface MeasuredTable {
@@ -96,7 +97,7 @@ function addTable(
     const lettering = { size, bold: isBold(row) };
     switch (row.style) {
       case 'heading':
-        return { boxes: across(row.texts[0] ?? '', room, lettering, inset), padding: padding * 2 };
+        return { boxes: across(row.texts[0] ?? '', room, lettering, inset), padding };
       case 'detail':
         return { boxes: boxesOf(row.texts, { size, ink: 'dimgray' }, size), padding, ruleBelow: 'lightgray' };
       case 'subtotal':
@@ -124,14 +125,18 @@ function addTable(
     ...(title === null ? [] : [{ boxes: across(title, room, { size: 10.5, bold: true }), padding: 3 }]),
     { boxes: boxesOf(headings, { size, bold: true }), padding, shade: 'whitesmoke', ruleBelow: 'dimgray' },
   ];
-  // No heading is left alone at the foot of a page.
-  const threeRows = size * 6.5;
+  // A short table moves whole to the next page, and no heading is left alone at the foot of one.
+  const rowHeight = size * 2;
+  const kept = table.rows.length <= MOST_ROWS_KEPT_TOGETHER ? table.rows.length + 1 : 4;
   flow.skip(GAP);
-  flow.reserve(head.reduce((height, band) => height + heightOf(band), threeRows));
+  flow.reserve(head.reduce((height, band) => height + heightOf(band), kept * rowHeight));
   head.forEach((band) => flow.add(band));
   flow.repeated = head;
   for (const row of table.rows) {
-    if (row.style === 'heading') flow.reserve(threeRows);
+    if (row.style === 'heading') {
+      flow.skip(size * 0.75);
+      flow.reserve(3 * rowHeight);
+    }
     flow.add(bandOf(row));
   }
   if (table.rows.length === 0) {

@@ -2,11 +2,12 @@ import { sumOfAmounts } from '../../../domain/payroll/amounts';
 import { inNameOrder, isUnderOldLaw } from '../../../domain/payroll/run';
 import { sumOfSlips } from '../../../domain/payroll/totals';
 import { rulesOn } from '../../../domain/rules/versions';
+import { listsBy } from '../../../domain/tax/context';
 import type { Payslip } from '../../../types/payslip';
 import { calendarYearOf, monthText } from '../../../utils/dates';
 import { slipsInYear } from '../../database/payrollQueries';
 import { type BuildReport, titleOf } from '../source';
-import { type ColumnOf, columnOf, groupedBy, SHEET_ONLY, tableOf, withTotals } from '../tables';
+import { type ColumnOf, columnOf, SHEET_ONLY, tableOf, withTotals } from '../tables';
 import {
   grossColumns,
   inState,
@@ -23,7 +24,7 @@ type EmployeeYear = Payslip & { months: number };
 
 /** Someone who moved has a row in each state's return, holding what was deducted for that state. */
 function employeeYears(slips: readonly Payslip[]): EmployeeYear[] {
-  const groups = groupedBy(slips, (slip) => `${slip.employeeId} ${slip.employee.state}`);
+  const groups = listsBy(slips, (slip) => `${slip.employeeId} ${slip.employee.state}`);
   const years = [...groups.values()].flatMap((own) =>
     own.slice(-1).map((last) => ({ ...last, ...sumOfSlips(own), months: own.length })),
   );
@@ -59,7 +60,7 @@ export const annualReturn: BuildReport = async (source) => {
       total('gross'),
       total('paye'),
     ],
-    [...groupedBy(slips, (slip) => slip.month)],
+    [...listsBy(slips, (slip) => slip.month)],
   );
 
   const drafts = (await repo.payrollRuns.all()).filter(

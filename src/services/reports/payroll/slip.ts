@@ -65,6 +65,7 @@ export function slipReport(slip: Payslip, run: PayrollRun, t: Translate): Report
     tables: [
       {
         title,
+        statement: true,
         columns: [
           { heading: t('reports.column.item'), kind: 'text' },
           { heading: t('reports.column.amount'), kind: 'amount' },
