@@ -93,7 +93,7 @@ export function WhtFields(fields: EntryFields): ReactElement | null {
   const side = isMoneyIn(input.type) ? 'in' : 'out';
   const hasWht = input.whtRate !== '' || input.whtAmount !== '';
   const rate = figures?.whtRate ?? '0';
-  const kinds = WHT_KINDS.map((value) => ({ value, label: t(`entry.wht.kinds.${value}`) }));
+  const kinds = WHT_KINDS.map((value) => ({ value, label: t(`rules.whtKinds.${value}`) }));
   return (
     <Card>
       <Fold

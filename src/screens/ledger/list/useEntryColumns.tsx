@@ -10,7 +10,7 @@ import { dayText } from '../../../utils/dates';
 import { amountOfKobo, NIL_AMOUNT } from '../../../utils/money';
 import { kindNameOf, statusPillsOf, titleOf } from '../entryWords';
 
-const SIDE_RAIL = 232;
+const SIDE_RAIL = 216;
 /** The page's margins and each row's menu. */
 const AROUND_CELLS = 128;
 

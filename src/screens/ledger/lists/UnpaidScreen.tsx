@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { type ReactElement, useState } from 'react';
 import {
   Card,
