@@ -21,22 +21,22 @@ const TAX_PAYMENTS = new Map<string, 'month' | 'year'>([
 export const taxPeriodUnitOf = (category: string | null): 'month' | 'year' | undefined =>
   TAX_PAYMENTS.get(category ?? '');
 
-/** Every period that a payment in this category could settle, oldest first. */
+/** Every period that a payment in this category could settle, oldest first, from the one before the books began. */
 export function taxPeriodsOf(category: string | null, years: Profile['years']): string[] {
   const unit = taxPeriodUnitOf(category);
-  if (!unit) return [];
-  return unit === 'month' ? years.flatMap(monthsOfYear) : years.map((year) => year.id);
+  const [first] = years;
+  if (!unit || !first) return [];
+  return unit === 'month'
+    ? [shiftMonth(monthOf(first.startDate), -1), ...years.flatMap(monthsOfYear)]
+    : [String(Number(first.id) - 1), ...years.map((year) => year.id)];
 }
 
 /** Tax is paid in arrears, so a payment most likely settles the period before its own. */
 export function usualTaxPeriod(category: string | null, date: Day, years: Profile['years']): string {
-  const own = Number(yearHolding(years, date)?.id);
-  const likely =
-    taxPeriodUnitOf(category) === 'month'
-      ? [shiftMonth(monthOf(date), -1), monthOf(date)]
-      : [String(own - 1), String(own)];
-  const periods = taxPeriodsOf(category, years);
-  return likely.find((period) => periods.includes(period)) ?? '';
+  const unit = taxPeriodUnitOf(category);
+  const year = yearHolding(years, date);
+  if (!unit || !year) return '';
+  return unit === 'month' ? shiftMonth(monthOf(date), -1) : String(Number(year.id) - 1);
 }
 
 export function usualCategory(type: TransactionType, { company, categories }: Profile): string {

@@ -4,7 +4,7 @@ import { type EntryKind, isCashOnly } from './categories';
 import type { EntryGroup } from './totals';
 
 /** As much of a group as the ledger's totals need. */
-export type Tally = Pick<EntryGroup, 'type' | 'kind' | 'count' | 'amount'>;
+type Tally = Pick<EntryGroup, 'type' | 'kind' | 'count' | 'amount'>;
 
 export interface LedgerTotals {
   /** Every entry, whatever its kind. */

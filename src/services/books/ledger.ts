@@ -1,7 +1,7 @@
 import { groupsPassing, type LedgerFilters, NO_FILTERS } from '../../domain/ledger/filters';
-import { countOf, type LedgerTotals, ledgerTotals, type Tally } from '../../domain/ledger/ledgerTotals';
+import { countOf, entersTotals, type LedgerTotals, ledgerTotals } from '../../domain/ledger/ledgerTotals';
 import { searchTermsOf } from '../../domain/ledger/searchText';
-import { cashOf, type EntryGroup, kindOfEntry } from '../../domain/ledger/totals';
+import { cashOf, type EntryGroup } from '../../domain/ledger/totals';
 import { type Transaction, TRANSACTION_TYPES, type TransactionType } from '../../types/transaction';
 import type { FiscalYear } from '../../types/year';
 import { firstDayOf, lastDayOf } from '../../utils/dates';
@@ -12,13 +12,15 @@ import {
   entriesSelected,
   type EntryMark,
   type EntrySelection,
-  talliesSelected,
+  type Found,
+  searchEntries,
 } from '../database/ledgerQueries';
 import type { Repository } from '../database/repository';
 import type { EntryCursor } from '../database/totalsQueries';
 import { type Debt, debtsByParty, type Direction, unpaidEntries } from '../database/unpaidQueries';
 import type { Books } from './books';
 import { entryGroupsIn, profileIn } from './profile';
+import { remembered } from './remember';
 
 export type { Direction, EntryCursor, EntryMark };
 
@@ -62,6 +64,31 @@ const selectionIn = async (
 ): Promise<EntrySelection | null> =>
   selectionOf(groupsPassing(await entryGroupsIn(repo), year, filters), filters);
 
+const lastSearchIn = remembered(async () => new Map<string, Found>());
+
+/** What the search finds, of every type. The rows, the totals and each choice of type all share this one pass. */
+async function foundIn(repo: Repository, year: FiscalYear, filters: LedgerFilters): Promise<Found | null> {
+  if (searchTermsOf(filters.search).length === 0) return null;
+  const anyType = { ...filters, type: null };
+  const groups = groupsPassing(await entryGroupsIn(repo), year, anyType);
+  const selection = selectionOf(groups, anyType);
+  if (!selection) return null;
+
+  const last = await lastSearchIn(repo);
+  const key = JSON.stringify(selection);
+  const found =
+    last.get(key) ??
+    (await searchEntries(repo, selection, {
+      leftOut: [
+        ...new Set(groups.flatMap(({ kind, category }) => (entersTotals(kind) ? [] : (category ?? [])))),
+      ],
+      most: groups.reduce((sum, group) => sum + group.amount, 0n),
+    }));
+  last.clear();
+  last.set(key, found);
+  return found;
+}
+
 /** A page of the year's entries, newest first. */
 export const loadLedgerPage = (
   books: Books,
@@ -71,8 +98,13 @@ export const loadLedgerPage = (
 ): Promise<EntryPage> =>
   books.read(async (repo) => {
     const selection = await selectionIn(repo, year, filters);
+    const among = (await foundIn(repo, year, filters))?.rows ?? null;
     const limit = pageSizeAfter(after);
-    return pageOf(repo, selection ? await entriesSelected(repo, selection, after, limit) : [], limit);
+    return pageOf(
+      repo,
+      selection ? await entriesSelected(repo, selection, { after, limit, among }) : [],
+      limit,
+    );
   });
 
 export interface LedgerSummary extends LedgerTotals {
@@ -84,15 +116,23 @@ export interface LedgerSummary extends LedgerTotals {
   entriesByYear: Record<string, number>;
 }
 
-async function talliesIn(repo: Repository, year: FiscalYear, filters: LedgerFilters): Promise<Tally[]> {
-  const groups = groupsPassing(await entryGroupsIn(repo), year, filters);
-  const selection = selectionOf(groups, filters);
-  if (!selection || searchTermsOf(filters.search).length === 0) return groups;
-  const { categories } = await profileIn(repo);
-  return (await talliesSelected(repo, selection)).map((tally) => ({
-    ...tally,
-    kind: kindOfEntry(tally, categories),
-  }));
+type Shown = Pick<LedgerSummary, 'count' | 'income' | 'expense' | 'counts'>;
+
+function shownOfGroups(groups: readonly EntryGroup[], shownType: TransactionType | null): Shown {
+  const ofType = (type: TransactionType | null): EntryGroup[] =>
+    groups.filter((group) => type === null || group.type === type);
+  const counts = TRANSACTION_TYPES.map((type) => [type, countOf(ofType(type))]);
+  return {
+    ...ledgerTotals(ofType(shownType)),
+    counts: { all: countOf(groups), ...(Object.fromEntries(counts) as Record<TransactionType, number>) },
+  };
+}
+
+function shownOfSearch(found: Found, shownType: TransactionType | null): Shown {
+  const total = (type: 'income' | 'expense'): string =>
+    amountOfKobo((shownType ?? type) === type ? found[type] : 0n);
+  const { counts } = found;
+  return { counts, count: counts[shownType ?? 'all'], income: total('income'), expense: total('expense') };
 }
 
 export const loadLedgerSummary = (
@@ -103,14 +143,12 @@ export const loadLedgerSummary = (
   books.read(async (repo) => {
     const groups = await entryGroupsIn(repo);
     const { years } = await profileIn(repo);
-    const tallies = await talliesIn(repo, year, { ...filters, type: null });
-    const ofType = (type: TransactionType | null): Tally[] =>
-      tallies.filter((tally) => type === null || tally.type === type);
+    const found = await foundIn(repo, year, filters);
     const waiting = groupsPassing(groups, year, { ...NO_FILTERS, status: 'uncategorised' });
-    const counts = TRANSACTION_TYPES.map((type) => [type, countOf(ofType(type))]);
     return {
-      ...ledgerTotals(ofType(filters.type)),
-      counts: { all: countOf(tallies), ...(Object.fromEntries(counts) as Record<TransactionType, number>) },
+      ...(found
+        ? shownOfSearch(found, filters.type)
+        : shownOfGroups(groupsPassing(groups, year, { ...filters, type: null }), filters.type)),
       uncategorised: {
         count: countOf(waiting),
         cash: amountOfKobo(waiting.reduce((sum, group) => sum + cashOf(group), 0n)),

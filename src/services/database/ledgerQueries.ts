@@ -1,8 +1,7 @@
 import type { LedgerFilters } from '../../domain/ledger/filters';
-import { searchTermsOf } from '../../domain/ledger/searchText';
-import type { StoredGroup } from '../../domain/ledger/totals';
-import type { Transaction } from '../../types/transaction';
-import type { Day } from '../../utils/dates';
+import { type SearchTerm, searchTermsOf } from '../../domain/ledger/searchText';
+import type { Transaction, TransactionType } from '../../types/transaction';
+import type { Day, Month } from '../../utils/dates';
 import type { SqlValue } from './driver';
 import type { Repository } from './repository';
 import { SPLIT } from './schema/totals';
@@ -15,71 +14,114 @@ export interface EntrySelection extends Omit<LedgerFilters, 'month'> {
   to: Day;
 }
 
-interface Condition {
-  sql: string;
-  params: SqlValue[];
-}
+type Condition = [sql: string, ...params: SqlValue[]];
 
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
-function conditionOf({ from, to, type, category, status, search }: EntrySelection): Condition {
-  const parts: string[] = [];
-  const params: SqlValue[] = [];
-  const need = (sql: string, ...values: SqlValue[]): void => {
-    parts.push(sql);
-    params.push(...values);
-  };
-  need('date BETWEEN ? AND ?', from, to);
-  if (type !== null) need('type = ?', type);
-  if (category !== null) need('category = ?', category);
-  if (status === 'unpaid') need('paidOn IS NULL');
-  if (status === 'uncategorised') need("category IS NULL AND type IN ('income', 'expense')");
-  for (const { text, amount } of searchTermsOf(search)) {
-    const inWords =
-      'instr(searchText, ?) OR +counterpartyId IN (SELECT id FROM counterparties WHERE instr(searchText, ?))';
-    if (amount === null) need(`(${inWords})`, text, text);
-    else {
-      // `~` sorts after every digit, so the range is "starts with".
-      const inAmounts = 'amount BETWEEN ? AND ? OR instr(otherAmounts, ?)';
-      need(`(${inAmounts} OR ${inWords})`, amount, `${amount}~`, ` ${amount}`, text, text);
-    }
-  }
-  return { sql: parts.join(' AND '), params };
+function joined(operator: 'AND' | 'OR', parts: readonly (Condition | false)[]): Condition {
+  const present = parts.filter((part) => part !== false);
+  return [
+    `(${present.map(([sql]) => sql).join(` ${operator} `)})`,
+    ...present.flatMap(([, ...params]) => params),
+  ];
 }
 
-/** Newest first, from just after the cursor. */
-export function entriesSelected(
+/** Every test here is run on every entry, so none is made that could not succeed. */
+async function termCondition(repo: Repository, { text, amount }: SearchTerm): Promise<Condition> {
+  const named = 'WHERE instr(searchText, ?)';
+  const namesParty = (await repo.counterparties.count(named, [text])) > 0;
+  return joined('OR', [
+    ['instr(searchText, ?)', text],
+    namesParty && [`+counterpartyId IN (SELECT id FROM counterparties ${named})`, text],
+    // `~` sorts after every digit, so the range means "starts with".
+    amount !== null && [
+      'amount BETWEEN ? AND ? OR instr(otherAmounts, ?)',
+      amount,
+      `${amount}~`,
+      ` ${amount}`,
+    ],
+  ]);
+}
+
+async function conditionOf(repo: Repository, selection: EntrySelection): Promise<Condition> {
+  const { from, to, type, category, status, search } = selection;
+  const terms: Condition[] = [];
+  for (const term of searchTermsOf(search)) terms.push(await termCondition(repo, term));
+  return joined('AND', [
+    type !== null && ['type = ?', type],
+    category !== null && ['category = ?', category],
+    status === 'unpaid' && ['paidOn IS NULL'],
+    status === 'uncategorised' && ["category IS NULL AND type IN ('income', 'expense')"],
+    ...terms,
+    ['date BETWEEN ? AND ?', from, to],
+  ]);
+}
+
+/** Newest first, from just after the cursor. Given `among`, only those rows are read. */
+export async function entriesSelected(
   repo: Repository,
   selection: EntrySelection,
-  after: EntryCursor | null,
-  limit: number,
+  { after, limit, among }: { after: EntryCursor | null; limit: number; among: Found['rows'] },
 ): Promise<Transaction[]> {
-  const { sql, params } = conditionOf({ ...selection, to: after?.date ?? selection.to });
-  const { date, id } = after ?? { date: '~', id: '' };
+  const [where, ...params] = joined('AND', [
+    await conditionOf(repo, { ...selection, to: after?.date ?? selection.to }),
+    after !== null && ['(+date, id) < (?, ?)', after.date, after.id],
+    among !== null && [`rowid ${IN_LIST}`, among],
+  ]);
   return repo.transactions.select(
-    `WHERE ${sql} AND (date, id) < (?, ?) ORDER BY date DESC, id DESC LIMIT ?`,
-    [...params, date, id, limit],
+    `${among === null ? '' : 'NOT INDEXED'} WHERE ${where} ORDER BY date DESC, id DESC LIMIT ?`,
+    [...params, limit],
   );
 }
 
-export type SearchTally = Pick<StoredGroup, 'type' | 'category' | 'count' | 'amount'>;
+export interface Found {
+  counts: Record<TransactionType | 'all', number>;
+  /** In kobo. */
+  income: bigint;
+  expense: bigint;
+  /** Where the entries are, as JSON, if they are so few that looking for a page of them would read the ledger again. */
+  rows: string | null;
+}
 
-/** The count and value of the selected entries, by category. */
-export async function talliesSelected(repo: Repository, selection: EntrySelection): Promise<SearchTally[]> {
-  const { sql, params } = conditionOf(selection);
-  const rows = await queryJson<[Transaction['type'], string | null, number, string, string][]>(
+const FEW = 3000;
+/** SQLite's sum fails at 2⁶³. */
+const SAFE_SUM = 2n ** 62n;
+
+/**
+ * Counts and sums what a search finds, in one pass and with no GROUP BY, whose sorting would take longer than the
+ * search. `leftOut` are the categories that enter no total, and `most` is a sum that neither total can pass.
+ */
+export async function searchEntries(
+  repo: Repository,
+  selection: EntrySelection,
+  { leftOut, most }: { leftOut: readonly string[]; most: bigint },
+): Promise<Found> {
+  const [where, ...params] = await conditionOf(repo, selection);
+  const counted =
+    leftOut.length > 0 ? `category NOT ${IN_LIST} AND category IS NOT NULL` : 'category IS NOT NULL';
+  const parts = most < SAFE_SUM ? ['kobo'] : [`kobo % ${SPLIT}`, `kobo / ${SPLIT}`];
+  const sumOf = (type: TransactionType): string =>
+    `json_array(${parts.map((part) => `CAST(sum(${part}) FILTER (WHERE type = '${type}' AND ${counted}) AS TEXT)`).join()})`;
+  const countOf = (type: TransactionType): string => `count(*) FILTER (WHERE type = '${type}')`;
+  const leftOutParams = leftOut.length > 0 ? [...parts, ...parts].map(() => JSON.stringify(leftOut)) : [];
+
+  type Sum = (string | null)[];
+  const [all, income, capex, disposal, incomeSum, expenseSum, rows] = await queryJson<
+    [number, number, number, number, Sum, Sum, string | null]
+  >(
     repo.sql,
-    `SELECT json_group_array(json_array(type, category, count, CAST(high AS TEXT), CAST(low AS TEXT))) AS json FROM (
-       SELECT type, category, count(*) AS count, sum(kobo / ${SPLIT}) AS high, sum(kobo % ${SPLIT}) AS low
-       FROM transactions NOT INDEXED WHERE ${sql} GROUP BY type, category)`,
-    params,
+    `SELECT json_array(count(*), ${countOf('income')}, ${countOf('capex')}, ${countOf('disposal')},
+       ${sumOf('income')}, ${sumOf('expense')}, iif(count(*) <= ${FEW}, '' || json_group_array(rowid), NULL)) AS json
+     FROM transactions NOT INDEXED WHERE ${where}`,
+    [...leftOutParams, ...params],
   );
-  return rows.map(([type, category, count, high, low]) => ({
-    type,
-    category,
-    count,
-    amount: BigInt(high) * SPLIT + BigInt(low),
-  }));
+  const kobo = ([low, high]: Sum): bigint => BigInt(high ?? 0) * SPLIT + BigInt(low ?? 0);
+  return {
+    counts: { all, income, expense: all - income - capex - disposal, capex, disposal },
+    income: kobo(incomeSum),
+    expense: kobo(expenseSum),
+    rows,
+  };
 }
 
 /** Neither posted by payroll, nor dated or paid in a closed year. */
@@ -89,12 +131,12 @@ export const EDITABLE = `payrollRunId IS NULL AND min(date, ifnull(paidOn, date)
 export type EntryMark = Pick<Transaction, 'id' | 'type' | 'category'>;
 
 /** As much of each selected entry as ticking it needs, leaving out those that are locked. */
-export function editableSelected(repo: Repository, selection: EntrySelection): Promise<EntryMark[]> {
-  const { sql, params } = conditionOf(selection);
+export async function editableSelected(repo: Repository, selection: EntrySelection): Promise<EntryMark[]> {
+  const [where, ...params] = await conditionOf(repo, selection);
   return queryJson(
     repo.sql,
     `SELECT json_group_array(json_object('id', id, 'type', type, 'category', category)) AS json
-     FROM transactions WHERE ${sql} AND ${EDITABLE}`,
+     FROM transactions WHERE ${where} AND ${EDITABLE}`,
     params,
   );
 }
@@ -105,5 +147,5 @@ export const entriesWithIds = (repo: Repository, ids: readonly string[]): Promis
 export const editableInCategory = (repo: Repository, category: string): Promise<Transaction[]> =>
   repo.transactions.select(`WHERE category = ? AND ${EDITABLE}`, [category]);
 
-export const monthsWithLockedRun = async (repo: Repository): Promise<string[]> =>
+export const monthsWithLockedRun = async (repo: Repository): Promise<Month[]> =>
   (await repo.payrollRuns.select("WHERE status = 'locked'")).map((run) => run.month);

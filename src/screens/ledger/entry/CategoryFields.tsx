@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Notice, SelectField, useNav } from '../../../components';
+import { Notice, SelectField, Stack, useNav } from '../../../components';
 import { taxPeriodsOf, taxPeriodUnitOf } from '../../../domain/ledger/entryDefaults';
 import { useT } from '../../../i18n/useT';
+import type { Category } from '../../../types/category';
 import { GENERAL_STOCK } from '../../../types/inventory';
 import { monthOf, monthText } from '../../../utils/dates';
 import { categoryOptions } from '../options';
@@ -30,23 +31,33 @@ function TaxPeriodField({ control, draft: { input, profile } }: EntryFields): Re
   );
 }
 
-/** The category, and the fields that only some categories have. */
-export function CategoryFields(fields: EntryFields): ReactElement | null {
-  const { control, draft, choices, choose } = fields;
-  const { input, profile } = draft;
+export function CategoryField({
+  control,
+  draft,
+  type,
+}: EntryFields & { type: Category['type'] }): ReactElement {
   const t = useT();
-  if (input.type !== 'income' && input.type !== 'expense') return null;
-  const treatment = profile.categories.get(input.category)?.treatment;
+  const { categories } = draft.profile;
+  const treatment = categories.get(draft.input.category)?.treatment;
+  return (
+    <SelectField
+      control={control}
+      name="category"
+      label={t('entry.category')}
+      hint={treatment && t(`lists.treatmentHints.${treatment}`)}
+      options={categoryOptions(categories, type, t, draft.input.category)}
+    />
+  );
+}
+
+/** The fields that only some categories have. */
+export function CategoryExtras(fields: EntryFields): ReactElement {
+  const { control, draft, choices, choose } = fields;
+  const { input } = draft;
+  const t = useT();
   const month = monthOf(draft.date);
   return (
     <>
-      <SelectField
-        control={control}
-        name="category"
-        label={t('entry.category')}
-        hint={treatment && t(`lists.treatmentHints.${treatment}`)}
-        options={categoryOptions(profile.categories, input.type, t, input.category)}
-      />
       {input.category === 'wages' && choices.lockedRunMonths.includes(month) && (
         <Notice
           tone="warning"
@@ -54,7 +65,7 @@ export function CategoryFields(fields: EntryFields): ReactElement | null {
           action={{ label: t('entry.netPay.use'), onPress: () => choose('category', 'net-pay') }}
         />
       )}
-      {treatment === 'stock' && (
+      {draft.kind === 'stock' && (
         <SelectField
           control={control}
           name="inventoryItemId"
@@ -81,7 +92,7 @@ export function SoldAssetField({ control, choices }: EntryFields): ReactElement 
     hint: t('entry.disposal.bought', { cost, date: acquiredOn }),
   }));
   return (
-    <>
+    <Stack>
       <SelectField control={control} name="assetId" label={t('entry.disposal.asset')} options={options} />
       {options.length === 0 && (
         <Notice
@@ -89,6 +100,6 @@ export function SoldAssetField({ control, choices }: EntryFields): ReactElement 
           action={{ label: t('entry.disposal.addAsset'), onPress: () => nav.navigate('Asset') }}
         />
       )}
-    </>
+    </Stack>
   );
 }

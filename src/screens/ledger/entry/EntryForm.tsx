@@ -8,6 +8,7 @@ import type { EntryChoices } from '../../../services/books/entryForm';
 import { countMilestone } from '../../../services/books/milestones';
 import { entryAdded } from '../../../store/ledgerFilters';
 import type { TransactionInput } from '../../../types/transaction';
+import { dayText } from '../../../utils/dates';
 import { useDeleteEntries } from '../useEntryChanges';
 import { CapexFields, DisposalFields } from './AssetFields';
 import { FiguresSummary } from './FiguresSummary';
@@ -86,6 +87,7 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
   return (
     <FormScreen
       title={t(before ? 'entry.editTitle' : 'entry.newTitle')}
+      subtitle={dayText(draft.date)}
       actions={actions}
       form={form}
       onSave={saveAndLeave}

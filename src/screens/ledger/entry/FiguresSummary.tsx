@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Amount, Row, Stack, Text } from '../../../components';
+import { figureWidth } from '../../../components/Amount';
 import { isMoneyIn, movesNoCash } from '../../../domain/ledger/categories';
 import type { Draft } from '../../../domain/ledger/entryDraft';
 import { useT } from '../../../i18n/useT';
-import { NIL_AMOUNT } from '../../../utils/money';
+import { pageWidth, space, useViewport } from '../../../theme';
+import { naira, NIL_AMOUNT } from '../../../utils/money';
 
 /** The value, VAT, WHT and cash that Save will store. */
 export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Draft }): ReactElement {
   const t = useT();
+  const { width, fontScale } = useViewport();
   const isPaid = input.paid || movesNoCash(kind);
   const [paid, unpaid] = isMoneyIn(input.type)
     ? (['cashIn', 'toCollect'] as const)
@@ -18,6 +22,11 @@ export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Dra
     ['wht', t('entry.figures.wht'), figures?.whtAmount],
     ['cash', t(`entry.figures.${isPaid ? paid : unpaid}`), figures?.cash],
   ] as const;
+  const needed = cells.reduce(
+    (sum, [, , amount]) => sum + figureWidth(naira(amount ?? NIL_AMOUNT), 'small') + space.sm,
+    0,
+  );
+  const inOneLine = needed * fontScale <= Math.min(width, pageWidth.form) - 2 * space.lg;
   return (
     <Row
       wrap
@@ -28,7 +37,7 @@ export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Dra
       aria-label={t('entry.figures.title')}
     >
       {cells.map(([name, label, amount]) => (
-        <Stack key={name} gap="none" testID={`figure-${name}`}>
+        <Stack key={name} gap="none" style={!inOneLine && styles.half} testID={`figure-${name}`}>
           <Text variant="tag" tone="muted">
             {label}
           </Text>
@@ -42,3 +51,5 @@ export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Dra
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ half: { minWidth: '45%', flexGrow: 1 } });

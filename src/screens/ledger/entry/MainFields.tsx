@@ -14,20 +14,14 @@ import {
 import { useBooks } from '../../../contexts';
 import { isMoneyIn, movesNoCash } from '../../../domain/ledger/categories';
 import type { Draft } from '../../../domain/ledger/entryDraft';
+import { takesVat } from '../../../domain/ledger/entryFigures';
 import { startYearOf, yearStartingIn } from '../../../domain/years';
 import { useT } from '../../../i18n/useT';
 import { addYearAfter } from '../../../services/books/years';
-import type { MessageKey } from '../../../types/message';
-import { TRANSACTION_TYPES } from '../../../types/transaction';
-import { CategoryFields, SoldAssetField } from './CategoryFields';
-import type { EntryFields } from './useEntryForm';
 
-function amountHintOf({ input, context, figures }: Draft): MessageKey | undefined {
-  if (input.amountIsCash) return 'entry.amountIsCash';
-  const vatStatus = figures?.vatStatus ?? (context.vatRegistered ? input.vatStatus : 'none');
-  if (vatStatus !== 'standard') return undefined;
-  return input.includesVat ? 'entry.amountWithVat' : 'entry.amountBeforeVat';
-}
+import { TRANSACTION_TYPES } from '../../../types/transaction';
+import { CategoryExtras, CategoryField, SoldAssetField } from './CategoryFields';
+import type { EntryFields } from './useEntryForm';
 
 /** A date in the year after the last one needs only that year to be added. */
 function NextYearOffer({ draft: { date, profile } }: { draft: Draft }): ReactElement | null {
@@ -46,7 +40,7 @@ export function MainFields(fields: EntryFields): ReactElement {
   const { control, draft, choices } = fields;
   const { input, kind } = draft;
   const t = useT();
-  const amountHint = amountHintOf(draft);
+  const asksAboutVat = takesVat(draft.context) && input.vatStatus === 'standard' && !input.amountIsCash;
   const parties = [
     { value: '', label: t('entry.nobody') },
     ...choices.counterparties.map(({ name }) => ({ value: name, label: name })),
@@ -60,24 +54,42 @@ export function MainFields(fields: EntryFields): ReactElement {
         hint={kind === 'capex' || kind === 'disposal' ? t(`entry.typeHints.${kind}`) : undefined}
         options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`entry.types.${value}`) }))}
       />
-      <AmountField
-        control={control}
-        name="amount"
-        label={t('entry.amount')}
-        hint={amountHint && t(amountHint)}
-        autoFocus={Platform.OS === 'web' || !draft.before}
-      />
-      {kind === 'disposal' ? <SoldAssetField {...fields} /> : <CategoryFields {...fields} />}
-      <SelectField
-        control={control}
-        name="counterparty"
-        label={t('entry.counterparty')}
-        hint={t(isMoneyIn(input.type) ? 'entry.counterpartyIn' : 'entry.counterpartyOut')}
-        optional
-        options={parties}
-        onAdd={(name) => name}
-      />
-      <TextField control={control} name="description" label={t('entry.description')} optional />
+      <Columns min={240}>
+        <AmountField
+          control={control}
+          name="amount"
+          label={t('entry.amount')}
+          hint={input.amountIsCash ? t('entry.amountIsCash') : undefined}
+          autoFocus={Platform.OS === 'web' || !draft.before}
+        />
+        {kind === 'disposal' && <SoldAssetField {...fields} />}
+        {(input.type === 'income' || input.type === 'expense') && (
+          <CategoryField {...fields} type={input.type} />
+        )}
+      </Columns>
+      {asksAboutVat && (
+        <SwitchField
+          control={control}
+          name="includesVat"
+          label={t('entry.vat.included')}
+          hint={t(input.includesVat ? 'entry.amountWithVat' : 'entry.amountBeforeVat', {
+            rate: draft.context.vatRate,
+          })}
+        />
+      )}
+      <CategoryExtras {...fields} />
+      <Columns min={240}>
+        <SelectField
+          control={control}
+          name="counterparty"
+          label={t('entry.counterparty')}
+          hint={t(isMoneyIn(input.type) ? 'entry.counterpartyIn' : 'entry.counterpartyOut')}
+          optional
+          options={parties}
+          onAdd={(name) => name}
+        />
+        <TextField control={control} name="description" label={t('entry.description')} optional />
+      </Columns>
       <Columns min={240}>
         <DateField control={control} name="date" label={t('entry.date')} hint={t('entry.dateHint')} />
         {!movesNoCash(kind) && input.paid && (

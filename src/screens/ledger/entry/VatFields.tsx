@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card, ChoiceField, Notice, SwitchField } from '../../../components';
+import { Card, ChoiceField, Notice } from '../../../components';
 import { isSale } from '../../../domain/ledger/categories';
 import { takesVat } from '../../../domain/ledger/entryFigures';
 import { useT } from '../../../i18n/useT';
@@ -23,9 +23,6 @@ export function VatFields({ control, draft }: EntryFields): ReactElement | null 
       />
       {input.vatStatus === 'standard' && (
         <>
-          {!input.amountIsCash && (
-            <SwitchField control={control} name="includesVat" label={t('entry.vat.included')} />
-          )}
           <TaxAmountField
             control={control}
             name="vatAmount"

@@ -49,7 +49,7 @@ function RateAdvice({ draft: { wht, party, input }, partySaved }: EntryFields): 
       : t('entry.wht.suggested', { rate: wht.rate, payee }),
     wht.taxId === 'doubled' && t('entry.wht.doubled', { name }),
     wht.taxId === 'wouldDouble' && t('entry.wht.wouldDouble'),
-    payeeParty?.kind === null && t('entry.wht.kindUnknown', { name }),
+    payeeParty?.kind === null && t('entry.wht.kindUnknown'),
   ];
   return (
     <>

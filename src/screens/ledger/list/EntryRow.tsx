@@ -1,23 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  ActionMenu,
-  Icon,
-  ListRow,
-  type SizedColumn,
-  SwipeRow,
-  TableRow,
-  Touchable,
-} from '../../../components';
+import { ActionMenu, Icon, type SizedColumn, TableRow, Touchable } from '../../../components';
 import { useProfile } from '../../../contexts';
-import { isMoneyIn } from '../../../domain/ledger/categories';
+
 import { lockOf } from '../../../domain/ledger/entry';
 import { settlementOf } from '../../../domain/ledger/totals';
 import { useT } from '../../../i18n/useT';
 import type { ListedEntry } from '../../../services/books/ledger';
 import { corner, TOUCH_SIZE } from '../../../theme';
-import { dayText } from '../../../utils/dates';
-import { kindNameOf, statusPillsOf, taxPillsOf, titleOf } from '../entryWords';
+import { EntryCard } from '../EntryCard';
+import { statusPillsOf, taxPillsOf, titleOf } from '../entryWords';
 import type { RowActions } from '../useRowActions';
 
 interface EntryRowProps {
@@ -55,28 +47,24 @@ export function EntryRow({ entry, columns, ticked, onToggle, rowActions }: Entry
     </Touchable>
   );
 
-  if (columns) {
-    const menu = actions.length > 0 ? <ActionMenu title={title} actions={actions} /> : <></>;
-    return <TableRow columns={columns} item={entry} onPress={press} trailing={tick || menu} />;
-  }
+  const trailing = tick || (actions.length > 0 ? <ActionMenu title={title} actions={actions} /> : <></>);
+  if (columns) return <TableRow columns={columns} item={entry} onPress={press} trailing={trailing} />;
 
-  const moneyIn = isMoneyIn(entry.type);
   const cash = settlementOf(entry);
-  const about = [dayText(entry.date), kindNameOf(entry, profile, t), entry.counterparty];
-  const card = {
-    title,
-    subtitle: about.filter((part) => part && part !== title).join(' · '),
-    amount: entry.amount,
-    signed: moneyIn,
-    amountTone: moneyIn ? ('success' as const) : undefined,
-    detail: cash === entry.amount ? undefined : t('ledger.cashOf', { cash }),
-    pills: [...statusPillsOf(entry, profile, t), ...taxPillsOf(entry, t)],
-    onPress: press,
-  };
-  return selecting ? (
-    <ListRow {...card} card trailing={tick} />
-  ) : (
-    <SwipeRow {...card} id={entry.id} actions={actions} />
+  return (
+    <EntryCard
+      entry={entry}
+      amount={entry.amount}
+      detail={
+        cash === entry.amount
+          ? undefined
+          : t(entry.paidOn === null ? 'ledger.dueOf' : 'ledger.cashOf', { cash })
+      }
+      pills={[...statusPillsOf(entry, profile, t), ...taxPillsOf(entry, t)]}
+      onPress={press}
+      swipeActions={selecting ? undefined : actions}
+      trailing={trailing}
+    />
   );
 }
 

@@ -1,22 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  HeadlineCard,
-  Row,
-  type Shortcut,
-  Shortcuts,
-  Stack,
-  StatCard,
-  StatRow,
-  Text,
-  Touchable,
-  useNav,
-} from '../../../components';
+import { Row, type Shortcut, Shortcuts, Stack, Text, Touchable, useNav } from '../../../components';
 import { useActiveYear } from '../../../contexts';
 import { isFiltered, type LedgerFilters } from '../../../domain/ledger/filters';
 import { useT } from '../../../i18n/useT';
 import type { LedgerSummary } from '../../../services/books/ledger';
 import { corner, space, TOUCH_SIZE, useViewport } from '../../../theme';
+import { TotalCards } from './TotalCards';
 
 /** From this window width all eight shortcuts fit in one row of tiles. */
 const ALL_TILES_FROM = 1160;
@@ -67,22 +57,7 @@ export function LedgerHead({
   const caption = isFiltered(filters) ? t('ledger.totals.filtered') : t('ledger.totals.ofYear', { year });
   return (
     <>
-      <StatRow>
-        <HeadlineCard
-          testID="total-income"
-          icon="arrow-down-left"
-          label={t('ledger.totals.income')}
-          amount={summary.income}
-          caption={caption}
-        />
-        <StatCard
-          testID="total-expense"
-          icon="arrow-up-right"
-          label={t('ledger.totals.expense')}
-          amount={summary.expense}
-          caption={caption}
-        />
-      </StatRow>
+      <TotalCards income={summary.income} expense={summary.expense} caption={caption} />
       <LedgerShortcuts />
     </>
   );

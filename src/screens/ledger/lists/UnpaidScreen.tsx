@@ -29,8 +29,9 @@ import {
   loadUnpaidPage,
 } from '../../../services/books/ledger';
 import { space } from '../../../theme';
-import { dateOfDay, dayText } from '../../../utils/dates';
+import { dateOfDay } from '../../../utils/dates';
 import { naira } from '../../../utils/money';
+import { EntryCard } from '../EntryCard';
 import { titleOf } from '../entryWords';
 import { useRowActions } from '../useRowActions';
 
@@ -111,12 +112,8 @@ export function UnpaidScreen(): ReactElement {
     const title = titleOf(entry, profile, t);
     const days = differenceInCalendarDays(today, dateOfDay(entry.date));
     return (
-      <ListRow
-        card
-        title={title}
-        subtitle={[dayText(entry.date), entry.description && entry.counterparty, entry.invoiceNumber]
-          .filter(Boolean)
-          .join(' · ')}
+      <EntryCard
+        entry={entry}
         amount={settlementOf(entry)}
         pills={days > 0 ? [{ label: t('lists.unpaid.age', { count: days }), tone: toneOfAge(days) }] : []}
         onPress={() => open(entry)}
