@@ -137,3 +137,5 @@ export const BLANK_EMPLOYEE: EmployeeInput = {
   earlierPaye: '',
   active: true,
 };
+
+export const wantedNetForm = z.object({ net: field.amountAboveNil });

@@ -16,7 +16,7 @@ import {
 } from '../../utils/money';
 import { sumOfAmounts } from './amounts';
 import { cashPayOf, monthlyContributions } from './contributions';
-import { oneOffPayIn, reliefsOf, yearBefore, yearTaxer } from './paye';
+import { monthShare, oneOffPayIn, reliefsOf, yearBefore, yearTaxer } from './paye';
 
 /** A slip without the names on it. */
 // prettier-ignore
@@ -77,9 +77,7 @@ function takeFromPay(
 export function grossToNet(terms: PayTerms, rules: Rules, payMonth: PayMonth): PayFigures {
   const { month, daysEmployed, extras, history } = payMonth;
   const days = daysInMonth(month);
-  const forDays = (monthly: MoneyLike): Money =>
-    daysEmployed === days ? money(monthly) : money(monthly).times(daysEmployed).div(days);
-  const line = (monthly: MoneyLike): string => toAmount(forDays(monthly));
+  const line = (monthly: MoneyLike): string => toAmount(daysEmployed === days ? monthly : money(monthly).times(daysEmployed).div(days));
 
   const monthly = monthlyContributions(terms, rules.payroll);
   const lines = {
@@ -117,7 +115,7 @@ export function grossToNet(terms: PayTerms, rules: Rules, payMonth: PayMonth): P
     working.oneOff = { earlier, taxBefore, taxAfter };
     oneOffTax = money(taxAfter).minus(taxBefore);
   }
-  const ordinary = roundToKobo(forDays(regular.tax).div(12).plus(oneOffTax));
+  const ordinary = roundToKobo(monthShare(regular.tax, payMonth).plus(oneOffTax));
 
   let due = ordinary;
   if (monthNumberOf(month) === 12) {

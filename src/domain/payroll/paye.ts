@@ -1,8 +1,8 @@
 import type { Employee, PayTerms } from '../../types/employee';
-import type { AnnualTax, PayeWorking, SlipHistory } from '../../types/payslip';
+import type { AnnualTax, PayeWorking, Payslip, SlipHistory } from '../../types/payslip';
 import type { Rules } from '../../types/rules';
-import { calendarYearOf, type Month, monthNumberOf, monthRange, shiftMonth } from '../../utils/dates';
-import { atLeastNil, type Money, NIL } from '../../utils/money';
+import { calendarYearOf, daysInMonth, type Month, monthNumberOf, monthRange, shiftMonth } from '../../utils/dates';
+import { atLeastNil, type Money, money, NIL } from '../../utils/money';
 import { sumOfAmounts } from './amounts';
 import { rentReliefOn, taxOnBands, withinMinimumWage } from '../tax/bands';
 
@@ -36,6 +36,10 @@ export const yearTaxer =
       tax: (exempt ? NIL : taxOnBands(chargeable, pit.bands)).toFixed(),
     };
   };
+
+/** A twelfth of the year's tax, for the days employed. It divides once, and last. */
+export const monthShare = (yearTax: string, { month, daysEmployed }: Pick<Payslip, 'month' | 'daysEmployed'>): Money =>
+  money(yearTax).times(daysEmployed).div(12 * daysInMonth(month));
 
 export const oneOffPayIn = (slips: readonly SlipHistory[]): string =>
   sumOfAmounts(slips.flatMap((slip) => [slip.bonus, slip.payAdjustment]));

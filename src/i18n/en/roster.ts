@@ -1,10 +1,190 @@
 export const roster = {
-  faults: {
-    earlierYear: 'Enter the year as four digits, like 2026.',
-    leftBeforeStart: 'The leaving date cannot be before the start date.',
-    payFromLocked:
-      'Pay is locked up to {{month, month}}. Choose a later month, and add any back pay as an adjustment.',
-    staffIdTaken: '{{name}} already has the staff ID {{staffId}}.',
-    gone: 'This employee is no longer on the roster.',
+  "faults": {
+    "earlierYear": "Enter the year as four digits, like 2026.",
+    "leftBeforeStart": "The leaving date cannot be before the start date.",
+    "payFromLocked": "Pay is locked up to {{month, month}}. Choose a later month, and add any back pay as an adjustment.",
+    "staffIdTaken": "{{name}} already has the staff ID {{staffId}}.",
+    "gone": "This employee is no longer on the roster."
   },
+  "employee": "Employee",
+  "add": "Add employee",
+  "search": "Search by name, staff ID or job",
+  "monthlyCost": "Monthly cost",
+  "monthlyPaye": "PAYE in it: {{amount, naira}}",
+  "headcount": "Headcount",
+  "onStaff": "on the staff",
+  "filter": {
+    "label": "Show employees",
+    "active": "Active",
+    "inactive": "Inactive",
+    "incomplete": "Incomplete"
+  },
+  "nobodyHere": "Nobody here",
+  "tryOtherFilter": "Try another filter.",
+  "empty": {
+    "title": "No employees yet",
+    "text": "Add the people you pay. The app works out their PAYE, pension and take-home pay each month."
+  },
+  "missingCount_one": "{{count}} detail missing",
+  "missingCount_other": "{{count}} details missing",
+  "standing": {
+    "starting": "Starts {{date, day}}",
+    "leaving": "Leaves {{date, day}}",
+    "left": "Left {{date, day}}",
+    "inactive": "Inactive"
+  },
+  "markActive": "Mark active",
+  "markInactive": "Mark inactive",
+  "nowActive": "{{name}} is active again.",
+  "nowInactive": "{{name}} is inactive, and is left out of runs.",
+  "deleted": "{{name}} was deleted.",
+  "remove": {
+    "allowed": {
+      "title": "Delete {{name}}?",
+      "text": "They are in no locked run. Their details, and any line of theirs in a draft, are deleted for good."
+    },
+    "blocked": {
+      "title": "{{name}} cannot be deleted",
+      "text": "They are in a locked run, so their record must stay. Mark them inactive to leave them out of every run that is not locked yet."
+    }
+  },
+  "field": {
+    "name": "Full name",
+    "staffId": "Staff ID",
+    "jobTitle": "Job title",
+    "taxId": "Tax ID",
+    "state": "State of residence",
+    "nationality": "Nationality",
+    "pensionAdministrator": "Pension administrator",
+    "pensionPin": "Pension PIN",
+    "nhfNumber": "NHF number",
+    "bankName": "Bank",
+    "bankAccount": "Account number",
+    "startedOn": "Start date",
+    "leftOn": "Leaving date",
+    "annualRent": "Rent paid a year",
+    "benefitsInKind": "Benefits in kind a month",
+    "homeLoanInterest": "Home-loan interest a year",
+    "lifePremium": "Life premium a year"
+  },
+  "form": {
+    "title": "Employee details",
+    "add": "New employee",
+    "edit": "Edit employee",
+    "saved": "{{name}} was saved.",
+    "stateHint": "Where they lived on 1 January. That state is owed their PAYE.",
+    "notKnown": "Not known",
+    "pay": "Pay each month",
+    "payFrom": "The new pay starts",
+    "payFromHint": "Locked runs never change.",
+    "nextRun": "With the next run that is not locked",
+    "deductions": "Deductions and reliefs",
+    "pensionHint": "{{rate, percent}} of basic, housing and transport. You add {{employerRate, percent}}.",
+    "nhf": "Housing fund (NHF)",
+    "nhis": "Health insurance (NHIS)",
+    "shareOf": {
+      "basic": "{{rate, percent}} of basic pay.",
+      "gross": "{{rate, percent}} of gross pay."
+    },
+    "rentHint": "For their own home. {{rate, percent}} of it is tax-free, up to {{cap, naira}}.",
+    "reliefs": "Benefits and other reliefs",
+    "reliefsSummary": "A company car or house, a home loan, life assurance",
+    "benefitsHint": "Taxed, but not paid in cash. For an asset that you own, 5% of its cost ÷ 12.",
+    "homeLoanHint": "Interest only, on a loan to build the home they live in.",
+    "lifeHint": "Paid last year, on their own or their spouse’s life.",
+    "dates": "Dates",
+    "datesHint": "A first or last month is paid by the day.",
+    "activeHint": "Off leaves them out of every run that is not locked. For a leaver, keep this on and enter the leaving date.",
+    "returns": "Details for returns and payments",
+    "returnsSummary": "Tax ID, pension PIN, NHF number, bank account",
+    "accountHint": "Ten digits. Leave it empty if you pay in cash.",
+    "netEachMonth": "Net pay a month",
+    "unreadable": "One of the amounts cannot be read yet."
+  },
+  "earlier": {
+    "title": "Pay earlier in the year",
+    "summary": "Lets December settle the year for someone first paid here after January",
+    "text": "Enter what they were paid from 1 January until their first slip in this app, by you or by another employer. If it was nothing, choose the year and leave the amounts at nil.",
+    "year": "Year of the earlier pay",
+    "gross": "Earlier gross pay",
+    "grossHint": "In total, with bonuses and benefits in kind.",
+    "contributions": "Earlier pension, NHF and NHIS",
+    "paye": "Earlier PAYE"
+  },
+  "wanted": {
+    "title": "Work back from net pay",
+    "net": "Wanted net pay",
+    "hint": "Each month. The split between basic pay and allowances is kept.",
+    "use": "Use this pay",
+    "unreachable": "No pay that can be entered leaves this much. Try a smaller amount."
+  },
+  "page": {
+    "month": "A full month",
+    "details": "Details",
+    "missing": "Missing",
+    "missingTitle": "Returns and payment lists still need",
+    "shortAccount": "A ten-digit account number",
+    "addDetails": "Add the details",
+    "slips": "Pay slips",
+    "noSlips": "Their slips and their year to date appear here once a run is locked.",
+    "yearToDate": "{{year}} to date",
+    "fromSlips_one": "From {{count}} locked slip",
+    "fromSlips_other": "From {{count}} locked slips",
+    "earlierPay": "Not counted above: earlier pay of {{gross, naira}}, with PAYE of {{paye, naira}}."
+  },
+  "history": {
+    "title": "Salary history",
+    "always": "Since they were added",
+    "from": "From {{from, month}}",
+    "until": "Up to {{until, month}}",
+    "between": "{{from, month}} to {{until, month}}"
+  },
+  "import": {
+    "title": "Import roster",
+    "intro": "Add many employees from a CSV or Excel file",
+    "tips": {
+      "needed": "The file needs the headings Staff ID, Name and Basic. The template shows the others.",
+      "monthly": "Pay is for one month. Rent, home-loan interest and life premium are for a year.",
+      "zeros": "In Excel, format ID and account columns as Text before you type, or it drops their leading zeros.",
+      "flags": "Write Yes or No under Pension, NHF and NHIS. Left empty, pension and NHF are on and NHIS is off.",
+      "allOrNothing": "You see everyone before they are added. If any row has a fault, nobody is added."
+    },
+    "pick": "Choose a file",
+    "pickAnother": "Choose another file",
+    "template": "Get the template",
+    "sheet": "Sheet",
+    "dateQuestion": "How should “{{cell}}” be read?",
+    "dayFirst": "Day first",
+    "monthFirst": "Month first",
+    "unread": "These columns are not read: {{headings}}. If one holds pay, add it into “Other allowances” and choose the file again.",
+    "unreadTitle": "Leave out these columns?",
+    "without": "Import without them",
+    "toAdd": "Employees to add",
+    "monthlyGross": "Gross pay a month",
+    "faultCount_one": "{{count}} fault, so nobody can be added yet",
+    "faultCount_other": "{{count}} faults, so nobody can be added yet",
+    "mend": "Put these right in the file, then choose it again.",
+    "place": "Row {{row}}, {{heading}}",
+    "where": "Where",
+    "cell": "In the file",
+    "why": "What to do",
+    "confirm": "Import",
+    "done_one": "{{count}} employee was added.",
+    "done_other": "{{count}} employees were added.",
+    "faults": {
+      "headings": "No row of this file has the headings Staff ID, Name and Basic. Add them, or start from the template.",
+      "nobody": "This file has headings, but no employees under them.",
+      "tooMany": "This file has more than the limit of {{limit}} employees. Split it into smaller files.",
+      "notImported": "Row {{row}} has a fault, so nobody was added. Choose the file again to see it.",
+      "amount": "Write this amount like 250,000.50, with at most two decimals.",
+      "negative": "This amount cannot be negative.",
+      "flag": "Write Yes or No.",
+      "shortened": "The spreadsheet has shortened this number. Format the column as Text and type it again.",
+      "state": "Write one of the 36 states, or FCT.",
+      "dateOrder": "Choose above whether the day or the month comes first.",
+      "gross": "Basic, housing, transport and other allowances add up to {{amount, naira}}, not this.",
+      "repeated": "Row {{row}} has the same staff ID.",
+      "extraCells": "This row has more cells than there are headings. Put quotation marks round any value with a comma in it."
+    }
+  }
 };

@@ -1,7 +1,7 @@
 import type { Employee } from '../../types/employee';
 import type { PayExtras, PayrollRun } from '../../types/payrollRun';
 import { HISTORY_FIELDS, type Payslip, type SlipHistory } from '../../types/payslip';
-import { type Month, monthAt } from '../../utils/dates';
+import { firstDayOf, lastDayOf, type Month, monthAt } from '../../utils/dates';
 import type { Repository } from './repository';
 import { queryJson } from './table';
 
@@ -48,3 +48,7 @@ export const postedAmounts = (
   repo.sql.all(
     'SELECT payrollRunId AS runId, category, amount FROM transactions WHERE payrollRunId IS NOT NULL',
   );
+
+/** Entries in a month for pay outside the payroll. */
+export const countWageEntries = (repo: Repository, month: Month): Promise<number> =>
+  repo.transactions.count("WHERE date BETWEEN ? AND ? AND category = 'wages'", [firstDayOf(month), lastDayOf(month)]);

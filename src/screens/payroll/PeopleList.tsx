@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { type Column, Stack, TableHead, TableRow, TableTotals, useListPadding, useSizedColumns } from '../../components';
+import { space, TOUCH_SIZE, useIsWide } from '../../theme';
+
+interface PeopleListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  columns: readonly Column<Item>[];
+  /** The row as a card, for where the table does not fit. */
+  card: (item: Item) => ReactElement;
+  onPress?: (item: Item) => void;
+  trailing?: (item: Item) => ReactNode;
+  header: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement;
+}
+
+const NO_ROWS: readonly never[] = [];
+const MARGINS = 2 * (space.xxl + space.sm);
+
+/** A long list under a header: a table where its columns fit, and cards elsewhere. */
+export function PeopleList<Item>(props: PeopleListProps<Item>): ReactElement {
+  const { items, keyOf, card, onPress, trailing, header, footer, empty } = props;
+  const wide = useIsWide();
+  const [room, setRoom] = useState(Infinity);
+  const columns = useSizedColumns(props.columns, wide ? items : NO_ROWS);
+  const needed = columns.reduce((sum, { box }) => sum + box.width, MARGINS + (trailing ? TOUCH_SIZE : 0));
+  const asTable = wide && needed <= room && items.length > 0;
+  const band = { columns, trailing: trailing !== undefined };
+
+  return (
+    <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={useListPadding()}
+        renderItem={({ item }) =>
+          asTable ? <TableRow columns={columns} item={item} onPress={onPress} trailing={trailing?.(item)} /> : card(item)
+        }
+        ListHeaderComponent={
+          <Stack style={!asTable && { paddingBottom: space.md }}>
+            <Stack gap="lg">{header}</Stack>
+            {asTable && <TableHead {...band} />}
+          </Stack>
+        }
+        ListEmptyComponent={empty}
+        ListFooterComponent={
+          <Stack gap="lg">
+            {asTable && columns.some(({ total }) => total !== undefined) ? <TableTotals {...band} /> : <View />}
+            {footer}
+          </Stack>
+        }
+      />
+    </View>
+  );
+}
