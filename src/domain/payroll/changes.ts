@@ -12,7 +12,13 @@ export interface PayChange {
   netChange: string;
 }
 
-const ONE_OFF_LINES = ['bonus', 'payAdjustment', 'deduction', 'afterTaxAdjustment', 'payeSettlement'] as const;
+const ONE_OFF_LINES = [
+  'bonus',
+  'payAdjustment',
+  'deduction',
+  'afterTaxAdjustment',
+  'payeSettlement',
+] as const;
 const isPartMonth = (slip: Payslip): boolean => slip.daysEmployed < daysInMonth(slip.month);
 
 function reasonsBetween(before: Payslip, after: Payslip): Message[] {
@@ -20,17 +26,21 @@ function reasonsBetween(before: Payslip, after: Payslip): Message[] {
   const [from, to] = [cashPayOf(before.monthlyPay), cashPayOf(after.monthlyPay)];
   if (from !== to) reasons.push({ key: 'payroll.change.pay', values: { from, to } });
   else if (!isSamePay(before.monthlyPay, after.monthlyPay)) reasons.push({ key: 'payroll.change.split' });
-  if (isPartMonth(after)) reasons.push({ key: 'payroll.change.partMonth', values: { count: after.daysEmployed } });
+  if (isPartMonth(after))
+    reasons.push({ key: 'payroll.change.partMonth', values: { count: after.daysEmployed } });
   else if (isPartMonth(before)) reasons.push({ key: 'payroll.change.fullMonth' });
   for (const line of ONE_OFF_LINES.filter((name) => before[name] !== after[name])) {
     const state = after[line] === NIL_AMOUNT ? 'gone' : 'now';
     reasons.push({ key: `payroll.change.${line}.${state}`, values: { amount: after[line] } });
   }
   if (reasons.length === 0 && before.net !== after.net) {
-    reasons.push({ key: before.ruleVersion === after.ruleVersion ? 'payroll.change.terms' : 'payroll.change.rules' });
+    reasons.push({
+      key: before.ruleVersion === after.ruleVersion ? 'payroll.change.terms' : 'payroll.change.rules',
+    });
   }
   // Whoever checks a run must see that money is going somewhere new.
-  if (before.employee.bankAccount !== after.employee.bankAccount) reasons.push({ key: 'payroll.change.account' });
+  if (before.employee.bankAccount !== after.employee.bankAccount)
+    reasons.push({ key: 'payroll.change.account' });
   return reasons;
 }
 

@@ -77,7 +77,8 @@ function takeFromPay(
 export function grossToNet(terms: PayTerms, rules: Rules, payMonth: PayMonth): PayFigures {
   const { month, daysEmployed, extras, history } = payMonth;
   const days = daysInMonth(month);
-  const line = (monthly: MoneyLike): string => toAmount(daysEmployed === days ? monthly : money(monthly).times(daysEmployed).div(days));
+  const line = (monthly: MoneyLike): string =>
+    toAmount(daysEmployed === days ? monthly : money(monthly).times(daysEmployed).div(days));
 
   const monthly = monthlyContributions(terms, rules.payroll);
   const lines = {

@@ -1,7 +1,14 @@
 import type { Employee, PayTerms } from '../../types/employee';
 import type { AnnualTax, PayeWorking, Payslip, SlipHistory } from '../../types/payslip';
 import type { Rules } from '../../types/rules';
-import { calendarYearOf, daysInMonth, type Month, monthNumberOf, monthRange, shiftMonth } from '../../utils/dates';
+import {
+  calendarYearOf,
+  daysInMonth,
+  type Month,
+  monthNumberOf,
+  monthRange,
+  shiftMonth,
+} from '../../utils/dates';
 import { atLeastNil, type Money, money, NIL } from '../../utils/money';
 import { sumOfAmounts } from './amounts';
 import { rentReliefOn, taxOnBands, withinMinimumWage } from '../tax/bands';
@@ -38,8 +45,13 @@ export const yearTaxer =
   };
 
 /** A twelfth of the year's tax, for the days employed. It divides once, and last. */
-export const monthShare = (yearTax: string, { month, daysEmployed }: Pick<Payslip, 'month' | 'daysEmployed'>): Money =>
-  money(yearTax).times(daysEmployed).div(12 * daysInMonth(month));
+export const monthShare = (
+  yearTax: string,
+  { month, daysEmployed }: Pick<Payslip, 'month' | 'daysEmployed'>,
+): Money =>
+  money(yearTax)
+    .times(daysEmployed)
+    .div(12 * daysInMonth(month));
 
 export const oneOffPayIn = (slips: readonly SlipHistory[]): string =>
   sumOfAmounts(slips.flatMap((slip) => [slip.bonus, slip.payAdjustment]));

@@ -50,7 +50,11 @@ export function rosterLine(employee: Employee, rules: Rules, today: Day): Roster
 }
 
 /** Keeps those in whose name, staff ID or job title every typed word is found. */
-export function searchPeople<Item>(items: readonly Item[], typed: string, personIn: (item: Item) => Person): readonly Item[] {
+export function searchPeople<Item>(
+  items: readonly Item[],
+  typed: string,
+  personIn: (item: Item) => Person,
+): readonly Item[] {
   const words = foldText(typed).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
   return items.filter((item) => {

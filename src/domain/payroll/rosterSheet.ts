@@ -1,4 +1,10 @@
-import { BLANK_EMPLOYEE, type Employee, employeeForm, type EmployeeInput, type EmployeeValues } from '../../types/employee';
+import {
+  BLANK_EMPLOYEE,
+  type Employee,
+  employeeForm,
+  type EmployeeInput,
+  type EmployeeValues,
+} from '../../types/employee';
 import { type Message, readFault, Refusal } from '../../types/message';
 import { cellAt, type Cells, columnLetters, isBlankCell, isEmptyRow, type Sheet } from '../import/cells';
 import { createDateReader, type DateOrder, provenOrder, weighDates } from '../import/dateCell';
@@ -27,7 +33,9 @@ export interface RosterReading {
 }
 
 const isEnough = (columns: Columns<RosterField>): boolean =>
-  columns.staffId !== undefined && columns.basic !== undefined && (columns.name ?? columns.surname) !== undefined;
+  columns.staffId !== undefined &&
+  columns.basic !== undefined &&
+  (columns.name ?? columns.surname) !== undefined;
 
 export const rosterHeadingsIn = (sheet: Sheet): HeadingRow<RosterField> | null =>
   findHeadings(sheet.rows, ROSTER_HEADINGS, isEnough);
@@ -41,7 +49,10 @@ function checkRow({ firstName, middleName, surname, gross, ...typed }: Typed): E
   const [first = '', ...others] = nameParts;
   const name = [first, ...others.filter((part) => !typed.name || !first.includes(part))].join(' ');
   const parsed = employeeForm.safeParse({ ...BLANK_EMPLOYEE, ...(typed as Partial<EmployeeInput>), name });
-  const faults = (parsed.error?.issues ?? []).map((issue): Fault => [issue.path[0] as RosterField, readFault(issue.message)]);
+  const faults = (parsed.error?.issues ?? []).map((issue): Fault => [
+    issue.path[0] as RosterField,
+    readFault(issue.message),
+  ]);
   // An empty cell here is more often a formula with no saved value than a wage of nil.
   if (!typed.basic) faults.push(['basic', { key: 'faults.amount.empty' }]);
   if (!typed.earlierYear && (typed.earlierGross || typed.earlierContributions || typed.earlierPaye)) {
@@ -49,14 +60,20 @@ function checkRow({ firstName, middleName, surname, gross, ...typed }: Typed): E
   }
   if (!parsed.success || faults.length > 0) return faults;
   const sum = cashPayOf(parsed.data);
-  return gross && gross !== sum ? [['gross', { key: 'roster.import.faults.gross', values: { amount: sum } }]] : parsed.data;
+  return gross && gross !== sum
+    ? [['gross', { key: 'roster.import.faults.gross', values: { amount: sum } }]]
+    : parsed.data;
 }
 
 /** The database compares staff IDs without the case of plain letters. */
 const idKey = (staffId: string): string => staffId.toLowerCase();
 
 /** Reads a sheet of employees, and lists every fault in it. Nobody is left out without one. */
-export function readRoster(sheet: Sheet, roster: readonly Employee[], chosenOrder: DateOrder | null = null): RosterReading {
+export function readRoster(
+  sheet: Sheet,
+  roster: readonly Employee[],
+  chosenOrder: DateOrder | null = null,
+): RosterReading {
   const found = rosterHeadingsIn(sheet);
   if (!found) throw new Refusal('roster.import.faults.headings');
   const { columns } = found;
@@ -65,7 +82,8 @@ export function readRoster(sheet: Sheet, roster: readonly Employee[], chosenOrde
   const isHeadingAgain = (cells: Cells): boolean =>
     at(cells, 'staffId') === at(headings, 'staffId') && at(cells, 'basic') === at(headings, 'basic');
   const isTotal = (cells: Cells): boolean => {
-    const words = [at(cells, 'staffId'), at(cells, 'name'), at(cells, 'surname')].join('') || cellAt(cells, 0);
+    const words =
+      [at(cells, 'staffId'), at(cells, 'name'), at(cells, 'surname')].join('') || cellAt(cells, 0);
     return /^(grand|sub)?totals?$/.test(headingKey(words));
   };
   const body = sheet.rows
@@ -78,16 +96,26 @@ export function readRoster(sheet: Sheet, roster: readonly Employee[], chosenOrde
   }
 
   const readDate = createDateReader();
-  const evidence = weighDates(body.flatMap(({ cells }) => [at(cells, 'startedOn'), at(cells, 'leftOn')]), readDate);
+  const evidence = weighDates(
+    body.flatMap(({ cells }) => [at(cells, 'startedOn'), at(cells, 'leftOn')]),
+    readDate,
+  );
   const proven = provenOrder(evidence);
   const readCell = createCellReader(readDate, proven ?? chosenOrder);
   const holders = new Map<string, Message>(
-    roster.map(({ name, staffId }) => [idKey(staffId), { key: 'roster.faults.staffIdTaken', values: { name, staffId } }]),
+    roster.map(({ name, staffId }) => [
+      idKey(staffId),
+      { key: 'roster.faults.staffIdTaken', values: { name, staffId } },
+    ]),
   );
   const reading: RosterReading = {
     employees: [],
     faults: [],
-    unread: unreadColumns(headings, columns, body.map(({ cells }) => cells)),
+    unread: unreadColumns(
+      headings,
+      columns,
+      body.map(({ cells }) => cells),
+    ),
     doubtfulDate: proven ? undefined : (evidence.doubtful ?? evidence.proof.dayFirst),
   };
 
@@ -108,7 +136,12 @@ export function readRoster(sheet: Sheet, roster: readonly Employee[], chosenOrde
     // An unquoted `300,000` in a CSV splits in two, and pushes every later cell into the wrong column.
     if (cells.slice(headings.length).some((cell) => cell !== '')) {
       const cell = cells.findLast((extra) => extra !== '') ?? '';
-      reading.faults.push({ row, heading: columnLetters(cells.lastIndexOf(cell)), cell, reason: { key: 'roster.import.faults.extraCells' } });
+      reading.faults.push({
+        row,
+        heading: columnLetters(cells.lastIndexOf(cell)),
+        cell,
+        reason: { key: 'roster.import.faults.extraCells' },
+      });
       continue;
     }
     const checked = checkRow(typed);
@@ -118,7 +151,12 @@ export function readRoster(sheet: Sheet, roster: readonly Employee[], chosenOrde
       reading.employees.push({ row, values: checked });
     }
     for (const [field, reason] of faults) {
-      reading.faults.push({ row, heading: at(headings, field) || ROSTER_HEADINGS[field][0], cell: at(cells, field), reason });
+      reading.faults.push({
+        row,
+        heading: at(headings, field) || ROSTER_HEADINGS[field][0],
+        cell: at(cells, field),
+        reason,
+      });
     }
   }
   return reading;
@@ -128,7 +166,8 @@ function unreadColumns(headings: Cells, columns: Columns<RosterField>, rows: rea
   const used = new Set(Object.values(columns));
   return headings.flatMap((heading, column) => {
     const isSerialNumber = /^(sn|sno|no|serial(no|number)?)$/.test(headingKey(heading));
-    const isUnread = !used.has(column) && !isSerialNumber && rows.some((cells) => !isBlankCell(cellAt(cells, column)));
+    const isUnread =
+      !used.has(column) && !isSerialNumber && rows.some((cells) => !isBlankCell(cellAt(cells, column)));
     return isUnread ? [heading || columnLetters(column)] : [];
   });
 }

@@ -10,7 +10,11 @@ import { isBelowNil } from './posting';
 type RunStatus = Pick<PayrollRun, 'month' | 'status'>;
 
 /** The month to work on next: the oldest draft, or the one after the last run, or else this one. Null if none is open. */
-export function nextRunMonth(runs: readonly RunStatus[], years: readonly FiscalYear[], today: Day): Month | null {
+export function nextRunMonth(
+  runs: readonly RunStatus[],
+  years: readonly FiscalYear[],
+  today: Day,
+): Month | null {
   const open = years.filter((year) => year.status === 'open').flatMap(monthsOfYear);
   const draft = runs.find((run) => run.status === 'draft' && open.includes(run.month));
   const last = runs.at(-1);
@@ -40,12 +44,18 @@ const SLIP_WARNINGS: [MessageKey, (slip: Payslip) => boolean][] = [
 ];
 
 /** What to know before locking a draft, since none of it can be put right in that run afterwards. */
-export function draftWarnings(month: Month, slips: readonly Payslip[], runs: readonly RunStatus[]): Message[] {
+export function draftWarnings(
+  month: Month,
+  slips: readonly Payslip[],
+  runs: readonly RunStatus[],
+): Message[] {
   return [
     ...orderWarnings(month, runs),
     ...SLIP_WARNINGS.flatMap(([key, applies]): Message[] => {
       const affected = slips.filter(applies);
-      return affected[0] ? [{ key, values: { count: affected.length, name: affected[0].employee.name } }] : [];
+      return affected[0]
+        ? [{ key, values: { count: affected.length, name: affected[0].employee.name } }]
+        : [];
     }),
   ];
 }

@@ -25,7 +25,8 @@ function withGross(terms: PayTerms, gross: bigint): PayTerms {
 /** The lowest pay that leaves the wanted net in an ordinary month, or null if none can. */
 export function termsForNet(terms: PayTerms, wantedNet: string, rules: Rules): PayTerms | null {
   const wanted = koboOf(wantedNet);
-  const netOf = (gross: bigint): bigint => koboOf(grossToNet(withGross(terms, gross), rules, ORDINARY_MONTH).net);
+  const netOf = (gross: bigint): bigint =>
+    koboOf(grossToNet(withGross(terms, gross), rules, ORDINARY_MONTH).net);
 
   // Net pay drops just above the minimum wage, so each side of that cliff is searched by itself.
   const cliff = koboOf(rules.pit.monthlyMinimumWage) - koboOf(terms.benefitsInKind);

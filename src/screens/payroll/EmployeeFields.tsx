@@ -51,10 +51,23 @@ export function ContributionFields({ control }: Fields): ReactElement {
         control={control}
         name="pensionOptIn"
         label={t('payroll.line.pension')}
-        hint={t('roster.form.pensionHint', { rate: payroll.pensionRate, employerRate: payroll.employerPensionRate })}
+        hint={t('roster.form.pensionHint', {
+          rate: payroll.pensionRate,
+          employerRate: payroll.employerPensionRate,
+        })}
       />
-      <SwitchField control={control} name="nhfOptIn" label={t('roster.form.nhf')} hint={t(`roster.form.shareOf.${payroll.nhfBase}`, { rate: payroll.nhfRate })} />
-      <SwitchField control={control} name="nhisOptIn" label={t('roster.form.nhis')} hint={t('roster.form.shareOf.basic', { rate: payroll.nhisRate })} />
+      <SwitchField
+        control={control}
+        name="nhfOptIn"
+        label={t('roster.form.nhf')}
+        hint={t(`roster.form.shareOf.${payroll.nhfBase}`, { rate: payroll.nhfRate })}
+      />
+      <SwitchField
+        control={control}
+        name="nhisOptIn"
+        label={t('roster.form.nhis')}
+        hint={t('roster.form.shareOf.basic', { rate: payroll.nhisRate })}
+      />
     </Stack>
   );
 }
@@ -74,7 +87,13 @@ export function ReturnFields({ control }: Fields): ReactElement {
       {text('pensionAdministrator')}
       {id('pensionPin')}
       {text('bankName')}
-      <TextField control={control} name="bankAccount" label={t('roster.field.bankAccount')} hint={t('roster.form.accountHint')} inputMode="numeric" />
+      <TextField
+        control={control}
+        name="bankAccount"
+        label={t('roster.field.bankAccount')}
+        hint={t('roster.form.accountHint')}
+        inputMode="numeric"
+      />
       {id('nhfNumber')}
     </Columns>
   );
@@ -82,15 +101,28 @@ export function ReturnFields({ control }: Fields): ReactElement {
 
 export function StateField({ control }: Fields): ReactElement {
   const t = useT();
-  const options = [{ value: '', label: t('roster.form.notKnown') }, ...STATES.map((value) => ({ value, label: value }))];
-  return <SelectField control={control} name="state" label={t('roster.field.state')} hint={t('roster.form.stateHint')} options={options} />;
+  const options = [
+    { value: '', label: t('roster.form.notKnown') },
+    ...STATES.map((value) => ({ value, label: value })),
+  ];
+  return (
+    <SelectField
+      control={control}
+      name="state"
+      label={t('roster.field.state')}
+      hint={t('roster.form.stateHint')}
+      options={options}
+    />
+  );
 }
 
 export function EarlierPayFields({ control }: Fields): ReactElement {
   const t = useT();
   const { years } = useProfile();
   const year = useWatch({ control, name: 'earlierYear' });
-  const offered = years.flatMap(({ startDate, endDate }) => [startDate, endDate].map((day) => String(calendarYearOf(day))));
+  const offered = years.flatMap(({ startDate, endDate }) =>
+    [startDate, endDate].map((day) => String(calendarYearOf(day))),
+  );
   return (
     <>
       <Text variant="small">{t('roster.earlier.text')}</Text>
@@ -98,13 +130,25 @@ export function EarlierPayFields({ control }: Fields): ReactElement {
         control={control}
         name="earlierYear"
         label={t('roster.earlier.year')}
-        options={[...new Set(['', ...offered, year])].map((value) => ({ value, label: value || t('roster.form.notKnown') }))}
+        options={[...new Set(['', ...offered, year])].map((value) => ({
+          value,
+          label: value || t('roster.form.notKnown'),
+        }))}
       />
       {year !== '' && (
         <>
-          <AmountField control={control} name="earlierGross" label={t('roster.earlier.gross')} hint={t('roster.earlier.grossHint')} />
+          <AmountField
+            control={control}
+            name="earlierGross"
+            label={t('roster.earlier.gross')}
+            hint={t('roster.earlier.grossHint')}
+          />
           <Columns min={HALF}>
-            <AmountField control={control} name="earlierContributions" label={t('roster.earlier.contributions')} />
+            <AmountField
+              control={control}
+              name="earlierContributions"
+              label={t('roster.earlier.contributions')}
+            />
             <AmountField control={control} name="earlierPaye" label={t('roster.earlier.paye')} />
           </Columns>
         </>

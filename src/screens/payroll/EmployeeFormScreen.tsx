@@ -1,7 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import {
-  AmountField, Card, Columns, DateField, EstimateNote, Fold, FormScreen, QueryView, Screen, type ScreenProps,
-  SwitchField, TextField, useNav, useSchemaForm,
+  AmountField,
+  Card,
+  Columns,
+  DateField,
+  EstimateNote,
+  Fold,
+  FormScreen,
+  QueryView,
+  Screen,
+  type ScreenProps,
+  SwitchField,
+  TextField,
+  useNav,
+  useSchemaForm,
 } from '../../components';
 import { useBooks, useBooksQuery, useToast } from '../../contexts';
 import { employeeInputOf } from '../../domain/payroll/employment';
@@ -9,7 +21,15 @@ import { useT } from '../../i18n/useT';
 import { saveEmployee } from '../../services/books/employees';
 import { type EmployeeToEdit, loadEmployeeToEdit } from '../../services/books/payrollViews';
 import { BLANK_EMPLOYEE, CASH_PAY_FIELDS, employeeForm, type EmployeeInput } from '../../types/employee';
-import { AS_ID, ContributionFields, EarlierPayFields, HALF, PayStartField, ReturnFields, StateField } from './EmployeeFields';
+import {
+  AS_ID,
+  ContributionFields,
+  EarlierPayFields,
+  HALF,
+  PayStartField,
+  ReturnFields,
+  StateField,
+} from './EmployeeFields';
 import { Missing } from './Missing';
 import { NetPaySummary, PayQuote, useCurrentRules, WorkBackButton } from './PayQuote';
 
@@ -33,14 +53,22 @@ function EmployeeForm({ saved, open }: { saved?: EmployeeToEdit; open?: string }
 
   const forReturns = (
     <Card>
-      <Fold title={t('roster.form.returns')} summary={t('roster.form.returnsSummary')} startOpen={open === 'details'}>
+      <Fold
+        title={t('roster.form.returns')}
+        summary={t('roster.form.returnsSummary')}
+        startOpen={open === 'details'}
+      >
         <ReturnFields control={control} />
       </Fold>
     </Card>
   );
   const earlierPay = (
     <Card>
-      <Fold title={t('roster.earlier.title')} summary={t('roster.earlier.summary')} startOpen={open === 'earlier'}>
+      <Fold
+        title={t('roster.earlier.title')}
+        summary={t('roster.earlier.summary')}
+        startOpen={open === 'earlier'}
+      >
         <EarlierPayFields control={control} />
       </Fold>
     </Card>
@@ -48,10 +76,21 @@ function EmployeeForm({ saved, open }: { saved?: EmployeeToEdit; open?: string }
 
   // Whatever the user came to fill in goes near the top.
   return (
-    <FormScreen title={t(saved ? 'roster.form.edit' : 'roster.form.add')} form={form} onSave={save} summary={<NetPaySummary form={form} />}>
+    <FormScreen
+      title={t(saved ? 'roster.form.edit' : 'roster.form.add')}
+      form={form}
+      onSave={save}
+      summary={<NetPaySummary form={form} />}
+    >
       {open === 'earlier' && earlierPay}
       <Card>
-        <TextField control={control} name="name" label={t('roster.field.name')} autoCapitalize="words" autoFocus={!saved} />
+        <TextField
+          control={control}
+          name="name"
+          label={t('roster.field.name')}
+          autoCapitalize="words"
+          autoFocus={!saved}
+        />
         <Columns min={HALF}>
           <TextField control={control} name="staffId" label={t('roster.field.staffId')} {...AS_ID} />
           <TextField control={control} name="jobTitle" label={t('roster.field.jobTitle')} optional />
@@ -77,9 +116,24 @@ function EmployeeForm({ saved, open }: { saved?: EmployeeToEdit; open?: string }
           hint={t('roster.form.rentHint', { rate: pit.rentReliefRate, cap: pit.rentReliefCap })}
         />
         <Fold title={t('roster.form.reliefs')} summary={t('roster.form.reliefsSummary')}>
-          <AmountField control={control} name="benefitsInKind" label={t('roster.field.benefitsInKind')} hint={t('roster.form.benefitsHint')} />
-          <AmountField control={control} name="homeLoanInterest" label={t('roster.field.homeLoanInterest')} hint={t('roster.form.homeLoanHint')} />
-          <AmountField control={control} name="lifePremium" label={t('roster.field.lifePremium')} hint={t('roster.form.lifeHint')} />
+          <AmountField
+            control={control}
+            name="benefitsInKind"
+            label={t('roster.field.benefitsInKind')}
+            hint={t('roster.form.benefitsHint')}
+          />
+          <AmountField
+            control={control}
+            name="homeLoanInterest"
+            label={t('roster.field.homeLoanInterest')}
+            hint={t('roster.form.homeLoanHint')}
+          />
+          <AmountField
+            control={control}
+            name="lifePremium"
+            label={t('roster.field.lifePremium')}
+            hint={t('roster.form.lifeHint')}
+          />
         </Fold>
       </Card>
       <PayQuote form={form} />
@@ -89,7 +143,14 @@ function EmployeeForm({ saved, open }: { saved?: EmployeeToEdit; open?: string }
           <DateField control={control} name="startedOn" label={t('roster.field.startedOn')} optional />
           <DateField control={control} name="leftOn" label={t('roster.field.leftOn')} optional />
         </Columns>
-        {saved && <SwitchField control={control} name="active" label={t('roster.filter.active')} hint={t('roster.form.activeHint')} />}
+        {saved && (
+          <SwitchField
+            control={control}
+            name="active"
+            label={t('roster.filter.active')}
+            hint={t('roster.form.activeHint')}
+          />
+        )}
       </Card>
       {open !== 'details' && forReturns}
       {open !== 'earlier' && earlierPay}

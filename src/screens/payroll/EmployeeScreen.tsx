@@ -1,7 +1,22 @@
 import { type ReactElement, useState } from 'react';
 import {
-  ActionMenu, Button, Card, Columns, EstimateNote, FigureRow, ListRow, Notice, Pill, QueryView, Row, Screen,
-  type ScreenProps, Segmented, Stack, Text, useNav,
+  ActionMenu,
+  Button,
+  Card,
+  Columns,
+  EstimateNote,
+  FigureRow,
+  ListRow,
+  Notice,
+  Pill,
+  QueryView,
+  Row,
+  Screen,
+  type ScreenProps,
+  Segmented,
+  Stack,
+  Text,
+  useNav,
 } from '../../components';
 import { useBooksQuery } from '../../contexts';
 import { cashPayOf } from '../../domain/payroll/contributions';
@@ -38,7 +53,16 @@ function Details({ line: { employee, missing } }: { line: RosterLine }): ReactEl
       {DETAILS.map((name) => {
         const lacking = missing.some((detail) => detail === name);
         const text = employee[name] ?? (lacking ? t('roster.page.missing') : null);
-        return text && <FigureRow key={name} label={t(`roster.field.${name}`)} text={text} tone={lacking ? 'warning' : undefined} />;
+        return (
+          text && (
+            <FigureRow
+              key={name}
+              label={t(`roster.field.${name}`)}
+              text={text}
+              tone={lacking ? 'warning' : undefined}
+            />
+          )
+        );
       })}
       {RELIEFS.filter((name) => employee[name] !== NIL_AMOUNT).map((name) => (
         <FigureRow key={name} label={t(`roster.field.${name}`)} amount={employee[name]} />
@@ -89,9 +113,19 @@ function YearToDate({ employee, slips }: { employee: Employee; slips: Payslip[] 
   return (
     <>
       {years.length > 1 && (
-        <Segmented label={t('common.year')} options={years.map((value) => ({ value, label: String(value) }))} value={year} onChange={setChosen} />
+        <Segmented
+          label={t('common.year')}
+          options={years.map((value) => ({ value, label: String(value) }))}
+          value={year}
+          onChange={setChosen}
+        />
       )}
-      <Card testID="year-to-date" title={t('roster.page.yearToDate', { year })} subtitle={t('roster.page.fromSlips', { count: inYear.length })} gap="none">
+      <Card
+        testID="year-to-date"
+        title={t('roster.page.yearToDate', { year })}
+        subtitle={t('roster.page.fromSlips', { count: inYear.length })}
+        gap="none"
+      >
         <GrossToNet pay={sumOfSlips(inYear)} fromGross />
         {earlier && <Text variant="small">{t('roster.page.earlierPay', earlier)}</Text>}
       </Card>
@@ -127,8 +161,13 @@ function Page({ line }: { line: RosterLine & { slips: Payslip[] } }): ReactEleme
         <Notice
           tone="warning"
           title={t('roster.page.missingTitle')}
-          text={missing.map((name) => t(name === 'bankAccount' ? 'roster.page.shortAccount' : `roster.field.${name}`)).join(', ')}
-          action={{ label: t('roster.page.addDetails'), onPress: () => nav.navigate('EmployeeForm', { id: employee.id, open: 'details' }) }}
+          text={missing
+            .map((name) => t(name === 'bankAccount' ? 'roster.page.shortAccount' : `roster.field.${name}`))
+            .join(', ')}
+          action={{
+            label: t('roster.page.addDetails'),
+            onPress: () => nav.navigate('EmployeeForm', { id: employee.id, open: 'details' }),
+          }}
         />
       )}
       <Columns>
@@ -162,7 +201,8 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactElement
       title={employee?.name}
       subtitle={employee && personCaption(employee)}
       actions={
-        employee && edit && (
+        employee &&
+        edit && (
           <>
             <Button kind="secondary" label={edit.label} onPress={edit.onPress} />
             <ActionMenu title={employee.name} actions={others} />
@@ -170,7 +210,9 @@ export function EmployeeScreen({ route }: ScreenProps<'Employee'>): ReactElement
         )
       }
     >
-      <QueryView query={query}>{(line) => (line ? <Page line={line} /> : <Missing title={t('roster.faults.gone')} />)}</QueryView>
+      <QueryView query={query}>
+        {(line) => (line ? <Page line={line} /> : <Missing title={t('roster.faults.gone')} />)}
+      </QueryView>
     </Screen>
   );
 }

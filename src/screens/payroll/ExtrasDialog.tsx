@@ -15,7 +15,15 @@ export interface Payee {
 const typed = (amount: string): string => (amount === NIL_AMOUNT ? '' : amount);
 
 /** One employee's bonus, after-tax deduction and adjustments in a draft. */
-export function ExtrasDialog({ view, payee, onClose }: { view: RunView; payee: Payee; onClose: () => void }): ReactElement {
+export function ExtrasDialog({
+  view,
+  payee,
+  onClose,
+}: {
+  view: RunView;
+  payee: Payee;
+  onClose: () => void;
+}): ReactElement {
   const t = useT();
   const books = useBooks();
   const saved = view.extras.find(({ employeeId }) => employeeId === payee.id) ?? NO_EXTRAS;
@@ -28,14 +36,28 @@ export function ExtrasDialog({ view, payee, onClose }: { view: RunView; payee: P
   };
   const form = useSchemaForm(extrasForm, start);
   const amount = (name: Exclude<keyof typeof start, 'note'>, signed = false): ReactElement => (
-    <AmountField control={form.control} name={name} signed={signed} label={t(`payroll.line.${name}`)} hint={t(`payroll.extras.${name}`)} />
+    <AmountField
+      control={form.control}
+      name={name}
+      signed={signed}
+      label={t(`payroll.line.${name}`)}
+      hint={t(`payroll.extras.${name}`)}
+    />
   );
   return (
-    <FormDialog title={payee.name} form={form} onSave={(values) => saveExtras(books, view.run.month, payee.id, values)} onClose={onClose}>
+    <FormDialog
+      title={payee.name}
+      form={form}
+      onSave={(values) => saveExtras(books, view.run.month, payee.id, values)}
+      onClose={onClose}
+    >
       <Text variant="small">{t('payroll.extras.text', { month: view.run.month })}</Text>
       {amount('bonus')}
       {amount('deduction')}
-      <Fold title={t('payroll.extras.correct')} startOpen={Boolean(start.payAdjustment || start.afterTaxAdjustment)}>
+      <Fold
+        title={t('payroll.extras.correct')}
+        startOpen={Boolean(start.payAdjustment || start.afterTaxAdjustment)}
+      >
         {amount('payAdjustment', true)}
         {amount('afterTaxAdjustment', true)}
       </Fold>

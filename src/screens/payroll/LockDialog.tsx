@@ -26,11 +26,21 @@ export function LockDialog({ view, onClose }: { view: RunView; onClose: () => vo
   };
 
   return (
-    <FormDialog title={t('payroll.lock.title', when)} form={form} saveLabel={t('payroll.lock.confirm')} onSave={lock} onClose={onClose}>
+    <FormDialog
+      title={t('payroll.lock.title', when)}
+      form={form}
+      saveLabel={t('payroll.lock.confirm')}
+      onSave={lock}
+      onClose={onClose}
+    >
       <Text tone="neutral">{t('payroll.lock.text', { count: slips.length })}</Text>
       <RunWarnings warnings={warnings} />
       <Card title={t('payroll.lock.posted')} gap="none">
-        <FigureRow label={t('payroll.cost')} note={t('payroll.lock.costNote', when)} amount={costToEmployer(totals)} />
+        <FigureRow
+          label={t('payroll.cost')}
+          note={t('payroll.lock.costNote', when)}
+          amount={costToEmployer(totals)}
+        />
         <FigureRow label={t('payroll.line.net')} note={t('payroll.lock.netNote')} amount={totals.net} />
       </Card>
       <SelectField
@@ -40,7 +50,9 @@ export function LockDialog({ view, onClose }: { view: RunView; onClose: () => vo
         hint={netPay === 'fromBank' ? t('payroll.lock.fromBankHint') : undefined}
         options={NET_PAY_CHOICES.map((value) => ({ value, label: t(`payroll.lock.${value}`, when) }))}
       />
-      {netPay === 'otherDay' && <DateField control={form.control} name="paidOn" label={t('payroll.lock.paidOn')} />}
+      {netPay === 'otherDay' && (
+        <DateField control={form.control} name="paidOn" label={t('payroll.lock.paidOn')} />
+      )}
       <Card title={t('payroll.lock.owed')} gap="none">
         <OwedRows totals={totals} />
       </Card>

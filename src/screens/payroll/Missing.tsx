@@ -6,6 +6,9 @@ import { useT } from '../../i18n/useT';
 export function Missing({ title }: { title: string }): ReactElement {
   const t = useT();
   const nav = useNav();
-  const action = { label: t('payroll.backToPayroll'), onPress: () => nav.popTo('Tabs', { screen: 'Payroll' }) };
+  const action = {
+    label: t('payroll.backToPayroll'),
+    onPress: () => nav.popTo('Tabs', { screen: 'Payroll' }),
+  };
   return <EmptyState icon="search" title={title} action={action} />;
 }

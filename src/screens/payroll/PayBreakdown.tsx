@@ -12,7 +12,12 @@ interface PayProps {
 function Lines({ lines, taken }: { lines: SlipLine[]; taken?: boolean }): ReactElement[] {
   const t = useT();
   return lines.map(({ id, amount }) => (
-    <FigureRow key={id} testID={`pay-${id}`} label={t(`payroll.line.${id}`)} amount={taken ? money(amount).negated() : amount} />
+    <FigureRow
+      key={id}
+      testID={`pay-${id}`}
+      label={t(`payroll.line.${id}`)}
+      amount={taken ? money(amount).negated() : amount}
+    />
   ));
 }
 
@@ -23,7 +28,12 @@ export function GrossToNet({ pay, fromGross }: PayProps & { fromGross?: boolean 
   return (
     <>
       {!fromGross && <Lines lines={earnings} />}
-      <FigureRow testID="pay-gross" kind={fromGross ? 'strong' : 'total'} label={t('payroll.line.gross')} amount={pay.gross} />
+      <FigureRow
+        testID="pay-gross"
+        kind={fromGross ? 'strong' : 'total'}
+        label={t('payroll.line.gross')}
+        amount={pay.gross}
+      />
       <Lines lines={deductions} taken />
       <FigureRow testID="pay-net" kind="total" label={t('payroll.line.net')} amount={pay.net} />
     </>

@@ -6,7 +6,13 @@ import { grossToNet, ORDINARY_MONTH } from '../../domain/payroll/grossToNet';
 import { termsForNet } from '../../domain/payroll/wantedNet';
 import { rulesOn } from '../../domain/rules/versions';
 import { useT } from '../../i18n/useT';
-import { CASH_PAY_FIELDS, type EmployeeInput, type PayTerms, payTermsForm, wantedNetForm } from '../../types/employee';
+import {
+  CASH_PAY_FIELDS,
+  type EmployeeInput,
+  type PayTerms,
+  payTermsForm,
+  wantedNetForm,
+} from '../../types/employee';
 import { Refusal } from '../../types/message';
 import type { Rules } from '../../types/rules';
 import { lastDayOf, monthOf } from '../../utils/dates';
@@ -55,7 +61,11 @@ export function PayQuote({ form }: FormProps): ReactElement {
   );
 }
 
-function WantedNetDialog({ form, terms, onClose }: FormProps & { terms: PayTerms; onClose: () => void }): ReactElement {
+function WantedNetDialog({
+  form,
+  terms,
+  onClose,
+}: FormProps & { terms: PayTerms; onClose: () => void }): ReactElement {
   const t = useT();
   const rules = useCurrentRules();
   const wanted = useSchemaForm(wantedNetForm, { net: '' });
@@ -70,8 +80,20 @@ function WantedNetDialog({ form, terms, onClose }: FormProps & { terms: PayTerms
     }
   };
   return (
-    <FormDialog title={t('roster.wanted.title')} form={wanted} saveLabel={t('roster.wanted.use')} onSave={apply} onClose={onClose}>
-      <AmountField control={wanted.control} name="net" autoFocus label={t('roster.wanted.net')} hint={t('roster.wanted.hint')} />
+    <FormDialog
+      title={t('roster.wanted.title')}
+      form={wanted}
+      saveLabel={t('roster.wanted.use')}
+      onSave={apply}
+      onClose={onClose}
+    >
+      <AmountField
+        control={wanted.control}
+        name="net"
+        autoFocus
+        label={t('roster.wanted.net')}
+        hint={t('roster.wanted.hint')}
+      />
       {found && (
         <Card gap="none">
           <GrossToNet pay={grossToNet(found, rules, ORDINARY_MONTH)} />
@@ -87,7 +109,13 @@ export function WorkBackButton({ form }: FormProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button kind="secondary" icon="corner-up-left" label={t('roster.wanted.title')} disabled={!terms} onPress={() => setOpen(true)} />
+      <Button
+        kind="secondary"
+        icon="corner-up-left"
+        label={t('roster.wanted.title')}
+        disabled={!terms}
+        onPress={() => setOpen(true)}
+      />
       {open && terms && <WantedNetDialog form={form} terms={terms} onClose={() => setOpen(false)} />}
     </>
   );

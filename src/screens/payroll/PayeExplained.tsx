@@ -11,7 +11,15 @@ import { money, type MoneyLike, NIL_AMOUNT } from '../../utils/money';
 
 const minus = (amount: MoneyLike): MoneyLike => money(amount).negated();
 
-function YearTax({ slip, year, payLabel }: { slip: Payslip; year: AnnualTax; payLabel: string }): ReactElement {
+function YearTax({
+  slip,
+  year,
+  payLabel,
+}: {
+  slip: Payslip;
+  year: AnnualTax;
+  payLabel: string;
+}): ReactElement {
   const t = useT();
   const { rentRelief, homeLoanInterest, lifePremium } = slip.working;
   const reliefs = { contributions: year.contributions, rentRelief, homeLoanInterest, lifePremium };
@@ -20,19 +28,41 @@ function YearTax({ slip, year, payLabel }: { slip: Payslip; year: AnnualTax; pay
     <Stack gap="none">
       <FigureRow label={payLabel} note={t('payroll.how.payNote')} amount={year.pay} />
       {year.exempt ? (
-        <FigureRow kind="total" label={t('payroll.how.yearTax')} note={t('payroll.how.exempt')} amount={year.tax} />
+        <FigureRow
+          kind="total"
+          label={t('payroll.how.yearTax')}
+          note={t('payroll.how.exempt')}
+          amount={year.tax}
+        />
       ) : (
         <>
           {(Object.keys(reliefs) as (keyof typeof reliefs)[])
             .filter((name) => !money(reliefs[name]).isZero())
             .map((name) => (
-              <FigureRow key={name} label={t(`payroll.how.${name}.label`)} note={t(`payroll.how.${name}.law`)} amount={minus(reliefs[name])} />
+              <FigureRow
+                key={name}
+                label={t(`payroll.how.${name}.label`)}
+                note={t(`payroll.how.${name}.law`)}
+                amount={minus(reliefs[name])}
+              />
             ))}
           <FigureRow kind="total" label={t('payroll.how.chargeable')} amount={year.chargeable} />
           {slices.map(({ income, rate, tax }, index) => (
-            <FigureRow key={index} label={t(index === 0 ? 'payroll.how.firstBand' : 'payroll.how.nextBand', { amount: income.toFixed(), rate })} amount={tax} />
+            <FigureRow
+              key={index}
+              label={t(index === 0 ? 'payroll.how.firstBand' : 'payroll.how.nextBand', {
+                amount: income.toFixed(),
+                rate,
+              })}
+              amount={tax}
+            />
           ))}
-          <FigureRow kind="total" label={t('payroll.how.yearTax')} note={t('payroll.how.bandsLaw')} amount={year.tax} />
+          <FigureRow
+            kind="total"
+            label={t('payroll.how.yearTax')}
+            note={t('payroll.how.bandsLaw')}
+            amount={year.tax}
+          />
         </>
       )}
     </Stack>
@@ -44,8 +74,16 @@ function Deducted({ slip }: { slip: Payslip }): ReactElement {
   const t = useT();
   return (
     <>
-      {slip.payeOwed !== NIL_AMOUNT && <FigureRow label={t('payroll.line.payeOwed')} amount={minus(slip.payeOwed)} />}
-      {slip.overDeducted !== NIL_AMOUNT && <FigureRow label={t('payroll.line.overDeducted')} note={t('payroll.how.notRefunded')} amount={slip.overDeducted} />}
+      {slip.payeOwed !== NIL_AMOUNT && (
+        <FigureRow label={t('payroll.line.payeOwed')} amount={minus(slip.payeOwed)} />
+      )}
+      {slip.overDeducted !== NIL_AMOUNT && (
+        <FigureRow
+          label={t('payroll.line.overDeducted')}
+          note={t('payroll.how.notRefunded')}
+          amount={slip.overDeducted}
+        />
+      )}
       <FigureRow kind="total" label={t('payroll.how.thisMonth')} amount={slip.paye} />
     </>
   );
@@ -57,7 +95,11 @@ export function PayeExplained({ slip }: { slip: Payslip }): ReactElement {
   const days = { days: slip.daysEmployed, of: daysInMonth(slip.month) };
   return (
     <>
-      <Card title={t('payroll.how.title')} subtitle={t('payroll.rulesUsed', { version: slip.ruleVersion })} gap="sm">
+      <Card
+        title={t('payroll.how.title')}
+        subtitle={t('payroll.rulesUsed', { version: slip.ruleVersion })}
+        gap="sm"
+      >
         <Stack gap="none">
           <YearTax slip={slip} year={regular} payLabel={t('payroll.how.twelveMonths')} />
           <FigureRow

@@ -1,7 +1,21 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import {
-  ActionMenu, Button, type Column, Columns, EmptyState, EstimateNote, HeadlineCard, QueryView, Screen, SearchBox,
-  Segmented, Shortcuts, StatCard, StatRow, SwipeRow, useNav,
+  ActionMenu,
+  Button,
+  type Column,
+  Columns,
+  EmptyState,
+  EstimateNote,
+  HeadlineCard,
+  QueryView,
+  Screen,
+  SearchBox,
+  Segmented,
+  Shortcuts,
+  StatCard,
+  StatRow,
+  SwipeRow,
+  useNav,
 } from '../../components';
 import { useBooksQuery } from '../../contexts';
 import { type RosterLine, searchPeople } from '../../domain/payroll/roster';
@@ -145,9 +159,18 @@ export function PayrollScreen(): ReactElement {
               icon="users"
               title={t('roster.empty.title')}
               text={t('roster.empty.text')}
-              action={{ label: t('roster.add'), icon: 'user-plus', onPress: () => nav.navigate('EmployeeForm') }}
+              action={{
+                label: t('roster.add'),
+                icon: 'user-plus',
+                onPress: () => nav.navigate('EmployeeForm'),
+              }}
             >
-              <Button kind="text" icon="upload" label={t('roster.import.title')} onPress={() => nav.navigate('RosterImport')} />
+              <Button
+                kind="text"
+                icon="upload"
+                label={t('roster.import.title')}
+                onPress={() => nav.navigate('RosterImport')}
+              />
             </EmptyState>
           )
         }

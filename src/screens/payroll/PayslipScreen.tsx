@@ -1,12 +1,25 @@
 import { type ReactElement, useState } from 'react';
 import {
-  Button, Card, Columns, EstimateNote, Notice, Pill, QueryView, Row, Screen, type ScreenProps, Stack, Text, useNav,
+  Button,
+  Card,
+  Columns,
+  EstimateNote,
+  Notice,
+  Pill,
+  QueryView,
+  Row,
+  Screen,
+  type ScreenProps,
+  Stack,
+  Text,
+  useNav,
 } from '../../components';
 import { useBooksQuery } from '../../contexts';
 import { slipRemarks } from '../../domain/payroll/slipLines';
 import { useT } from '../../i18n/useT';
 import { loadRunView, type RunView } from '../../services/books/payrollViews';
 import type { Payslip } from '../../types/payslip';
+import { SlipButton } from '../reports/PayrollExports';
 import { ExtrasDialog } from './ExtrasDialog';
 import { Missing } from './Missing';
 import { EmployerCost, GrossToNet } from './PayBreakdown';
@@ -21,7 +34,10 @@ function Slip({ view, slip }: { view: RunView; slip: Payslip }): ReactElement {
   const locked = view.run.status === 'locked';
   const remarks = slipRemarks(slip);
   const id = slip.employeeId;
-  const enterEarlierPay = { label: t('payroll.slip.enterEarlierPay'), onPress: () => nav.navigate('EmployeeForm', { id, open: 'earlier' }) };
+  const enterEarlierPay = {
+    label: t('payroll.slip.enterEarlierPay'),
+    onPress: () => nav.navigate('EmployeeForm', { id, open: 'earlier' }),
+  };
   return (
     <Columns>
       <Stack gap="lg">
@@ -43,12 +59,30 @@ function Slip({ view, slip }: { view: RunView; slip: Payslip }): ReactElement {
             action={!locked && slip.working.unsettled?.earlierPayUnknown ? enterEarlierPay : undefined}
           />
         )}
+        <SlipButton month={slip.month} employeeId={id} />
         <Columns min={160} gap="sm">
-          <Button kind="secondary" icon={locked ? 'lock' : 'edit-2'} label={t('payroll.extras.open')} disabled={locked} onPress={() => setEditing(true)} />
-          <Button kind="secondary" icon="user" label={t('payroll.slip.employee')} onPress={() => nav.navigate('Employee', { id })} />
+          <Button
+            kind="secondary"
+            icon={locked ? 'lock' : 'edit-2'}
+            label={t('payroll.extras.open')}
+            disabled={locked}
+            onPress={() => setEditing(true)}
+          />
+          <Button
+            kind="secondary"
+            icon="user"
+            label={t('payroll.slip.employee')}
+            onPress={() => nav.navigate('Employee', { id })}
+          />
         </Columns>
         {locked && <Notice icon="lock" text={t('payroll.faults.locked')} />}
-        {editing && <ExtrasDialog view={view} payee={{ id, name: slip.employee.name }} onClose={() => setEditing(false)} />}
+        {editing && (
+          <ExtrasDialog
+            view={view}
+            payee={{ id, name: slip.employee.name }}
+            onClose={() => setEditing(false)}
+          />
+        )}
       </Stack>
       <Stack gap="lg">
         <PayeExplained slip={slip} />
@@ -66,7 +100,9 @@ export function PayslipScreen({ route }: ScreenProps<'Payslip'>): ReactElement {
   return (
     <Screen title={slip?.employee.name} subtitle={slip && t('payroll.slip.subtitle', { month: slip.month })}>
       <QueryView query={query}>
-        {(view) => (view && slip ? <Slip view={view} slip={slip} /> : <Missing title={t('payroll.slip.missing')} />)}
+        {(view) =>
+          view && slip ? <Slip view={view} slip={slip} /> : <Missing title={t('payroll.slip.missing')} />
+        }
       </QueryView>
     </Screen>
   );

@@ -1,7 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { type Column, Stack, TableHead, TableRow, TableTotals, useListPadding, useSizedColumns } from '../../components';
+import {
+  type Column,
+  Stack,
+  TableHead,
+  TableRow,
+  TableTotals,
+  useListPadding,
+  useSizedColumns,
+} from '../../components';
 import { space, TOUCH_SIZE, useIsWide } from '../../theme';
 
 interface PeopleListProps<Item> {
@@ -13,7 +21,7 @@ interface PeopleListProps<Item> {
   onPress?: (item: Item) => void;
   trailing?: (item: Item) => ReactNode;
   header: ReactNode;
-  footer?: ReactNode;
+
   empty?: ReactElement;
 }
 
@@ -22,7 +30,7 @@ const MARGINS = 2 * (space.xxl + space.sm);
 
 /** A long list under a header: a table where its columns fit, and cards elsewhere. */
 export function PeopleList<Item>(props: PeopleListProps<Item>): ReactElement {
-  const { items, keyOf, card, onPress, trailing, header, footer, empty } = props;
+  const { items, keyOf, card, onPress, trailing, header, empty } = props;
   const wide = useIsWide();
   const [room, setRoom] = useState(Infinity);
   const columns = useSizedColumns(props.columns, wide ? items : NO_ROWS);
@@ -39,7 +47,11 @@ export function PeopleList<Item>(props: PeopleListProps<Item>): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useListPadding()}
         renderItem={({ item }) =>
-          asTable ? <TableRow columns={columns} item={item} onPress={onPress} trailing={trailing?.(item)} /> : card(item)
+          asTable ? (
+            <TableRow columns={columns} item={item} onPress={onPress} trailing={trailing?.(item)} />
+          ) : (
+            card(item)
+          )
         }
         ListHeaderComponent={
           <Stack style={!asTable && { paddingBottom: space.md }}>
@@ -49,10 +61,7 @@ export function PeopleList<Item>(props: PeopleListProps<Item>): ReactElement {
         }
         ListEmptyComponent={empty}
         ListFooterComponent={
-          <Stack gap="lg">
-            {asTable && columns.some(({ total }) => total !== undefined) ? <TableTotals {...band} /> : <View />}
-            {footer}
-          </Stack>
+          asTable && columns.some(({ total }) => total !== undefined) ? <TableTotals {...band} /> : null
         }
       />
     </View>

@@ -3,10 +3,17 @@ import { Pill, type PillProps, Row, Stack, Text } from '../../components';
 import type { Person } from '../../types/employee';
 
 /** The staff ID and job title, as they go under a name. */
-export const personCaption = ({ staffId, jobTitle }: Person): string => [staffId, jobTitle].filter(Boolean).join(' · ');
+export const personCaption = ({ staffId, jobTitle }: Person): string =>
+  [staffId, jobTitle].filter(Boolean).join(' · ');
 
 /** A table's first cell. */
-export function PersonCell({ person, pills = [] }: { person: Person; pills?: readonly PillProps[] }): ReactElement {
+export function PersonCell({
+  person,
+  pills = [],
+}: {
+  person: Person;
+  pills?: readonly PillProps[];
+}): ReactElement {
   return (
     <Stack gap="none" style={{ maxWidth: '100%' }}>
       <Text variant="label" numberOfLines={2}>

@@ -25,7 +25,12 @@ export function RosterImportScreen(): ReactElement {
       <Card icon="upload" title={t('roster.import.intro')}>
         <Bullets points={TIPS.map((tip) => t(`roster.import.tips.${tip}`))} />
         <Button icon="folder" label={t('roster.import.pick')} onPress={pick} />
-        <Button kind="secondary" icon="download" label={t('roster.import.template')} onPress={() => files.handOver(rosterTemplate())} />
+        <Button
+          kind="secondary"
+          icon="download"
+          label={t('roster.import.template')}
+          onPress={() => files.handOver(rosterTemplate())}
+        />
       </Card>
     </Screen>
   );

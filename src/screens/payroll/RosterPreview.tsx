@@ -1,6 +1,18 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import {
-  Button, type Column, FieldFrame, ListRow, Notice, QueryView, Row, Screen, Segmented, Select, StatCard, StatRow, useNav,
+  Button,
+  type Column,
+  FieldFrame,
+  ListRow,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  Segmented,
+  Select,
+  StatCard,
+  StatRow,
+  useNav,
 } from '../../components';
 import { useBooks, useBooksQuery, useConfirm, useDevice, useToast } from '../../contexts';
 import type { Sheet } from '../../domain/import/cells';
@@ -39,11 +51,17 @@ function FaultList({ faults, header }: { faults: RosterFault[]; header: ReactEle
         { title: t('roster.import.cell'), text: quoted },
         { title: t('roster.import.why'), text: why, grow: 5 },
       ]}
-      card={(fault) => <ListRow card title={place(fault)} subtitle={`${quoted(fault)} ${why(fault)}`.trim()} />}
+      card={(fault) => (
+        <ListRow card title={place(fault)} subtitle={`${quoted(fault)} ${why(fault)}`.trim()} />
+      )}
       header={
         <>
           {header}
-          <Notice tone="danger" title={t('roster.import.faultCount', { count: faults.length })} text={t('roster.import.mend')} />
+          <Notice
+            tone="danger"
+            title={t('roster.import.faultCount', { count: faults.length })}
+            text={t('roster.import.mend')}
+          />
         </>
       }
     />
@@ -54,9 +72,21 @@ function FoundList({ found, header }: { found: Found[]; header: ReactElement }):
   const t = useT();
   const columns = useMemo(
     (): Column<Found>[] => [
-      { title: t('roster.employee'), width: 160, grow: 4, render: ({ values }) => <PersonCell person={values} /> },
-      { title: t('roster.field.startedOn'), width: 104, text: ({ values }) => (values.startedOn ? dayText(values.startedOn) : '') },
-      ...CASH_PAY_FIELDS.map((name) => ({ title: t(`payroll.line.${name}`), amount: ({ values }: Found) => values[name] })),
+      {
+        title: t('roster.employee'),
+        width: 160,
+        grow: 4,
+        render: ({ values }) => <PersonCell person={values} />,
+      },
+      {
+        title: t('roster.field.startedOn'),
+        width: 104,
+        text: ({ values }) => (values.startedOn ? dayText(values.startedOn) : ''),
+      },
+      ...CASH_PAY_FIELDS.map((name) => ({
+        title: t(`payroll.line.${name}`),
+        amount: ({ values }: Found) => values[name],
+      })),
       { title: t('payroll.line.gross'), amount: ({ values }) => cashPayOf(values) },
     ],
     [t],
@@ -66,13 +96,18 @@ function FoundList({ found, header }: { found: Found[]; header: ReactElement }):
       items={found}
       keyOf={({ row }) => String(row)}
       columns={columns}
-      card={({ values }) => <ListRow card title={values.name} subtitle={personCaption(values)} amount={cashPayOf(values)} />}
+      card={({ values }) => (
+        <ListRow card title={values.name} subtitle={personCaption(values)} amount={cashPayOf(values)} />
+      )}
       header={
         <>
           {header}
           <StatRow>
             <StatCard label={t('roster.import.toAdd')} text={found.length.toLocaleString('en')} />
-            <StatCard label={t('roster.import.monthlyGross')} amount={sumOfAmounts(found.map(({ values }) => cashPayOf(values)))} />
+            <StatCard
+              label={t('roster.import.monthlyGross')}
+              amount={sumOfAmounts(found.map(({ values }) => cashPayOf(values)))}
+            />
           </StatRow>
         </>
       }
@@ -81,7 +116,13 @@ function FoundList({ found, header }: { found: Found[]; header: ReactElement }):
 }
 
 /** What a picked file would add, or every fault that stops it. */
-export function RosterPreview({ file, onPickAnother }: { file: RosterFile; onPickAnother: () => unknown }): ReactElement {
+export function RosterPreview({
+  file,
+  onPickAnother,
+}: {
+  file: RosterFile;
+  onPickAnother: () => unknown;
+}): ReactElement {
   const t = useT();
   const nav = useNav();
   const books = useBooks();
@@ -91,12 +132,20 @@ export function RosterPreview({ file, onPickAnother }: { file: RosterFile; onPic
   const wide = useIsWide();
   const [sheet, setSheet] = useState(file.sheets[0]);
   const [dateOrder, setDateOrder] = useState<DateOrder | null>(null);
-  const query = useBooksQuery([sheet.name, dateOrder], (opened) => previewRoster(opened, sheet, dateOrder), { once: true });
+  const query = useBooksQuery([sheet.name, dateOrder], (opened) => previewRoster(opened, sheet, dateOrder), {
+    once: true,
+  });
   const reading = query.data;
-  const unread = reading?.unread.length ? t('roster.import.unread', { headings: reading.unread.join(', ') }) : undefined;
+  const unread = reading?.unread.length
+    ? t('roster.import.unread', { headings: reading.unread.join(', ') })
+    : undefined;
 
   const add = async (): Promise<void> => {
-    const question = { title: t('roster.import.unreadTitle'), text: unread, confirmLabel: t('roster.import.without') };
+    const question = {
+      title: t('roster.import.unreadTitle'),
+      text: unread,
+      confirmLabel: t('roster.import.without'),
+    };
     if (unread && !(await confirm(question))) return;
     const count = await importRoster(books, sheet, dateOrder);
     void countMilestone(books, device);
@@ -106,7 +155,12 @@ export function RosterPreview({ file, onPickAnother }: { file: RosterFile; onPic
 
   const sheetChoice = file.sheets.length > 1 && (
     <FieldFrame label={t('roster.import.sheet')}>
-      <Select label={t('roster.import.sheet')} options={file.sheets.map((value) => ({ value, label: value.name }))} value={sheet} onChange={setSheet} />
+      <Select
+        label={t('roster.import.sheet')}
+        options={file.sheets.map((value) => ({ value, label: value.name }))}
+        value={sheet}
+        onChange={setSheet}
+      />
     </FieldFrame>
   );
   const header = (
@@ -132,14 +186,31 @@ export function RosterPreview({ file, onPickAnother }: { file: RosterFile; onPic
       subtitle={file.name}
       footer={
         <Row wrap justify="flex-end">
-          <Button kind="secondary" grow={!wide} label={t('roster.import.pickAnother')} onPress={onPickAnother} />
-          <Button grow={!wide} icon="check" label={t('roster.import.confirm')} disabled={reading?.faults.length !== 0} onPress={add} />
+          <Button
+            kind="secondary"
+            grow={!wide}
+            label={t('roster.import.pickAnother')}
+            onPress={onPickAnother}
+          />
+          <Button
+            grow={!wide}
+            icon="check"
+            label={t('roster.import.confirm')}
+            disabled={reading?.faults.length !== 0}
+            onPress={add}
+          />
         </Row>
       }
     >
       {!reading && sheetChoice}
       <QueryView query={query}>
-        {({ faults, employees }) => (faults.length > 0 ? <FaultList faults={faults} header={header} /> : <FoundList found={employees} header={header} />)}
+        {({ faults, employees }) =>
+          faults.length > 0 ? (
+            <FaultList faults={faults} header={header} />
+          ) : (
+            <FoundList found={employees} header={header} />
+          )
+        }
       </QueryView>
     </Screen>
   );

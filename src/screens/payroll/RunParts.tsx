@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Button, Card, FigureRow, Fold, Notice, Stack, Text, useNav } from '../../components';
+import { Button, Card, Columns, FigureRow, Fold, Notice, Stack, Text, useNav } from '../../components';
 import { useBooksQuery } from '../../contexts';
 import { sumOfAmounts } from '../../domain/payroll/amounts';
 import { owedFrom, type PayAmounts } from '../../domain/payroll/totals';
@@ -8,6 +8,7 @@ import { loadRunChanges } from '../../services/books/payrollViews';
 import { type Message, reasonFor } from '../../types/message';
 import type { Month } from '../../utils/dates';
 import { NIL_AMOUNT } from '../../utils/money';
+import { EmployerCost, GrossToNet } from './PayBreakdown';
 
 export function RunWarnings({ warnings }: { warnings: readonly Message[] }): ReactElement | null {
   const t = useT();
@@ -29,7 +30,29 @@ export function OwedRows({ totals }: { totals: PayAmounts }): ReactElement[] {
   const owed = { ...owedFrom(totals), nsitf: totals.nsitf, itf: totals.itf };
   return (Object.keys(owed) as (keyof typeof owed)[])
     .filter((name) => name === 'paye' || owed[name] !== NIL_AMOUNT)
-    .map((name) => <FigureRow key={name} label={t(`payroll.line.${name}`)} note={t(`payroll.owedTo.${name}`)} amount={owed[name]} />);
+    .map((name) => (
+      <FigureRow
+        key={name}
+        label={t(`payroll.line.${name}`)}
+        note={t(`payroll.owedTo.${name}`)}
+        amount={owed[name]}
+      />
+    ));
+}
+
+export function RunTotals({ totals }: { totals: PayAmounts }): ReactElement {
+  const t = useT();
+  return (
+    <Columns>
+      <Card title={t('payroll.run.totals')} gap="none" fill>
+        <GrossToNet pay={totals} />
+        <EmployerCost pay={totals} />
+      </Card>
+      <Card title={t('payroll.run.owed')} gap="none" fill>
+        <OwedRows totals={totals} />
+      </Card>
+    </Columns>
+  );
 }
 
 const CHANGES_AT_A_TIME = 30;
@@ -42,11 +65,15 @@ export function RunChanges({ month }: { month: Month }): ReactElement | null {
   if (error) return <Notice tone="danger" text={t(reasonFor(error).key, reasonFor(error).values)} />;
   if (!data) return null;
   const { since, changes } = data;
-  if (changes.length === 0) return <Notice tone="success" text={t('payroll.change.none', { month: since })} />;
+  if (changes.length === 0)
+    return <Notice tone="success" text={t('payroll.change.none', { month: since })} />;
   const amount = sumOfAmounts(changes.map((change) => change.netChange));
   return (
     <Card>
-      <Fold title={t('payroll.change.title', { month: since })} summary={t('payroll.change.summary', { count: changes.length, amount })}>
+      <Fold
+        title={t('payroll.change.title', { month: since })}
+        summary={t('payroll.change.summary', { count: changes.length, amount })}
+      >
         <Stack gap="none">
           {changes.slice(0, limit).map(({ employeeId, name, reasons, netChange }) => (
             <FigureRow
@@ -59,7 +86,11 @@ export function RunChanges({ month }: { month: Month }): ReactElement | null {
             />
           ))}
           {changes.length > limit && (
-            <Button kind="text" label={t('payroll.change.more')} onPress={() => setLimit(limit + CHANGES_AT_A_TIME)} />
+            <Button
+              kind="text"
+              label={t('payroll.change.more')}
+              onPress={() => setLimit(limit + CHANGES_AT_A_TIME)}
+            />
           )}
         </Stack>
       </Fold>

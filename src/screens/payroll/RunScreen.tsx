@@ -1,7 +1,26 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import {
-  ActionMenu, Button, Card, Columns, EmptyState, EstimateNote, HeadlineCard, IconButton, ListRow, Notice, OptionPicker,
-  Pill, QueryView, Row, type RowAction, Screen, type ScreenProps, SearchBox, SectionLabel, StatCard, StatRow, Text, useNav,
+  ActionMenu,
+  Button,
+  EmptyState,
+  EstimateNote,
+  HeadlineCard,
+  IconButton,
+  ListRow,
+  Notice,
+  OptionPicker,
+  Pill,
+  QueryView,
+  Row,
+  type RowAction,
+  Screen,
+  type ScreenProps,
+  SearchBox,
+  Segmented,
+  StatCard,
+  StatRow,
+  Text,
+  useNav,
 } from '../../components';
 import { useBooks, useBooksQuery, useConfirm } from '../../contexts';
 import { searchPeople } from '../../domain/payroll/roster';
@@ -12,16 +31,17 @@ import { loadRunView, type RunView } from '../../services/books/payrollViews';
 import { useIsWide } from '../../theme';
 import type { Payslip } from '../../types/payslip';
 import { monthText } from '../../utils/dates';
+import { RunExports } from '../reports/PayrollExports';
 import { ExtrasDialog, type Payee } from './ExtrasDialog';
 import { LockDialog } from './LockDialog';
 import { Missing } from './Missing';
-import { EmployerCost, GrossToNet } from './PayBreakdown';
 import { PeopleList } from './PeopleList';
 import { runPills, slipPills } from './pills';
 import { runColumns, stepsText } from './runColumns';
-import { OwedRows, RunChanges, RunWarnings } from './RunParts';
+import { RunChanges, RunTotals, RunWarnings } from './RunParts';
 
 const SEARCH_FROM = 8;
+const PANELS = ['table', 'totals', 'exports'] as const;
 
 function RunHead({ view: { run, slips, totals, warnings } }: { view: RunView }): ReactElement {
   const t = useT();
@@ -34,7 +54,11 @@ function RunHead({ view: { run, slips, totals, warnings } }: { view: RunView }):
         {slips[0] && <Text variant="small">{t('payroll.rulesUsed', { version: slips[0].ruleVersion })}</Text>}
       </Row>
       <StatRow>
-        <HeadlineCard label={t('payroll.line.net')} amount={totals.net} caption={t('payroll.employees', { count: slips.length })} />
+        <HeadlineCard
+          label={t('payroll.line.net')}
+          amount={totals.net}
+          caption={t('payroll.employees', { count: slips.length })}
+        />
         <StatCard label={t('payroll.line.paye')} amount={totals.paye} />
         <StatCard label={t('payroll.cost')} amount={costToEmployer(totals)} />
       </StatRow>
@@ -50,20 +74,40 @@ function RunList({ view, onEdit }: { view: RunView; onEdit: (payee: Payee) => vo
   const t = useT();
   const nav = useNav();
   const [search, setSearch] = useState('');
+  const [panel, setPanel] = useState<(typeof PANELS)[number]>('table');
   const { run, totals } = view;
   const slips = useMemo(() => searchPeople(view.slips, search, (slip) => slip.employee), [view, search]);
-  const columns = useMemo(() => runColumns(slips, slips === view.slips ? view.totals : sumOfSlips(slips), t), [slips, view, t]);
+  const columns = useMemo(
+    () => runColumns(slips, slips === view.slips ? view.totals : sumOfSlips(slips), t),
+    [slips, view, t],
+  );
   const open = ({ month, employeeId }: Payslip): void => nav.navigate('Payslip', { month, employeeId });
   const editButton =
     run.status === 'draft'
       ? ({ employeeId: id, employee: { name } }: Payslip) => (
-          <IconButton icon="edit-2" label={t('payroll.extras.openFor', { name })} onPress={() => onEdit({ id, name })} />
+          <IconButton
+            icon="edit-2"
+            label={t('payroll.extras.openFor', { name })}
+            onPress={() => onEdit({ id, name })}
+          />
         )
       : undefined;
 
+  const panels = {
+    table: (
+      <EmptyState
+        icon="users"
+        title={t('roster.nobodyHere')}
+        text={t(search ? 'common.noMatches' : 'payroll.run.nobody')}
+      />
+    ),
+    totals: <RunTotals totals={totals} />,
+    exports: <RunExports month={run.month} />,
+  };
+
   return (
     <PeopleList
-      items={slips}
+      items={panel === 'table' ? slips : []}
       keyOf={(slip) => slip.id}
       columns={columns}
       onPress={open}
@@ -83,24 +127,18 @@ function RunList({ view, onEdit }: { view: RunView; onEdit: (payee: Payee) => vo
       header={
         <>
           <RunHead view={view} />
-          <SectionLabel>{t('payroll.run.table')}</SectionLabel>
-          {view.slips.length >= SEARCH_FROM && <SearchBox label={t('roster.search')} value={search} onChange={setSearch} />}
+          <Segmented
+            label={t('payroll.run.show')}
+            options={PANELS.map((value) => ({ value, label: t(`payroll.run.panel.${value}`) }))}
+            value={panel}
+            onChange={setPanel}
+          />
+          {panel === 'table' && view.slips.length >= SEARCH_FROM && (
+            <SearchBox label={t('roster.search')} value={search} onChange={setSearch} />
+          )}
         </>
       }
-      empty={<EmptyState icon="users" title={t('roster.nobodyHere')} text={t(search ? 'common.noMatches' : 'payroll.run.nobody')} />}
-      footer={
-        view.slips.length > 0 && (
-          <Columns>
-            <Card testID="run-totals" title={t('payroll.run.totals')} gap="none" fill>
-              <GrossToNet pay={totals} />
-              <EmployerCost pay={totals} />
-            </Card>
-            <Card title={t('payroll.run.owed')} gap="none" fill>
-              <OwedRows totals={totals} />
-            </Card>
-          </Columns>
-        )
-      }
+      empty={panels[panel]}
     />
   );
 }
@@ -124,9 +162,15 @@ export function RunScreen({ route }: ScreenProps<'PayrollRun'>): ReactElement {
     await discardDraft(books, month);
     nav.goBack();
   };
-  const actions: RowAction[] = [{ label: t('payroll.run.discard'), icon: 'trash-2', danger: true, onPress: discard }];
+  const actions: RowAction[] = [
+    { label: t('payroll.run.discard'), icon: 'trash-2', danger: true, onPress: discard },
+  ];
   if (draft?.leftOut.length) {
-    actions.unshift({ label: t('payroll.run.addPayee'), icon: 'user-plus', onPress: () => setDialog('pickPayee') });
+    actions.unshift({
+      label: t('payroll.run.addPayee'),
+      icon: 'user-plus',
+      onPress: () => setDialog('pickPayee'),
+    });
   }
 
   return (
@@ -137,24 +181,38 @@ export function RunScreen({ route }: ScreenProps<'PayrollRun'>): ReactElement {
       footer={
         draft && (
           <Row justify="flex-end">
-            <Button grow={!wide} icon="lock" label={t('payroll.lock.review')} disabled={draft.slips.length === 0} onPress={() => setDialog('lock')} />
+            <Button
+              grow={!wide}
+              icon="lock"
+              label={t('payroll.lock.review')}
+              disabled={draft.slips.length === 0}
+              onPress={() => setDialog('lock')}
+            />
           </Row>
         )
       }
     >
       <QueryView query={query}>
-        {(found) => (found ? <RunList view={found} onEdit={setDialog} /> : <Missing title={t('payroll.run.missing')} />)}
+        {(found) =>
+          found ? <RunList view={found} onEdit={setDialog} /> : <Missing title={t('payroll.run.missing')} />
+        }
       </QueryView>
       {draft && dialog === 'lock' && <LockDialog view={draft} onClose={close} />}
       {draft && dialog === 'pickPayee' && (
         <OptionPicker<Payee>
           title={t('payroll.run.addPayee')}
-          options={draft.leftOut.map((employee) => ({ value: employee, label: employee.name, hint: employee.staffId }))}
+          options={draft.leftOut.map((employee) => ({
+            value: employee,
+            label: employee.name,
+            hint: employee.staffId,
+          }))}
           onPick={setDialog}
           onClose={close}
         />
       )}
-      {draft && dialog !== null && typeof dialog === 'object' && <ExtrasDialog view={draft} payee={dialog} onClose={close} />}
+      {draft && dialog !== null && typeof dialog === 'object' && (
+        <ExtrasDialog view={draft} payee={dialog} onClose={close} />
+      )}
     </Screen>
   );
 }

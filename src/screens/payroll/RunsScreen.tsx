@@ -30,7 +30,9 @@ export function RunsScreen(): ReactElement {
                   title={monthText(month)}
                   pills={run && runPills(run, t)}
                   amount={run?.cost}
-                  detail={count ? t('payroll.employees', { count }) : run ? undefined : t('payroll.status.none')}
+                  detail={
+                    count ? t('payroll.employees', { count }) : run ? undefined : t('payroll.status.none')
+                  }
                   onPress={run || isOpen ? () => void openRun(month, run !== undefined) : undefined}
                 />
               );

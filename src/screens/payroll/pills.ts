@@ -13,7 +13,10 @@ const shown = (pills: (PillProps | false)[]): PillProps[] => pills.filter((pill)
 export function rosterPills({ employee, standing, missing, onStaff }: RosterLine, t: Translate): PillProps[] {
   const date = (standing === 'starting' ? employee.startedOn : employee.leftOn) ?? '';
   return shown([
-    standing !== 'current' && { label: t(`roster.standing.${standing}`, { date }), tone: onStaff ? 'info' : 'neutral' },
+    standing !== 'current' && {
+      label: t(`roster.standing.${standing}`, { date }),
+      tone: onStaff ? 'info' : 'neutral',
+    },
     missing.length > 0 && { label: t('roster.missingCount', { count: missing.length }), tone: 'warning' },
   ]);
 }

@@ -9,7 +9,11 @@ import { RunsScreen } from './RunsScreen';
 
 export type PayrollTabParams = undefined;
 
-export const payrollTab: RouteEntry = { title: 'common.tabs.payroll', path: 'payroll', screen: () => PayrollScreen };
+export const payrollTab: RouteEntry = {
+  title: 'common.tabs.payroll',
+  path: 'payroll',
+  screen: () => PayrollScreen,
+};
 
 export type PayrollParams = {
   PayrollRuns: undefined;
@@ -24,8 +28,16 @@ export type PayrollParams = {
 export const payrollRoutes: RouteTable<PayrollParams> = {
   PayrollRuns: { title: 'payroll.runs.title', path: 'payroll/runs', screen: () => RunsScreen },
   PayrollRun: { title: 'payroll.run.title', path: 'payroll/run/:month', screen: () => RunScreen },
-  Payslip: { title: 'payroll.slip.title', path: 'payroll/slip/:month/:employeeId', screen: () => PayslipScreen },
+  Payslip: {
+    title: 'payroll.slip.title',
+    path: 'payroll/slip/:month/:employeeId',
+    screen: () => PayslipScreen,
+  },
   Employee: { title: 'roster.employee', path: 'payroll/employee/:id', screen: () => EmployeeScreen },
-  EmployeeForm: { title: 'roster.form.title', path: 'payroll/employee-form', screen: () => EmployeeFormScreen },
+  EmployeeForm: {
+    title: 'roster.form.title',
+    path: 'payroll/employee-form',
+    screen: () => EmployeeFormScreen,
+  },
   RosterImport: { title: 'roster.import.title', path: 'payroll/import', screen: () => RosterImportScreen },
 };

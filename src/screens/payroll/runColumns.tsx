@@ -17,7 +17,11 @@ const stepsOf = (t: Translate): [string, (pay: PayAmounts) => string][] => [
 ];
 
 /** The gross-to-net table. A step that is nil for everyone is left out. */
-export const runColumns = (slips: readonly Payslip[], totals: PayAmounts, t: Translate): Column<Payslip>[] => [
+export const runColumns = (
+  slips: readonly Payslip[],
+  totals: PayAmounts,
+  t: Translate,
+): Column<Payslip>[] => [
   {
     title: t('roster.employee'),
     width: 130,

@@ -35,7 +35,11 @@ export function useEmployeeActions(onDeleted?: () => void): (employee: Employee)
   }
 
   return (employee) => [
-    { label: t('common.edit'), icon: 'edit-2', onPress: () => nav.navigate('EmployeeForm', { id: employee.id }) },
+    {
+      label: t('common.edit'),
+      icon: 'edit-2',
+      onPress: () => nav.navigate('EmployeeForm', { id: employee.id }),
+    },
     employee.active
       ? { label: t('roster.markInactive'), icon: 'user-x', onPress: () => setActive(employee, false) }
       : { label: t('roster.markActive'), icon: 'user-check', onPress: () => setActive(employee, true) },

@@ -9,7 +9,13 @@ import type { PayExtras, PayrollRun } from '../../types/payrollRun';
 import type { Payslip } from '../../types/payslip';
 import { lastDayOf, type Month, monthOf } from '../../utils/dates';
 import { NIL_AMOUNT } from '../../utils/money';
-import { countWageEntries, extrasOfRun, lastPaidMonth, postedAmounts, slipsFor } from '../database/payrollQueries';
+import {
+  countWageEntries,
+  extrasOfRun,
+  lastPaidMonth,
+  postedAmounts,
+  slipsFor,
+} from '../database/payrollQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { rosterIn } from './employees';
@@ -18,7 +24,11 @@ import { profileIn } from './profile';
 
 /** What each payroll screen reads, in one call. */
 
-async function rosterLinesOf(repo: Repository, books: Books, employees: readonly Employee[]): Promise<RosterLine[]> {
+async function rosterLinesOf(
+  repo: Repository,
+  books: Books,
+  employees: readonly Employee[],
+): Promise<RosterLine[]> {
   const today = books.today();
   const { rules } = rulesOn((await profileIn(repo)).ruleVersions, lastDayOf(monthOf(today)));
   return employees.map((employee) => rosterLine(employee, rules, today));
@@ -44,7 +54,10 @@ export const loadPayrollHome = (books: Books): Promise<PayrollHome> =>
   });
 
 /** Null once the employee is deleted. The slips are the locked ones, oldest first. */
-export const loadEmployeePage = (books: Books, id: string): Promise<(RosterLine & { slips: Payslip[] }) | null> =>
+export const loadEmployeePage = (
+  books: Books,
+  id: string,
+): Promise<(RosterLine & { slips: Payslip[] }) | null> =>
   books.read(async (repo) => {
     const employee = await repo.employees.get(id);
     const [line] = await rosterLinesOf(repo, books, employee ? [employee] : []);
@@ -68,7 +81,10 @@ export const loadRunCosts = (books: Books): Promise<(PayrollRun & { cost: string
     const costs = (await postedAmounts(repo)).filter(({ category }) => category === 'payroll');
     return (await repo.payrollRuns.all()).map((run) => ({
       ...run,
-      cost: run.status === 'locked' ? (costs.find(({ runId }) => runId === run.id)?.amount ?? NIL_AMOUNT) : undefined,
+      cost:
+        run.status === 'locked'
+          ? (costs.find(({ runId }) => runId === run.id)?.amount ?? NIL_AMOUNT)
+          : undefined,
     }));
   });
 
@@ -101,9 +117,16 @@ export const loadRunView = (books: Books, month: Month): Promise<RunView | null>
   });
 
 /** How a run differs from the last one locked before it. Null if there is none. */
-export const loadRunChanges = (books: Books, month: Month): Promise<{ since: Month; changes: PayChange[] } | null> =>
+export const loadRunChanges = (
+  books: Books,
+  month: Month,
+): Promise<{ since: Month; changes: PayChange[] } | null> =>
   books.read(async (repo) => {
-    const last = (await repo.payrollRuns.all()).findLast((run) => run.month < month && run.status === 'locked');
+    const last = (await repo.payrollRuns.all()).findLast(
+      (run) => run.month < month && run.status === 'locked',
+    );
     const [before, after] = [last && (await runSlipsIn(repo, last.month)), await runSlipsIn(repo, month)];
-    return before && after ? { since: before.run.month, changes: changesBetween(before.slips, after.slips) } : null;
+    return before && after
+      ? { since: before.run.month, changes: changesBetween(before.slips, after.slips) }
+      : null;
   });

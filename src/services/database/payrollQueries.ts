@@ -51,4 +51,7 @@ export const postedAmounts = (
 
 /** Entries in a month for pay outside the payroll. */
 export const countWageEntries = (repo: Repository, month: Month): Promise<number> =>
-  repo.transactions.count("WHERE date BETWEEN ? AND ? AND category = 'wages'", [firstDayOf(month), lastDayOf(month)]);
+  repo.transactions.count("WHERE date BETWEEN ? AND ? AND category = 'wages'", [
+    firstDayOf(month),
+    lastDayOf(month),
+  ]);

@@ -16,8 +16,11 @@ export async function rosterSheetsIn(bytes: Uint8Array): Promise<[Sheet, ...Shee
   return [first, ...others];
 }
 
-export const previewRoster = (books: Books, sheet: Sheet, dateOrder: DateOrder | null): Promise<RosterReading> =>
-  books.read(async (repo) => readRoster(sheet, await rosterIn(repo), dateOrder));
+export const previewRoster = (
+  books: Books,
+  sheet: Sheet,
+  dateOrder: DateOrder | null,
+): Promise<RosterReading> => books.read(async (repo) => readRoster(sheet, await rosterIn(repo), dateOrder));
 
 /** Adds everyone in the sheet, or nobody if any row has a fault. Returns how many were added. */
 export const importRoster = (books: Books, sheet: Sheet, dateOrder: DateOrder | null): Promise<number> =>
