@@ -1,3 +1,7 @@
+import { nodeHasher } from '../../scripts/books/nodeHasher';
+import { createBackup } from '../../src/services/backup/createBackup';
+import { inspectBackup } from '../../src/services/backup/inspectBackup';
+import { restoreBackup } from '../../src/services/backup/restore';
 import { deleteAsset, saveAsset } from '../../src/services/books/assets';
 import type { Books } from '../../src/services/books/books';
 import { saveProfile } from '../../src/services/books/company';
@@ -110,6 +114,16 @@ describe('a closed year', () => {
     await saveProfile(books, { ...TEST_COMPANY, entityType: 'individual', businessStartedOn: '2026-03-01' });
     expect((await loadTaxPosition(books)).years[0]).toEqual(frozen);
     expect(await figure(books, 'cit/2026/tax')).toBe('59400000.00');
+  });
+
+  it('survives backup and restore, still closed', async () => {
+    const { books, frozen } = await closedBooks();
+    const { bytes } = await createBackup(books, nodeHasher);
+    const { books: other } = await emptyBooks();
+    await restoreBackup(other, await inspectBackup(other, nodeHasher, bytes));
+    expect(await yearsOf(other)).toEqual(await yearsOf(books));
+    expect((await loadTaxPosition(other)).years[0]).toEqual(frozen);
+    await expect(deleteAsset(other, 'van')).rejects.toThrow('faults.year.locked');
   });
 
   it('is guarded by the database itself', async () => {

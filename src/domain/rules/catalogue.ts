@@ -1,7 +1,8 @@
 import { SECTORS } from '../../types/company';
 import type { MessageKey, Translate } from '../../types/message';
 import { type Rules, WHT_KINDS, WHT_PAYEES } from '../../types/rules';
-import { assetClassName } from '../assets';
+import { assetClassName, isBuiltInClass } from '../assets';
+import { DEFAULT_RULES } from './defaults';
 import * as kinds from './valueKinds';
 
 /** Every editable value of the rules, described once, with where the law gives it. The screens are drawn from this. */
@@ -164,11 +165,16 @@ const sectorSettings = (): RuleSetting[] =>
     },
   }));
 
-export const assetClassSetting = (id: string): RuleSetting => ({
+const CLASS_TABLE = `${NTA}, First Schedule, Part I, Table I`;
+
+const assetClassSetting = (id: string): RuleSetting => ({
   id: `assets/${id}`,
   kind: rate,
   label: (t) => assetClassName(id, t),
-  source: `${NTA}, First Schedule, Part I, Table I`,
+  source:
+    isBuiltInClass(id) && DEFAULT_RULES.assetClasses[id] !== '0'
+      ? CLASS_TABLE
+      : `Not listed in the ${CLASS_TABLE}`,
   ...propertyOf((rules) => rules.assetClasses, id),
 });
 

@@ -23,7 +23,7 @@ export const rules = {
   effect: {
     from: 'In force from',
     hint: 'The values below are those in force on this date. Choose a later date if the law changed part-way.',
-    years: 'Yearly taxes are worked out afresh for {{years}}, and for later years.',
+    years: 'Yearly taxes are worked out afresh for {{years}} and later.',
     noYears: 'No year in your books is affected yet.',
     entries: 'New entries and draft payroll runs dated from {{from, day}} use the new values.',
     kept: 'Saved entries keep their VAT and WHT. Locked runs and closed years do not change.',
@@ -59,7 +59,7 @@ export const rules = {
     },
     sectors: {
       title: 'Sector rules',
-      summary: 'Exempt income and special rates',
+      summary: 'Exempt income and special rates for companies and NGOs',
     },
     assets: {
       title: 'Capital allowances',

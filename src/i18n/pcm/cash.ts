@@ -15,7 +15,8 @@ export const cash: typeof english = {
   noCashLeft: 'Cash don finish.',
   burn: 'Wetin you dey burn every month',
   surplus: 'Wetin dey remain every month',
-  burnText: 'From {{from, day}} reach {{to, day}}. We no count capital, loan wey you collect and transfer.',
+  burnText:
+    'Average from {{from, day}} reach {{to, day}}. We no count capital, loan wey you collect and transfer.',
   held: 'Tax wey you hold for others',
   heldText:
     'VAT, WHT and payroll deduction wey you never pay. If you comot am, na {{amount, naira}} you get.',
@@ -31,7 +32,8 @@ export const cash: typeof english = {
   inflow: 'Money wey enter',
   outflow: 'Money wey comot',
   closing: 'Balance',
-  inAndOut: '{{inflow, naira}} enter, {{outflow, naira}} comot',
+  in: '{{amount, naira}} enter',
+  out: '{{amount, naira}} comot',
   emptyTitle: 'Money never move',
   emptyText: 'Ledger entry wey don pay go show here, month by month.',
   addEntry: 'Add transaction',

@@ -61,7 +61,7 @@ export const rules: typeof english = {
     },
     sectors: {
       title: 'Rules for each sector',
-      summary: 'Income wey no dey pay tax, and special rate',
+      summary: 'Income wey no dey pay tax, and special rate, for company and NGO',
     },
     assets: {
       title: 'Capital allowance',

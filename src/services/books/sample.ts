@@ -138,10 +138,10 @@ async function addAssets(books: Books, first: Month, last: Month): Promise<void>
     {
       type: 'capex',
       date: on(shiftMonth(last, -2)),
-      description: 'Refrigerated truck',
+      description: 'Refrigerated truck, second-hand',
+      vatStatus: 'none',
       amount: '14500000',
       assetClass: 'vehicle',
-      counterparty: dealer,
     },
   ] as const;
   for (const deal of deals.filter(({ date }) => date > first && date <= books.today())) {

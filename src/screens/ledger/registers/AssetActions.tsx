@@ -10,10 +10,11 @@ interface AssetActionsProps {
   asset: Asset;
   /** A closed year holds it. */
   locked: boolean;
+  onDeleted: () => void;
 }
 
 /** A saved asset's purchase and sale, which are both ledger entries, and its deletion. */
-export function AssetActions({ asset, locked }: AssetActionsProps): ReactElement {
+export function AssetActions({ asset, locked, onDeleted }: AssetActionsProps): ReactElement {
   const t = useT();
   const nav = useNav();
   const books = useBooks();
@@ -36,7 +37,7 @@ export function AssetActions({ asset, locked }: AssetActionsProps): ReactElement
     if (!agreed) return;
     await deleteAsset(books, id);
     toast(t('assets.form.deleted'));
-    nav.goBack();
+    onDeleted();
   };
 
   return (

@@ -54,7 +54,12 @@ const BLANK: AssetInput = {
   yearsClaimed: '0',
 };
 
-function AssetForm({ asset, sources, sourceId }: AssetChoices & { sourceId?: string }): ReactElement {
+interface AssetFormProps extends AssetChoices {
+  sourceId?: string;
+  onDeleted: () => void;
+}
+
+function AssetForm({ asset, sources, sourceId, onDeleted }: AssetFormProps): ReactElement {
   const t = useT();
   const nav = useNav();
   const books = useBooks();
@@ -158,7 +163,7 @@ function AssetForm({ asset, sources, sourceId }: AssetChoices & { sourceId?: str
           />
         </Card>
       )}
-      {asset && <AssetActions asset={asset} locked={locked} />}
+      {asset && <AssetActions asset={asset} locked={locked} onDeleted={onDeleted} />}
     </FormScreen>
   );
 }
@@ -170,8 +175,16 @@ export function AssetScreen({ route }: ScreenProps<'Asset'>): ReactElement {
     loadAssetChoices(books, { id, sourceTransactionId }),
   );
   const { data } = query;
-  if (data && !query.isPlaceholderData && (id === undefined || data.asset)) {
-    return <AssetForm {...data} sourceId={sourceTransactionId} />;
+
+  // The form is taken away before leaving, so that nobody is asked about unsaved changes to a deleted asset.
+  const nav = useNav();
+  const [deleted, setDeleted] = useState(false);
+  useEffect(() => {
+    if (deleted) nav.goBack();
+  }, [deleted, nav]);
+
+  if (data && !deleted && !query.isPlaceholderData && (id === undefined || data.asset)) {
+    return <AssetForm {...data} sourceId={sourceTransactionId} onDeleted={() => setDeleted(true)} />;
   }
   return (
     <Screen width="form">

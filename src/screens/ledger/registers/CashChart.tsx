@@ -43,7 +43,7 @@ export function CashChart({ months }: { months: readonly CashMonth[] }): ReactEl
   const t = useT();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const colors = { inflow: palette.primary, outflow: palette.warning.text };
+  const colors = { inflow: palette.primary, outflow: palette.outline };
   const top = axisTop(
     months.flatMap(({ inflow, outflow }) => [inflow, outflow]).reduce((a, b) => (a > b ? a : b), 0n),
   );

@@ -71,7 +71,10 @@ function MonthTable({ months }: { months: readonly CashMonth[] }): ReactElement 
         <ListRow
           key={month}
           title={monthText(month)}
-          subtitle={t('cash.inAndOut', { inflow: amountOfKobo(inflow), outflow: amountOfKobo(outflow) })}
+          subtitle={[
+            t('cash.in', { amount: amountOfKobo(inflow) }),
+            t('cash.out', { amount: amountOfKobo(outflow) }),
+          ].join('\n')}
           amount={amountOfKobo(closing)}
           detail={t('cash.closing')}
         />

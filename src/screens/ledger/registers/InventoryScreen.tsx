@@ -5,7 +5,6 @@ import {
   Button,
   Card,
   type Column,
-  Columns,
   FigureRow,
   HeadlineCard,
   Notice,
@@ -15,6 +14,8 @@ import {
   Row,
   Screen,
   Stack,
+  StatCard,
+  StatRow,
   TableHead,
   TableRow,
   Text,
@@ -44,7 +45,7 @@ function Summary({ inventory: { year, rows, totals } }: { inventory: Inventory }
   const uncounted = rows.filter((row) => row.needsCount).length;
   return (
     <Stack gap="lg" style={styles.summary}>
-      <Columns gap="md">
+      <StatRow>
         <HeadlineCard
           label={t('assets.stock.cogs')}
           icon="package"
@@ -52,17 +53,15 @@ function Summary({ inventory: { year, rows, totals } }: { inventory: Inventory }
           caption={t('assets.stock.formula')}
           testID="cogs"
         />
-        <Card gap="none">
-          {STEPS.map((step) => (
-            <FigureRow
-              key={step}
-              label={t(`assets.stock.${step}`)}
-              amount={totals[step]}
-              testID={`stock-${step}`}
-            />
-          ))}
-        </Card>
-      </Columns>
+        {STEPS.map((step) => (
+          <StatCard
+            key={step}
+            label={t(`assets.stock.${step}`)}
+            amount={totals[step]}
+            testID={`stock-${step}`}
+          />
+        ))}
+      </StatRow>
       {year.status === 'closed' ? (
         <Notice icon="lock" text={t('assets.stock.closed', { year: year.label })} />
       ) : (

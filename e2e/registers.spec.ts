@@ -1,0 +1,91 @@
+import {
+  button,
+  choose,
+  completeFirstRun,
+  expect,
+  expectAccessible,
+  fill,
+  fillFields,
+  openTab,
+  pick,
+  press,
+  test,
+  text,
+} from './support';
+
+for (const width of [390, 1280]) {
+  test.describe(`at ${width} px`, () => {
+    test.use({ computer: { width } });
+
+    test('the registers, years and rules are accessible with the sample books', async ({ page }) => {
+      test.slow();
+      await press(page, 'Try sample books');
+      await expect(page.getByRole('tab', { name: 'Ledger' })).toBeVisible();
+      const screens = {
+        'cash-flow': 'Month by month',
+        'asset-register': 'Cold room',
+        asset: 'Source transaction',
+        inventory: 'Bottled drinks',
+        years: 'Close 2026',
+        'years/2026/close': 'Carried into the next year',
+        rules: 'Restore defaults',
+        'rules/pit': 'Income bands',
+        'rules/sectors': 'Income that is exempt',
+        'rules/wht': 'Royalty',
+        'rule-history': 'The default rules',
+      };
+      for (const [path, words] of Object.entries(screens)) {
+        await page.goto(`/${path}`);
+        await expect(text(page, words)).toBeVisible();
+        await expectAccessible(page);
+      }
+    });
+  });
+}
+
+test('acceptance 11: cash flow says “Cash positive” when income exceeds expenses', async ({ page }) => {
+  await completeFirstRun(page);
+  await press(page, 'Add transaction');
+  await pick(page, 'Income');
+  await fill(page, 'Amount', '500,000');
+  await press(page, 'Save');
+  await press(page, 'Add transaction');
+  await pick(page, 'Expense');
+  await choose(page, 'Category', /^Rent/);
+  await fill(page, 'Amount', '200,000');
+  await press(page, 'Save');
+
+  await press(page, 'Cash flow');
+  await expect(page.getByTestId('runway')).toContainText('Cash positive');
+  await expect(page.getByTestId('balance')).toContainText('₦300,000.00');
+  await expect(page.getByRole('img', { name: /^Bar chart/ }).locator('svg')).toBeVisible();
+});
+
+test('a closed year is still closed after a restart, and the next opens with its stock', async ({
+  page,
+  desktop,
+}) => {
+  await completeFirstRun(page);
+  await press(page, 'Inventory');
+  await press(page, /^Year: /);
+  await pick(page, /^2026/);
+  await press(page, 'Add item');
+  await fillFields(page, { 'Item name': 'Rice', 'Opening stock': '7,000,000', 'Closing stock': '5,000,000' });
+  await press(page, 'Save');
+  await expect(page.getByTestId('cogs')).toContainText('₦2,000,000.00');
+
+  await openTab(page, 'Settings');
+  await press(page, /^Fiscal years/);
+  await press(page, 'Close 2026');
+  await expect(text(page, 'Before you close')).toBeVisible();
+  await press(page, 'Close 2026');
+  await press(page, 'Close the year');
+  await expect(button(page, 'Reopen 2026')).toBeVisible();
+
+  page = await desktop.restart();
+  await press(page, 'Inventory');
+  await expect(text(page, '2026 is closed')).toBeVisible();
+  await press(page, /^Year: /);
+  await pick(page, /^2027/);
+  await expect(page.getByTestId('stock-opening')).toContainText('₦5,000,000.00');
+});
