@@ -4,6 +4,7 @@ import { failureText } from './books/failure';
 const VERBS: Record<string, () => Promise<{ run(args: string[]): Promise<void> }>> = {
   check: () => import('./books/check'),
   reports: () => import('./books/reports'),
+  statement: () => import('./books/statement'),
 };
 
 async function main([verb = '', ...args]: string[]): Promise<void> {

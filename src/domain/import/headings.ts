@@ -1,7 +1,10 @@
 import { type Cells, plainText } from './cells';
 
-/** The headings that each field may have, the surest first. Case, spaces, punctuation and a currency do not count. */
-export type Synonyms<Field extends string> = Record<Field, readonly string[]>;
+/**
+ * The headings that each field may have, the surest first. Case, spaces, punctuation and a currency do not count,
+ * and a pattern is tried on what `headingKey` leaves.
+ */
+export type Synonyms<Field extends string> = Record<Field, readonly (string | RegExp)[]>;
 export type Columns<Field extends string> = Partial<Record<Field, number>>;
 
 export interface HeadingRow<Field extends string> {
@@ -25,9 +28,11 @@ export const headingKey = (cell: string): string =>
 /** Gives each field the column with its surest heading. A column serves one field, the first listed. */
 export function matchHeadings<Field extends string>(cells: Cells, synonyms: Synonyms<Field>): Columns<Field> {
   const keys = cells.map(headingKey);
+  const columnNamed = (name: string | RegExp): number =>
+    typeof name === 'string' ? keys.indexOf(headingKey(name)) : keys.findIndex((key) => name.test(key));
   const columns: Columns<Field> = {};
   for (const field of Object.keys(synonyms) as Field[]) {
-    const column = synonyms[field].map((name) => keys.indexOf(headingKey(name))).find((at) => at >= 0);
+    const column = synonyms[field].map(columnNamed).find((at) => at >= 0);
     if (column === undefined) continue;
     columns[field] = column;
     keys[column] = '';

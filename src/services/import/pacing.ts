@@ -1,5 +1,7 @@
-/** The user stopped a long job. Nothing was stored, and there is nothing to report. */
-export class Cancelled extends Error {}
+import { Declined } from '../books/books';
+
+/** The user stopped a long job. */
+export class Cancelled extends Declined {}
 
 export interface Watcher {
   /** From 0 to 1. */
@@ -10,6 +12,8 @@ export interface Watcher {
 /** Called between pieces of a long job. It lets the screen draw now and then, and throws `Cancelled` when asked to stop. */
 export type Pace = (done: number) => Promise<void>;
 
+/** How many rows a loop takes between calls to its `Pace`. */
+export const ROWS_EACH_STEP = 2000;
 const WORK_BETWEEN_FRAMES_MS = 80;
 
 export function createPace({ onProgress, signal }: Watcher = {}): Pace {

@@ -2,8 +2,6 @@ import { isEmptyRow, type Sheet } from '../../domain/import/cells';
 import { Refusal } from '../../types/message';
 import { TABLE_FILES, tooManyBytes } from './limits';
 import { createPace, type Pace } from './pacing';
-import { readCsv } from './readCsv';
-import { readWorkbook } from './readWorkbook';
 
 const HEAD_LENGTH = 1024;
 const OFFICE_CONTAINER = '\xD0\xCF\x11\xE0';
@@ -20,7 +18,7 @@ function isLocked(bytes: Uint8Array): boolean {
 
 async function sheetsIn(bytes: Uint8Array, pace: Pace): Promise<Sheet[]> {
   const head = String.fromCharCode(...bytes.subarray(0, HEAD_LENGTH));
-  if (head.startsWith('PK\x03\x04')) return readWorkbook(bytes, pace);
+  if (head.startsWith('PK\x03\x04')) return (await import('./readWorkbook')).readWorkbook(bytes, pace);
   if (/^\W*%PDF-/.test(head)) throw new Refusal('importing.file.pdf');
   if (head.startsWith(OFFICE_CONTAINER)) {
     throw new Refusal(isLocked(bytes) ? 'importing.file.password' : 'importing.file.oldExcel');
@@ -31,7 +29,7 @@ async function sheetsIn(bytes: Uint8Array, pace: Pace): Promise<Sheet[]> {
   if (head.split('\0').length > head.length / 8 + 1 || /^(\x89PNG|\xFF\xD8)/.test(head)) {
     throw new Refusal('importing.file.notText');
   }
-  return [readCsv(new TextDecoder().decode(bytes))];
+  return [(await import('./readCsv')).readCsv(new TextDecoder().decode(bytes))];
 }
 
 /** Reads a CSV or XLSX file, judged by its content, into the sheets that hold anything. Other files are refused by name. */
