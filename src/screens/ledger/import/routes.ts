@@ -1,10 +1,10 @@
 import type { RouteTable } from '../../../components';
-import { Screen } from '../../../components';
+import { ImportScreen } from './ImportScreen';
 
 export type ImportParams = {
   ImportStatement: undefined;
 };
 
 export const importRoutes: RouteTable<ImportParams> = {
-  ImportStatement: { title: 'common.appName', path: 'import', screen: () => Screen },
+  ImportStatement: { title: 'importing.title', path: 'import', screen: () => ImportScreen },
 };
