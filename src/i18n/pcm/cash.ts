@@ -18,8 +18,8 @@ export const cash: typeof english = {
   burnText:
     'Average from {{from, day}} reach {{to, day}}. We no count capital, loan wey you collect and transfer.',
   held: 'Tax wey you hold for others',
-  heldText:
-    'VAT, WHT and payroll deduction wey you never pay. If you comot am, na {{amount, naira}} you get.',
+  heldText: 'VAT, WHT and payroll deduction wey you never pay.',
+  ownCash: 'If you comot am, na {{amount, naira}} you get.',
   openingMissing: 'You never put the cash wey you start with, so balance start from zero.',
   enterOpening: 'Put opening balance',
   paidLater_one: '{{count}} entry get payment date wey never reach, so we never count am.',
@@ -32,8 +32,6 @@ export const cash: typeof english = {
   inflow: 'Money wey enter',
   outflow: 'Money wey comot',
   closing: 'Balance',
-  in: '{{amount, naira}} enter',
-  out: '{{amount, naira}} comot',
   emptyTitle: 'Money never move',
   emptyText: 'Ledger entry wey don pay go show here, month by month.',
   addEntry: 'Add transaction',

@@ -16,13 +16,14 @@ import {
   dateOfDay,
   type Day,
   dayOfDate,
+  firstDayOf,
   lastDayOf,
   monthOf,
   monthRange,
   shiftMonth,
 } from '../../utils/dates';
 import { amountOfKobo, koboOf, NIL_AMOUNT } from '../../utils/money';
-import { firstPaymentDay, groupsPaidInMonthTo } from '../database/cashQueries';
+import { firstPaymentDay, groupsPaidBetween } from '../database/cashQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { entryGroupsIn, profileIn } from './profile';
@@ -53,7 +54,7 @@ async function groupsPaidBy(repo: Repository, day: Day): Promise<EntryGroup[]> {
   const earlier = totals.filter(({ paidMonth }) => paidMonth !== null && paidMonth < month);
   const inMonth = totals.filter(({ paidMonth }) => paidMonth === month);
   if (inMonth.length === 0 || day === lastDayOf(month)) return [...earlier, ...inMonth];
-  const part = await groupsPaidInMonthTo(repo, totals, day);
+  const part = await groupsPaidBetween(repo, firstDayOf(month), day);
   return [...earlier, ...part.map((group) => classify(group, categories))];
 }
 
@@ -67,7 +68,7 @@ export const loadCashFlow = (books: Books, yearId: string): Promise<CashFlow> =>
 
     const paid = await groupsPaidBy(repo, asOf);
     const counted = paid.filter(countsTowardsBurn);
-    const window = burnWindow(asOf, paid.length > 0 ? await firstPaymentDay(repo, totals) : null);
+    const window = burnWindow(asOf, paid.length > 0 ? await firstPaymentDay(repo) : null);
     const paidBefore = await groupsPaidBy(repo, dayOfDate(subDays(dateOfDay(window.from), 1)));
     const netOutflow = netCashOf(paidBefore.filter(countsTowardsBurn)) - netCashOf(counted);
 

@@ -1,36 +1,26 @@
 import type { StoredGroup } from '../../domain/ledger/totals';
-import { type Day, firstDayOf, lastDayOf, type Month, monthOf } from '../../utils/dates';
+import type { Day } from '../../utils/dates';
 import type { Repository } from './repository';
 import { groupsWhere } from './totalsQueries';
 
 /**
- * `paidOn` has no index, which would slow every import. The ledger's totals tell in which months the entries paid in
- * one month are dated, so the index of dates narrows the search instead.
+ * Most entries are paid on their own date, and the index of dates finds those. Only the rest are indexed by `paidOn`,
+ * which spares every import a second full index.
  */
-function datesOfEntriesPaidIn(totals: readonly StoredGroup[], month: Month): [Day, Day] {
-  const dated = totals.flatMap((group) => (group.paidMonth === month ? [group.month] : [])).sort();
-  return [firstDayOf(dated[0] ?? month), lastDayOf(dated.at(-1) ?? month)];
-}
+const PAID_BETWEEN = `WHERE rowid IN (
+  SELECT rowid FROM transactions WHERE date BETWEEN ? AND ? AND paidOn = date
+  UNION ALL SELECT rowid FROM transactions WHERE paidOn BETWEEN ? AND ? AND paidOn <> date)`;
 
-/** Totals of the entries paid from the first of a day's month to that day. */
-export const groupsPaidInMonthTo = (
-  repo: Repository,
-  totals: readonly StoredGroup[],
-  day: Day,
-): Promise<StoredGroup[]> =>
-  groupsWhere(repo, 'WHERE date BETWEEN ? AND ? AND paidOn BETWEEN ? AND ?', [
-    ...datesOfEntriesPaidIn(totals, monthOf(day)),
-    firstDayOf(monthOf(day)),
-    day,
-  ]);
+/** Totals of the entries paid on these days or between them. */
+export const groupsPaidBetween = (repo: Repository, from: Day, to: Day): Promise<StoredGroup[]> =>
+  groupsWhere(repo, PAID_BETWEEN, [from, to, from, to]);
 
 /** The earliest day of payment in the books. */
-export async function firstPaymentDay(repo: Repository, totals: readonly StoredGroup[]): Promise<Day | null> {
-  const [month] = totals.flatMap((group) => group.paidMonth ?? []).sort();
-  if (month === undefined) return null;
+export async function firstPaymentDay(repo: Repository): Promise<Day | null> {
   const [row] = await repo.sql.all<{ day: Day | null }>(
-    'SELECT min(paidOn) AS day FROM transactions WHERE date BETWEEN ? AND ?',
-    datesOfEntriesPaidIn(totals, month),
+    `SELECT min(day) AS day FROM (
+       SELECT (SELECT date FROM transactions WHERE paidOn = date ORDER BY date LIMIT 1) AS day
+       UNION ALL SELECT min(paidOn) FROM transactions WHERE paidOn <> date)`,
   );
   return row?.day ?? null;
 }

@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import {
-  Button,
   Card,
   type Column,
   EmptyState,
   EstimateNote,
+  FigureRow,
   HeadlineCard,
   ListRow,
   Pill,
@@ -17,11 +15,7 @@ import {
   Stack,
   StatCard,
   StatRow,
-  TableHead,
-  TableRow,
-  useListPadding,
   useNav,
-  useSizedColumns,
   YearSwitcher,
 } from '../../../components';
 import { useActiveYear, useBooksQuery } from '../../../contexts';
@@ -32,9 +26,9 @@ import {
   loadAssetRegister,
   type RegisterRow,
 } from '../../../services/books/assetRegister';
-import { space, useIsWide } from '../../../theme';
 import type { Translate } from '../../../types/message';
 import { dayText } from '../../../utils/dates';
+import { AddButton, RegisterList } from './RegisterList';
 
 const MOST_UNREGISTERED_SHOWN = 5;
 
@@ -49,7 +43,7 @@ function Summary({ register }: { register: AssetRegister }): ReactElement {
   const { year, rows, unregistered } = register;
   const more = unregistered.length - MOST_UNREGISTERED_SHOWN;
   return (
-    <Stack gap="lg" style={styles.summary}>
+    <>
       {rows.length > 0 && (
         <>
           <StatRow>
@@ -83,19 +77,18 @@ function Summary({ register }: { register: AssetRegister }): ReactElement {
           ))}
         </Card>
       )}
-    </Stack>
+    </>
   );
 }
 
 function Register({ register }: { register: AssetRegister }): ReactElement {
   const t = useT();
   const nav = useNav();
-  const wide = useIsWide();
   const { rows, year } = register;
-  const described = useMemo(
+  const columns = useMemo(
     (): Column<RegisterRow>[] => [
-      { title: t('assets.name'), text: (row) => row.name, width: 150, grow: 3 },
-      { title: t('assets.class'), text: (row) => assetClassName(row.assetClass, t), grow: 2 },
+      { title: t('assets.name'), text: (row) => row.name, width: 130, grow: 3 },
+      { title: t('assets.class'), text: (row) => assetClassName(row.assetClass, t), width: 112, grow: 2 },
       { title: t('assets.acquired'), text: (row) => dayText(row.acquiredOn), width: 112, grow: 0 },
       { title: t('assets.cost'), amount: (row) => row.cost },
       { title: t('assets.allowance', { year: year.label }), amount: (row) => row.allowance },
@@ -104,38 +97,35 @@ function Register({ register }: { register: AssetRegister }): ReactElement {
     ],
     [t, year.label],
   );
-  const columns = useSizedColumns(described, rows);
   const open = ({ id }: RegisterRow): void => nav.navigate('Asset', { id });
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.id}
-      contentContainerStyle={useListPadding()}
-      ListHeaderComponent={
-        <>
-          <Summary register={register} />
-          {wide && rows.length > 0 && <TableHead columns={columns} />}
-        </>
+    <RegisterList
+      rows={rows}
+      columns={columns}
+      onOpen={open}
+      head={<Summary register={register} />}
+      foot={
+        rows.length === 0 ? (
+          <EmptyState icon="truck" title={t('assets.emptyTitle')} text={t('assets.emptyText')} />
+        ) : undefined
       }
-      ListEmptyComponent={
-        <EmptyState icon="truck" title={t('assets.emptyTitle')} text={t('assets.emptyText')} />
-      }
-      renderItem={({ item }) =>
-        wide ? (
-          <TableRow columns={columns} item={item} onPress={open} />
-        ) : (
-          <ListRow
-            card
-            title={item.name}
-            subtitle={`${assetClassName(item.assetClass, t)}\n${t('assets.costOf', { amount: item.cost })}`}
-            amount={item.taxWdv ?? undefined}
-            detail={item.taxWdv === null ? undefined : t('assets.wdvShort')}
-            pills={[statusOf(item, t)]}
-            onPress={() => open(item)}
-          />
-        )
-      }
+      card={(row) => (
+        <Card
+          gap="xs"
+          title={row.name}
+          subtitle={assetClassName(row.assetClass, t)}
+          onPress={() => open(row)}
+        >
+          <Row>
+            <Pill {...statusOf(row, t)} />
+          </Row>
+          <Stack gap="none">
+            <FigureRow label={t('assets.cost')} amount={row.cost} />
+            {row.taxWdv !== null && <FigureRow kind="strong" label={t('assets.wdv')} amount={row.taxWdv} />}
+          </Stack>
+        </Card>
+      )}
     />
   );
 }
@@ -143,19 +133,12 @@ function Register({ register }: { register: AssetRegister }): ReactElement {
 export function AssetsScreen(): ReactElement {
   const t = useT();
   const nav = useNav();
-  const wide = useIsWide();
   const { id } = useActiveYear();
   const query = useBooksQuery([id], (books) => loadAssetRegister(books, id));
-  const footer = (
-    <Row justify="flex-end">
-      <Button grow={!wide} icon="plus" label={t('assets.add')} onPress={() => nav.navigate('Asset')} />
-    </Row>
-  );
+  const footer = <AddButton label={t('assets.add')} onPress={() => nav.navigate('Asset')} />;
   return (
     <Screen scroll={false} actions={<YearSwitcher />} footer={footer}>
       <QueryView query={query}>{(register) => <Register register={register} />}</QueryView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ summary: { paddingBottom: space.lg } });

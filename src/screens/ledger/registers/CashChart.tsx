@@ -8,8 +8,9 @@ import { typeface, usePalette } from '../../../theme';
 import { monthText } from '../../../utils/dates';
 
 const HEIGHT = 200;
-const PLOT = { top: 10, bottom: HEIGHT - 22, left: 48 };
+const PLOT = { top: 10, bottom: HEIGHT - 22 };
 const WIDEST_BAR = 22;
+const LETTER_WIDTH = 7;
 /** The room that a month's three letters need. */
 const LABEL_WIDTH = 30;
 const UNITS = ['', 'k', 'm', 'bn', 'tn'];
@@ -49,7 +50,8 @@ export function CashChart({ months }: { months: readonly CashMonth[] }): ReactEl
   );
   const heightOf = (kobo: bigint): number =>
     kobo > 0n ? Math.max(1, (Number((kobo * 1000n) / top) / 1000) * (PLOT.bottom - PLOT.top)) : 0;
-  const slot = (width - PLOT.left) / months.length;
+  const left = (axisLabel(top).length + 2) * LETTER_WIDTH;
+  const slot = (width - left) / months.length;
   const bar = Math.min(WIDEST_BAR, slot * 0.36);
   const labelEvery = Math.ceil(LABEL_WIDTH / slot);
   const type = { fill: palette.muted, fontFamily: typeface.regular, fontSize: 11 };
@@ -64,21 +66,21 @@ export function CashChart({ months }: { months: readonly CashMonth[] }): ReactEl
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {width > PLOT.left && (
+        {width > left && (
           <Svg width={width} height={HEIGHT}>
             {[0n, top / 2n, top].map((level) => {
               const y = PLOT.bottom - heightOf(level);
               return (
                 <G key={String(level)}>
-                  <Line x1={PLOT.left} x2={width} y1={y} y2={y} stroke={palette.hairline} />
-                  <SvgText {...type} x={PLOT.left - 6} y={y + 4} textAnchor="end">
+                  <Line x1={left} x2={width} y1={y} y2={y} stroke={palette.hairline} />
+                  <SvgText {...type} x={left - 6} y={y + 4} textAnchor="end">
                     {axisLabel(level)}
                   </SvgText>
                 </G>
               );
             })}
             {months.map((flow, index) => {
-              const middle = PLOT.left + slot * (index + 0.5);
+              const middle = left + slot * (index + 0.5);
               return (
                 <G key={flow.month}>
                   {(['inflow', 'outflow'] as const).map((way) => {

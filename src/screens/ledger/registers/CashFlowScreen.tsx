@@ -4,12 +4,13 @@ import {
   type Column,
   DataTable,
   EmptyState,
+  FigureRow,
   HeadlineCard,
-  ListRow,
   Notice,
   QueryView,
   Screen,
   Section,
+  Stack,
   StatCard,
   StatRow,
   useNav,
@@ -51,6 +52,8 @@ function RunwayCard({ runway }: { runway: Runway }): ReactElement {
   );
 }
 
+const MONTH_FIGURES = ['inflow', 'outflow', 'closing'] as const;
+
 function MonthTable({ months }: { months: readonly CashMonth[] }): ReactElement {
   const t = useT();
   const wide = useIsWide();
@@ -58,7 +61,7 @@ function MonthTable({ months }: { months: readonly CashMonth[] }): ReactElement 
   if (wide) {
     const columns: Column<CashMonth>[] = [
       { title: t('cash.month'), text: (row) => monthText(row.month) },
-      ...(['inflow', 'outflow', 'closing'] as const).map((figure) => ({
+      ...MONTH_FIGURES.map((figure) => ({
         title: t(`cash.${figure}`),
         amount: (row: CashMonth) => amountOfKobo(row[figure]),
       })),
@@ -66,20 +69,20 @@ function MonthTable({ months }: { months: readonly CashMonth[] }): ReactElement 
     return <DataTable label={t('cash.byMonth')} columns={columns} rows={rows} keyOf={(row) => row.month} />;
   }
   return (
-    <Card list>
-      {rows.map(({ month, inflow, outflow, closing }) => (
-        <ListRow
-          key={month}
-          title={monthText(month)}
-          subtitle={[
-            t('cash.in', { amount: amountOfKobo(inflow) }),
-            t('cash.out', { amount: amountOfKobo(outflow) }),
-          ].join('\n')}
-          amount={amountOfKobo(closing)}
-          detail={t('cash.closing')}
-        />
+    <Stack gap="sm">
+      {rows.map((row) => (
+        <Card key={row.month} gap="none" title={monthText(row.month)}>
+          {MONTH_FIGURES.map((figure) => (
+            <FigureRow
+              key={figure}
+              kind={figure === 'closing' ? 'strong' : 'plain'}
+              label={t(`cash.${figure}`)}
+              amount={amountOfKobo(row[figure])}
+            />
+          ))}
+        </Card>
       ))}
-    </Card>
+    </Stack>
   );
 }
 
@@ -87,6 +90,7 @@ function Figures({ flow }: { flow: CashFlow }): ReactElement {
   const t = useT();
   const nav = useNav();
   const { balance, burn, heldForOthers, months, window } = flow;
+  const own = money(balance).minus(heldForOthers ?? '0');
   return (
     <>
       <StatRow>
@@ -102,7 +106,7 @@ function Figures({ flow }: { flow: CashFlow }): ReactElement {
             label={t('cash.held')}
             icon="shield"
             amount={heldForOthers}
-            caption={t('cash.heldText', { amount: toAmount(money(balance).minus(heldForOthers)) })}
+            caption={`${t('cash.heldText')} ${own.lt(0) ? '' : t('cash.ownCash', { amount: toAmount(own) })}`}
             onPress={() => nav.popTo('Tabs', { screen: 'Tax' })}
             testID="held"
           />
