@@ -77,6 +77,13 @@ describe('inventory', () => {
     expect((await loadInventory(books, '2026')).rows.map(({ id }) => id)).toEqual(['general', 'rice']);
   });
 
+  it('takes an item’s first stock while a later year is showing, with no effect on the earlier one’s cost', async () => {
+    const { books } = await testBooks();
+    await saveItem(books, 'rice', '2027', { name: 'Rice', opening: '700', closing: '200' });
+    expect((await loadInventory(books, '2026')).totals.cogs).toBe('0');
+    expect((await loadInventory(books, '2027')).totals).toMatchObject({ opening: '700', cogs: '500' });
+  });
+
   it('refuses a second item of one name, and keeps an item that is in use', async () => {
     const { books } = await testBooks();
     await saveItem(books, 'rice', '2026', RICE);

@@ -23,7 +23,7 @@ export const stockCountSchema = z.object({
 });
 export type StockCount = z.infer<typeof stockCountSchema>;
 
-/** An item with its count for one year. `opening` is read only in the first year, and a blank count is no count. */
+/** An item with its count for one year. `opening` is that of the first year, and a blank count is no count. */
 export const itemForm = z.object({
   name: field.requiredName,
   opening: field.amountOrNil,

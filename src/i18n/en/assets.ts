@@ -73,6 +73,7 @@ export const assets = {
     add: 'Add item',
     item: 'Item',
     opening: 'Opening stock',
+    openingOf: 'Opening stock of {{year}}',
     purchases: 'Purchases',
     closing: 'Closing stock',
     cogs: 'Cost of goods sold',
@@ -87,7 +88,8 @@ export const assets = {
     howToBuy: 'To record a purchase, add a stock expense in the ledger and choose its item.',
     closed: '{{year}} is closed, so its stock cannot change.',
     name: 'Item name',
-    firstOpeningHint: 'At cost, when these books began on {{date, day}}.',
+    firstOpeningHint:
+      'At cost, when these books began on {{date, day}}. Later years open with the closing stock of the year before.',
     countHint: 'At cost, on {{date, day}}. Leave it blank until you have counted; enter 0 if none is left.',
     delete: 'Delete item',
     deleteTitle: 'Delete “{{name}}”?',

@@ -75,6 +75,7 @@ export const assets: typeof english = {
     add: 'Add item',
     item: 'Item',
     opening: 'Stock wey you start with',
+    openingOf: 'Stock wey you start {{year}} with',
     purchases: 'Wetin you buy',
     closing: 'Stock wey remain',
     cogs: 'Cost of goods wey you sell',
@@ -89,7 +90,8 @@ export const assets: typeof english = {
     howToBuy: 'To record wetin you buy, add stock expense for ledger and choose the item.',
     closed: '{{year}} don close, so im stock no fit change.',
     name: 'Name of the item',
-    firstOpeningHint: 'Na the cost price, when these books start for {{date, day}}.',
+    firstOpeningHint:
+      'Na the cost price, when these books start for {{date, day}}. Other years dey start with wetin remain from the year before.',
     countHint:
       'Na the cost price, for {{date, day}}. Leave am empty until you count; put 0 if nothing remain.',
     delete: 'Delete item',

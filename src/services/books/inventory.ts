@@ -13,6 +13,8 @@ import { yearWithFigures } from './years';
 type StockFigures = Record<'opening' | 'purchases' | 'closing' | 'cogs', string>;
 
 export interface StockRow extends Pick<InventoryItem, 'id' | 'name'>, StockFigures {
+  /** Its value when the books began. */
+  firstOpening: string;
   counted: boolean;
   /** It has no count, though some was held or bought. */
   needsCount: boolean;
@@ -33,7 +35,7 @@ export const loadInventory = (books: Books, yearId: string): Promise<Inventory> 
       closing: lineOf(figures, `${stem}/closing`).amount,
       cogs: lineOf(figures, cogsId).amount,
     });
-    const rows = facts.items.flatMap(({ id, name }): StockRow[] => {
+    const rows = facts.items.flatMap(({ id, name, opening: firstOpening }): StockRow[] => {
       const stem = `stock/${yearId}/${id}`;
       const closing = figures.lines[`${stem}/closing`];
       // A closed year knows nothing of an item that was added later.
@@ -41,7 +43,7 @@ export const loadInventory = (books: Books, yearId: string): Promise<Inventory> 
       const item = figuresAt(stem, `${stem}/cogs`);
       const counted = closing.kind === 'stock.itemClosing';
       const isEmpty = money(item.opening).isZero() && money(item.purchases).isZero();
-      return [{ id, name, ...item, counted, needsCount: !counted && !isEmpty }];
+      return [{ id, name, ...item, firstOpening, counted, needsCount: !counted && !isEmpty }];
     });
     return { year, rows, totals: figuresAt(`stock/${yearId}`, `profit/${yearId}/cogs`) };
   });
@@ -79,8 +81,8 @@ export const saveItem = (books: Books, id: string, yearId: string, input: ItemIn
     ) {
       throw new Refusal('assets.stock.faults.nameTaken', undefined, { field: 'name' });
     }
-    const isFirstYear = (await profileIn(repo)).years[0]?.id === yearId;
-    const opening = isFirstYear
+    const canSetOpening = (await profileIn(repo)).years[0]?.status === 'open';
+    const opening = canSetOpening
       ? values.opening
       : (items.find((item) => item.id === id)?.opening ?? NIL_AMOUNT);
     await repo.inventoryItems.put({ id, name, opening });

@@ -22,7 +22,7 @@ import { useT } from '../../../i18n/useT';
 import { type CashFlow, loadCashFlow } from '../../../services/books/cashFlow';
 import { useIsWide } from '../../../theme';
 import { monthText } from '../../../utils/dates';
-import { amountOfKobo, money, toAmount } from '../../../utils/money';
+import { amountOfKobo, money, NIL_AMOUNT, toAmount } from '../../../utils/money';
 import { CashChart } from './CashChart';
 
 function RunwayCard({ runway }: { runway: Runway }): ReactElement {
@@ -101,7 +101,7 @@ function Figures({ flow }: { flow: CashFlow }): ReactElement {
           caption={t('cash.asOf', { date: flow.asOf })}
           testID="balance"
         />
-        {heldForOthers !== null && (
+        {heldForOthers !== null && heldForOthers !== NIL_AMOUNT && (
           <StatCard
             label={t('cash.held')}
             icon="shield"

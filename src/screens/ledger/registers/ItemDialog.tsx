@@ -23,18 +23,19 @@ interface ItemDialogProps {
   onClose: () => void;
 }
 
-/** An item's name and its count for one open year. Opening stock is entered only in the first year. */
+/** An item's name and its count for one open year. What it held when the books began can be set until a year is closed. */
 export function ItemDialog({ year, row, onClose }: ItemDialogProps): ReactElement {
   const t = useT();
   const books = useBooks();
   const confirm = useConfirm();
-  const isFirstYear = useProfile().years[0]?.id === year.id;
+  const [firstYear = year] = useProfile().years;
+  const isFirstYear = firstYear.id === year.id;
   const [id] = useState(() => row?.id ?? books.newId());
   const isGeneral = id === GENERAL_STOCK;
   const name = isGeneral ? t('assets.stock.general') : (row?.name ?? '');
   const form = useSchemaForm(itemForm, {
     name,
-    opening: isFirstYear ? typedAmountOf(row?.opening ?? null) : '',
+    opening: typedAmountOf(row?.firstOpening ?? null),
     closing: row?.counted ? groupedAmount(row.closing) : '',
   });
   const { control } = form;
@@ -63,15 +64,18 @@ export function ItemDialog({ year, row, onClose }: ItemDialogProps): ReactElemen
       ) : (
         <TextField control={control} name="name" label={t('assets.stock.name')} autoFocus={!row} />
       )}
-      {isFirstYear ? (
+      {firstYear.status === 'open' && (
         <AmountField
           control={control}
           name="opening"
-          label={t('assets.stock.opening')}
-          hint={t('assets.stock.firstOpeningHint', { date: year.startDate })}
+          label={
+            isFirstYear ? t('assets.stock.opening') : t('assets.stock.openingOf', { year: firstYear.label })
+          }
+          hint={t('assets.stock.firstOpeningHint', { date: firstYear.startDate })}
         />
-      ) : (
-        row && <FigureRow label={t('assets.stock.opening')} amount={row.opening} />
+      )}
+      {row && !isFirstYear && (
+        <FigureRow label={t('assets.stock.openingOf', { year: year.label })} amount={row.opening} />
       )}
       {row && <FigureRow label={t('assets.stock.purchases')} amount={row.purchases} />}
       <AmountField
