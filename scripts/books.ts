@@ -5,6 +5,8 @@ const VERBS: Record<string, () => Promise<{ run(args: string[]): Promise<void> }
   check: () => import('./books/check'),
   reports: () => import('./books/reports'),
   statement: () => import('./books/statement'),
+  backup: () => import('./books/backup'),
+  inspect: () => import('./books/inspect'),
 };
 
 async function main([verb = '', ...args]: string[]): Promise<void> {

@@ -1,4 +1,5 @@
-import { compareWithBooks } from '../../src/services/backup/compare';
+import { nodeHasher } from '../../scripts/books/nodeHasher';
+import { previewBackup } from '../../src/services/backup/preview';
 import { backupIsDue, loadBackupStatus } from '../../src/services/backup/reminder';
 import { updateAppMeta } from '../../src/services/books/appMeta';
 import type { Books } from '../../src/services/books/books';
@@ -17,7 +18,7 @@ import {
 } from './support';
 
 const compare = async (books: Books, bytes: Uint8Array) =>
-  compareWithBooks(books, await inspect(books, bytes));
+  (await previewBackup(books, nodeHasher, bytes)).comparison;
 
 /** Books whose clock moves on a minute each time it is read. */
 function ticking() {

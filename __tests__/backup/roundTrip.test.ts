@@ -2,11 +2,12 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { loadCase } from '../../scripts/books/loadCase';
+import { nodeHasher } from '../../scripts/books/nodeHasher';
 import { BUILT_IN_CATEGORIES } from '../../src/domain/ledger/categories';
 import { settingsOf } from '../../src/domain/rules/catalogue';
 import { DEFAULT_RULES } from '../../src/domain/rules/defaults';
 import { typedValues } from '../../src/domain/rules/edits';
-import { compareWithBooks } from '../../src/services/backup/compare';
+import { previewBackup } from '../../src/services/backup/preview';
 import type { Books } from '../../src/services/books/books';
 import { saveEmployee } from '../../src/services/books/employees';
 import { markFiled } from '../../src/services/books/filings';
@@ -23,7 +24,7 @@ import { BLANK_EMPLOYEE } from '../../src/types/employee';
 import { BLANK_EXTRAS } from '../../src/types/payrollRun';
 import { amountOfKobo } from '../../src/utils/money';
 import { addEntry, emptyBooks, testBooks } from '../support/testBooks';
-import { backupOf, everythingIn, inspect, outcomeOf, restore, runPayroll } from './support';
+import { backupOf, edited, everythingIn, outcomeOf, restore, runPayroll } from './support';
 
 async function expectToComeBack(books: Books) {
   const bytes = await backupOf(books);
@@ -32,10 +33,12 @@ async function expectToComeBack(books: Books) {
   expect(await everythingIn(other)).toEqual(await everythingIn(books));
   expect(await loadTaxPosition(other)).toEqual(await loadTaxPosition(books));
 
-  const checked = await inspect(books, bytes);
-  const comparison = await compareWithBooks(books, checked);
-  expect(comparison!.here).toEqual(checked.summary);
-  expect(comparison!.total).toEqual({ lost: 0, changed: 0, added: 0 });
+  // The edited file holds the same records in other blocks, so it has to be compared row by row.
+  for (const file of [bytes, edited(bytes, () => undefined)]) {
+    const { backup, comparison } = await previewBackup(books, nodeHasher, file);
+    expect(comparison!.here).toEqual(backup.summary);
+    expect(comparison!.total).toEqual({ lost: 0, changed: 0, added: 0 });
+  }
   return other;
 }
 
@@ -50,10 +53,16 @@ const name = words.map((text) => `N${text}`);
 const month = fc.constantFrom('2026-07', '2026-08', '2026-10', '2026-12');
 const day = fc.tuple(month, fc.integer({ min: 10, max: 28 })).map((parts) => parts.join('-'));
 
-const kinds = BUILT_IN_CATEGORIES.filter(({ id }) => id !== 'payroll').map(({ id, type }) => ({ type, category: id }));
+const kinds = BUILT_IN_CATEGORIES.filter(({ id }) => id !== 'payroll').map(({ id, type }) => ({
+  type,
+  category: id,
+}));
 const entry = fc
   .tuple(
-    fc.oneof({ weight: 4, arbitrary: fc.constantFrom(...kinds) }, { weight: 1, arbitrary: fc.constant({ type: 'capex' as const }) }),
+    fc.oneof(
+      { weight: 4, arbitrary: fc.constantFrom(...kinds) },
+      { weight: 1, arbitrary: fc.constant({ type: 'capex' as const }) },
+    ),
     fc.record({
       date: day,
       amount,
@@ -80,7 +89,9 @@ const business = fc.record({
   }),
   vatRate: fc.option(fc.record({ from: day, rate: fc.constantFrom('5', '12.5') })),
   entries: fc.array(entry, { maxLength: 25, size: 'max' }),
-  staff: fc.array(fc.record({ name, basic: amountUpTo(10n ** 9n), nhisOptIn: fc.boolean() }), { maxLength: 3 }),
+  staff: fc.array(fc.record({ name, basic: amountUpTo(10n ** 9n), nhisOptIn: fc.boolean() }), {
+    maxLength: 3,
+  }),
   lockedMonths: fc.subarray(['2026-07', '2026-08', '2026-09']),
   proceeds: amount,
   closingStock: amount,
@@ -92,18 +103,31 @@ test('any books come back with the same records and the same tax figures', () =>
     fc.asyncProperty(business, async ({ company, vatRate, entries, staff, lockedMonths, ...rest }) => {
       const { books } = await testBooks(company);
       if (vatRate) {
-        const values = { ...typedValues(settingsOf('vat', DEFAULT_RULES), DEFAULT_RULES), 'vat-rate': vatRate.rate };
+        const values = {
+          ...typedValues(settingsOf('vat', DEFAULT_RULES), DEFAULT_RULES),
+          'vat/rate': vatRate.rate,
+        };
         expect(await saveRuleSection(books, 'vat', { from: vatRate.from, values })).toBe(true);
       }
       for (const input of entries) await addEntry(books, input);
       const [asset] = await books.read((repo) => repo.assets.all());
-      if (asset) await addEntry(books, { type: 'disposal', assetId: asset.id, date: '2026-12-30', amount: rest.proceeds });
+      if (asset)
+        await addEntry(books, {
+          type: 'disposal',
+          assetId: asset.id,
+          date: '2026-12-30',
+          amount: rest.proceeds,
+        });
       for (const [index, person] of staff.entries()) {
         await saveEmployee(books, `e${index}`, { ...BLANK_EMPLOYEE, ...person, staffId: `S${index}` });
       }
       if (staff.length > 0) for (const locked of lockedMonths) await runPayroll(books, locked);
       await saveStockCount(books, 'general', '2026', rest.closingStock);
-      await saveAdjustment(books, 'a', '2026', { kind: 'addBack', label: company.name, amount: rest.proceeds });
+      await saveAdjustment(books, 'a', '2026', {
+        kind: 'addBack',
+        label: company.name,
+        amount: rest.proceeds,
+      });
       if (company.vatRegistered) await markFiled(books, ['vat/2026-07']);
       if (rest.closed) {
         await closeYear(books, '2026', 'ledger');
@@ -123,9 +147,12 @@ test('any books come back with the same records and the same tax figures', () =>
 
 const CASES = join(__dirname, '../fixtures/cases');
 
-test.each(readdirSync(CASES).filter((file) => file.endsWith('.json')))('the books of %s come back', async (file) => {
-  await expectToComeBack((await loadCase(join(CASES, file))).books);
-});
+test.each(readdirSync(CASES).filter((file) => file.endsWith('.json')))(
+  'the books of %s come back',
+  async (file) => {
+    await expectToComeBack((await loadCase(join(CASES, file))).books);
+  },
+);
 
 test('the sample books come back', async () => {
   const { books } = await emptyBooks();

@@ -2,7 +2,14 @@ import { screen, within } from '@testing-library/react-native';
 import { loadAppMeta } from '../../src/services/books/appMeta';
 import { loadProfile } from '../../src/services/books/profile';
 import { fill, openTab, press, renderApp, settle } from '../support/renderApp';
-import { addAcceptanceRecords, addSales, backupOf, booksWithSales, entryCount, everythingIn } from './support';
+import {
+  addAcceptanceRecords,
+  addSales,
+  backupOf,
+  booksWithSales,
+  entryCount,
+  everythingIn,
+} from './support';
 
 const NAME = 'Ọjà Foods Ltd';
 
@@ -22,7 +29,10 @@ async function preview() {
 }
 
 const inside = (testID: string) => within(screen.getByTestId(testID));
-const clientB = async () => ({ name: 'b.taxbook', bytes: await backupOf((await booksWithSales(3, 'Client B Ltd')).books) });
+const clientB = async () => ({
+  name: 'b.taxbook',
+  bytes: await backupOf((await booksWithSales(3, 'Client B Ltd')).books),
+});
 
 test('acceptance 7 and known fault 8: back up, reset, then restore from first run without restarting', async () => {
   const { books, device } = await renderApp({ seed: addAcceptanceRecords });
@@ -77,12 +87,17 @@ test('acceptance 9: the reset button stays disabled until the name is exact', as
 });
 
 test("known fault 7: another company's file is called that, and its restore can be undone after a restart", async () => {
-  const { books, device, relaunch } = await renderApp({ seed: (seeded) => addSales(seeded, 40), device: { picked: await clientB() } });
+  const { books, device, relaunch } = await renderApp({
+    seed: (seeded) => addSales(seeded, 40),
+    device: { picked: await clientB() },
+  });
   await openData('Restore');
   await preview();
   expect(screen.getByText('This is another business’s backup')).toBeTruthy();
   expect(inside('effect-transactions').getByText('40 lost, 3 added')).toBeTruthy();
-  expect(inside('preview-2026').getByLabelText('Income. In the file: ₦6,000.00. On this device: ₦820,000.00')).toBeTruthy();
+  expect(
+    inside('preview-2026').getByLabelText('Income. In the file: ₦6,000.00. On this device: ₦820,000.00'),
+  ).toBeTruthy();
   await backUp('Back up current books first');
   expect(device.calls.handedOver[0]!.name).toBe('Ọjà-Foods-Ltd-2027-01-06.taxbook');
   await press('Replace books with this backup');

@@ -46,7 +46,6 @@ export const backup = {
     choose: 'Choose backup file',
     chooseAnother: 'Choose another file',
     checking: 'Checking every record in the file',
-    comparing: 'Comparing it with the books here',
     restoring: 'Restoring the books',
     refused: '{{name}} cannot be restored',
     untouched: 'Nothing on this device was changed.',

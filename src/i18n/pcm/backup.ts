@@ -48,7 +48,6 @@ export const backup: typeof english = {
     choose: 'Choose backup file',
     chooseAnother: 'Choose another file',
     checking: 'We dey check every record inside di file',
-    comparing: 'We dey compare am with di books wey dey here',
     restoring: 'We dey bring di books back',
     refused: 'We no fit restore {{name}}',
     untouched: 'Nothing change for dis device.',

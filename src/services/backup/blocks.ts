@@ -1,16 +1,12 @@
 import { z } from 'zod';
 import type { BookTable, ColumnPage } from '../database/backupQueries';
+import { type Columns, scanRows } from '../database/columns';
 import type { BOOK_TABLES } from '../database/repository';
 import { ROWS_EACH_BLOCK } from './format';
 
-/** Some rows of one table, laid out by column, which is quick to get from SQLite and packs small. */
-export interface Block {
+/** The unit of a backup: some rows of one table. */
+export interface Block extends Columns {
   table: string;
-  rows: number;
-  /** Fields that hold one value in all these rows. */
-  same: Record<string, unknown>;
-  /** The other fields, with a value for each row. */
-  each: Record<string, unknown[]>;
 }
 
 export const blockSchema: z.ZodType<Block> = z
@@ -36,40 +32,26 @@ function repeatedValue(column: string, rows: number): string | undefined {
 export function blockText({ table, rows, columns }: ColumnPage): string {
   const same: string[] = [];
   const each: string[] = [];
-  for (const [field, column] of Object.entries(columns)) {
+  for (const [field, column] of columns) {
     const value = repeatedValue(column, rows);
     (value === undefined ? each : same).push(`"${field}":${value ?? column}`);
   }
   return `{"table":"${table}","rows":${rows},"same":{${same.join()}},"each":{${each.join()}}}`;
 }
 
-export const valueAt = (block: Block, field: string, row: number): unknown =>
-  field in block.same ? block.same[field] : block.each[field]?.[row];
-
-/** Shows `visit` each row in turn through one object, which it must not keep. */
-export function scanRows<Row>(block: Block, visit: (row: Readonly<Row>) => void): void {
-  const columns = Object.entries(block.each);
-  const row = Object.fromEntries([...Object.entries(block.same), ...columns]);
-  for (let index = 0; index < block.rows; index++) {
-    for (const [field, values] of columns) row[field] = values[index];
-    visit(row as Row);
-  }
-}
-
-export function rowsOf<Row extends object>(block: Block): Row[] {
-  const rows: Row[] = [];
-  scanRows<Row>(block, (row) => rows.push({ ...row }));
-  return rows;
-}
-
 export type EntityOf<Table extends BookTable> = z.infer<(typeof BOOK_TABLES)[Table]['schema']>;
 
 /** One table's records out of a file. Only for blocks whose rows have been checked, and not for the long ledger. */
-export const recordsOf = <Table extends BookTable>(
+export function recordsOf<Table extends BookTable>(
   blocks: readonly Block[],
   table: Table,
-): EntityOf<Table>[] =>
-  blocks.flatMap((block) => (block.table === table ? rowsOf<EntityOf<Table>>(block) : []));
+): EntityOf<Table>[] {
+  const records: EntityOf<Table>[] = [];
+  for (const block of blocks) {
+    if (block.table === table) scanRows<EntityOf<Table>>(block, (row) => records.push({ ...row }));
+  }
+  return records;
+}
 
 export function countRows(blocks: readonly Block[]): Map<string, number> {
   const counts = new Map<string, number>();

@@ -12,7 +12,8 @@ import type { FiscalYear } from '../../types/year';
 import type { YearFigures } from '../../types/yearFigures';
 import { koboOf, NIL_AMOUNT } from '../../utils/money';
 import type { BookTable } from '../database/backupQueries';
-import { type Block, recordsOf, scanRows, valueAt } from './blocks';
+import { scanRows, valueAt } from '../database/columns';
+import { type Block, recordsOf } from './blocks';
 import type { RecordIndex } from './checkRows';
 import type { Pace } from './pace';
 

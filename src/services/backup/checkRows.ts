@@ -6,7 +6,8 @@ import {
   type TableConstraints,
   type UniqueField,
 } from '../database/backupQueries';
-import { type Block, valueAt } from './blocks';
+import { valueAt } from '../database/columns';
+import type { Block } from './blocks';
 import { ROWS_EACH_BLOCK } from './format';
 import type { Pace } from './pace';
 
@@ -46,9 +47,10 @@ function checkValues(block: Block, table: BookTable): void {
     const values = valuesOf(block, field);
     for (let row = 0; row < values.length; row++) {
       const value = values[row];
-      if (passed.has(value)) continue;
+      const recurs = passed.size < MOST_REMEMBERED;
+      if (recurs && passed.has(value)) continue;
       if (!schema.safeParse(value).success) throw refuse(row, field);
-      if (passed.size < MOST_REMEMBERED) passed.add(value);
+      if (recurs) passed.add(value);
     }
   }
 }

@@ -34,6 +34,8 @@ export interface CheckedBackup {
   summary: BooksSummary;
   blocks: readonly Block[];
   index: RecordIndex;
+  /** The SHA-256 of each block as it was written. Empty after an upgrade. */
+  digests: ReadonlySet<string>;
 }
 
 /** The part of the manifest that every version keeps, so that an older app can tell a newer file from a damaged one. */
@@ -46,9 +48,16 @@ function parseJson<Result>(bytes: Uint8Array, schema: z.ZodType<Result>): Result
 const malformed = (file: string, cause: unknown): Refusal =>
   cause instanceof Refusal ? cause : new Refusal('backup.refused.malformed', { file }, { cause });
 
-async function parseData(data: Uint8Array, pace: Pace): Promise<{ createdAt: string; blocks: Block[] }> {
+interface Data {
+  createdAt: string;
+  blocks: Block[];
+  digests: Set<string>;
+}
+
+async function parseData(data: Uint8Array, hasher: Hasher, pace: Pace): Promise<Data> {
   let createdAt = '';
   const blocks: Block[] = [];
+  const digests = new Set<string>();
   let [bytesRead, records] = [0, 0];
   try {
     for (const element of elementsOf(data)) {
@@ -57,19 +66,18 @@ async function parseData(data: Uint8Array, pace: Pace): Promise<{ createdAt: str
       else blocks.push(parseJson(element, blockSchema));
       records += blocks.at(-1)?.rows ?? 0;
       if (records > MOST_RECORDS) throw tooLarge();
+      digests.add(await hasher.sha256(element));
       bytesRead += element.length;
       await pace(bytesRead / data.length);
     }
   } catch (cause) {
     throw malformed(DATA_FILE, cause);
   }
-  return { createdAt, blocks };
+  return { createdAt, blocks, digests };
 }
 
-interface Contents {
+interface Contents extends Data {
   manifest: Manifest;
-  createdAt: string;
-  blocks: Block[];
   upgrades: Upgrade[];
 }
 
@@ -99,7 +107,7 @@ async function readContents(
   if (!upgrades) throw new Refusal('backup.refused.newer');
   const manifest = manifestSchema.safeParse(envelope);
   if (!manifest.success) throw malformed(MANIFEST_FILE, manifest.error);
-  return { manifest: manifest.data, upgrades, ...(await parseData(data, stageOf(pace, 0.4, 1))) };
+  return { manifest: manifest.data, upgrades, ...(await parseData(data, hasher, stageOf(pace, 0.4, 1))) };
 }
 
 function checkClaim(what: string, claimed: string | number, found: string | number): void {
@@ -113,6 +121,7 @@ export async function inspectBackup(
   bytes: Uint8Array,
   { onProgress, format = BACKUP_FORMAT }: { onProgress?: OnProgress; format?: BackupFormat } = {},
 ): Promise<CheckedBackup> {
+  const constraints = await books.read((repo) => readConstraints(repo.sql));
   const pace = createPace(onProgress);
   const { manifest, createdAt, upgrades, ...written } = await readContents(
     bytes,
@@ -123,7 +132,6 @@ export async function inspectBackup(
   const countsWritten = countRows(written.blocks);
   const blocks = upgrades.reduce((older, upgrade) => upgrade(older), written.blocks);
 
-  const constraints = await books.read((repo) => readConstraints(repo.sql));
   const index = await checkRows(blocks, constraints, stageOf(pace, 0.5, 0.9));
   const { company, years, tallies } = await checkBooks(blocks, index, stageOf(pace, 0.9, 1));
 
@@ -144,5 +152,5 @@ export async function inspectBackup(
       BOOK_TABLE_NAMES.map((table) => [table, counts.get(table) ?? 0]),
     ) as BooksSummary['counts'],
   };
-  return { createdAt, summary, blocks, index };
+  return { createdAt, summary, blocks, index, digests: upgrades.length === 0 ? written.digests : new Set() };
 }

@@ -24,7 +24,8 @@ export function* elementsOf(bytes: Uint8Array): Generator<Uint8Array> {
   let at = bytes.findIndex((byte) => byte > SPACE);
   if (bytes[at] !== OPEN_ARRAY) throw new SyntaxError('It is not a list.');
   do {
-    const from = at + 1;
+    let from = at + 1;
+    while ((bytes[from] ?? Infinity) <= SPACE) from++;
     at = endOfElement(bytes, from);
     yield bytes.subarray(from, at);
   } while (bytes[at] === COMMA);

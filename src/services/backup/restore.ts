@@ -6,10 +6,8 @@ import type { DatabaseName, SqlDriver, Storage } from '../database/driver';
 import { readAppMeta } from '../database/metaQueries';
 import { inTransaction, prepareDatabase } from '../database/migrations';
 import { openRepository, type Repository } from '../database/repository';
-import type { Row, Table } from '../database/table';
 import { readUndoPoint, UNDO_FILES, type UndoPoint, writeUndoPoint } from '../database/undoQueries';
 import type { Device } from '../device/types';
-import { rowsOf } from './blocks';
 import type { CheckedBackup } from './inspectBackup';
 import { createPace, type OnProgress, type Pace, stageOf } from './pace';
 
@@ -65,7 +63,7 @@ async function importRecords(
   await loadInBulk(next, async () => {
     for (const [index, block] of blocks.entries()) {
       await pace(index / blocks.length);
-      await (next[block.table as BookTable] as unknown as Table<Row>).putMany(rowsOf<Row>(block));
+      await next[block.table as BookTable].insertColumns(block);
     }
   });
   const counts = await countRecords(next.sql);

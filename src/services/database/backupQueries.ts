@@ -10,62 +10,69 @@ export const BOOK_TABLE_NAMES = Object.keys(BOOK_TABLES) as BookTable[];
 export const fieldsOf = (table: BookTable): [name: string, schema: z.ZodType][] =>
   Object.entries(BOOK_TABLES[table].schema.shape);
 
-/** Some of a table's rows, in the order they were stored, with each column as the text of a JSON array. */
+/** Some of a table's rows, in the order they were stored, with each field as the text of a JSON array. */
 export interface ColumnPage {
   table: BookTable;
   rows: number;
-  columns: Record<string, string>;
-  /** How much of the books has been read with this page, from 0 to 1. */
-  fraction: number;
+  columns: [field: string, json: string][];
 }
 
-interface Span {
-  table: BookTable;
-  afterRowid: number;
+/** JSON never holds a raw control character. */
+const BETWEEN_COLUMNS = '\n';
+
+function pageQuery(table: BookTable, afterRowid: number, size: number): string {
+  const arrays = fieldsOf(table).map(([name, type]) => `json_group_array(${columnAsJson(name, type)})`);
+  return `SELECT '${table}' AS "table", count(*) AS rows, concat_ws('${BETWEEN_COLUMNS}', ${arrays.join()}) AS arrays
+    FROM ${BOOK_TABLES[table].name} WHERE rowid > ${afterRowid} AND rowid <= ${afterRowid + size}`;
 }
 
-async function spansOf(sql: SqlDriver, size: number): Promise<Span[]> {
+async function pageQueries(sql: SqlDriver, size: number): Promise<string[]> {
   const lastRowids = await queryJson<(number | null)[]>(
     sql,
     `SELECT json_array(${BOOK_TABLE_NAMES.map((table) => `(SELECT max(rowid) FROM ${BOOK_TABLES[table].name})`).join()}) AS json`,
   );
   return BOOK_TABLE_NAMES.flatMap((table, index) =>
-    Array.from({ length: Math.ceil((lastRowids[index] ?? 0) / size) }, (_, page) => ({
-      table,
-      afterRowid: page * size,
-    })),
+    Array.from({ length: Math.ceil((lastRowids[index] ?? 0) / size) }, (_, page) =>
+      pageQuery(table, page * size, size),
+    ),
   );
 }
 
-async function readSpan(sql: SqlDriver, span: Span, size: number): Promise<Omit<ColumnPage, 'fraction'>> {
-  const { table, afterRowid } = span;
-  const arrays = fieldsOf(table).map(
-    ([name, type]) => `json_group_array(${columnAsJson(name, type)}) AS "${name}"`,
+async function readPages(sql: SqlDriver, queries: readonly string[]): Promise<ColumnPage[]> {
+  const pages = await sql.all<{ table: BookTable; rows: number; arrays: string }>(
+    queries.join(' UNION ALL '),
   );
-  const [{ _rows: rows, ...columns } = {}] = await sql.all<Record<string, string>>(
-    `SELECT count(*) AS _rows, ${arrays.join()} FROM ${BOOK_TABLES[table].name} WHERE rowid > ? AND rowid <= ?`,
-    [afterRowid, afterRowid + size],
-  );
-  return { table, rows: Number(rows), columns };
+  return pages
+    .filter(({ rows }) => rows > 0)
+    .map(({ table, rows, arrays }) => {
+      const texts = arrays.split(BETWEEN_COLUMNS);
+      return { table, rows, columns: fieldsOf(table).map(([field], index) => [field, texts[index] ?? '']) };
+    });
 }
 
-/** Visits every record, `size` rows at a time. SQLite reads the next page while `visit` works, so it must not query. */
+/**
+ * Visits every record, a page at a time, with the share of the books read so far. Pages are cut by rowid, so a
+ * change moves no other page's rows. SQLite reads ahead while `visit` works, so `visit` must not query.
+ */
 export async function forEachColumnPage(
   sql: SqlDriver,
-  size: number,
-  visit: (page: ColumnPage) => Promise<void>,
+  { rowsEachPage, pagesEachCall }: { rowsEachPage: number; pagesEachCall: number },
+  visit: (page: ColumnPage, fraction: number) => Promise<void>,
 ): Promise<void> {
-  const spans = await spansOf(sql, size);
-  let held: ColumnPage | undefined;
-  for (const [index, span] of spans.entries()) {
-    const page = await alongside(readSpan(sql, span, size), held && visit(held));
-    held = page.rows > 0 ? { ...page, fraction: (index + 1) / spans.length } : undefined;
+  const queries = await pageQueries(sql, rowsEachPage);
+  let visited = 0;
+  const visitAll = async (pages: readonly ColumnPage[]): Promise<void> => {
+    for (const page of pages) await visit(page, ++visited / queries.length);
+  };
+  let held: ColumnPage[] = [];
+  for (let start = 0; start < queries.length; start += pagesEachCall) {
+    held = await alongside(readPages(sql, queries.slice(start, start + pagesEachCall)), visitAll(held));
   }
-  if (held) await visit(held);
+  await visitAll(held);
 }
 
 /** Waits for both even if one fails, so that no call is still running when the connection is handed on. */
-async function alongside<Result>(call: Promise<Result>, other: Promise<void> | undefined): Promise<Result> {
+async function alongside<Result>(call: Promise<Result>, other: Promise<void>): Promise<Result> {
   await Promise.allSettled([call, other]);
   await other;
   return call;

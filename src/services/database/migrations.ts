@@ -35,6 +35,8 @@ export async function inTransaction<Result>(sql: SqlDriver, work: () => Promise<
 
 /** Sets up a fresh connection and brings its database up to this version, wholly or not at all. */
 export async function prepareDatabase(sql: SqlDriver, migrations = MIGRATIONS): Promise<void> {
+  // This takes effect only in a new file. Each read or write of a page is costly in the browser, so they are large.
+  await sql.exec('PRAGMA page_size = 16384');
   // Temporary files would use up the browser's small file pool.
   await sql.exec('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -65536;');
   const [{ user_version: version } = { user_version: 0 }] = await sql.all<{ user_version: number }>(

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type Columns, scanRows } from './columns';
 import type { SqlDriver, SqlValue } from './driver';
 
 export interface Row {
@@ -24,6 +25,8 @@ export interface Table<Entity extends Row> {
   /** Inserts the row, or replaces the fields of the one with its id. */
   put(row: Entity): Promise<void>;
   putMany(rows: readonly Entity[]): Promise<void>;
+  /** Inserts rows that are known to be new, without making an object of each. */
+  insertColumns(columns: Columns): Promise<void>;
   update(id: string, changes: Partial<Entity>): Promise<void>;
   remove(id: string): Promise<void>;
   removeMany(ids: readonly string[]): Promise<void>;
@@ -83,23 +86,34 @@ export function openTable<Entity extends Row>(
       params,
     );
 
-  async function putChunk(rows: readonly Entity[]): Promise<void> {
+  /** `lists` holds each column's values in order. A list of one stands for every row. */
+  async function insert(count: number, lists: readonly SqlValue[][], onConflict: string): Promise<void> {
     // Most columns of a bulk write hold one value throughout, and those are bound once, not sent with each row.
     const constants: SqlValue[] = [];
     const varying: SqlValue[][] = [];
-    const sources = columns.map(([, read]) => {
-      const values = rows.map((row) => toSqlValue(read(row)));
+    const sources = lists.map((values) => {
       const [first = null] = values;
-      if (values.some((value) => value !== first)) return `value ->> ${varying.push(values) - 1}`;
+      if (values.some((value) => value !== first)) return `line ->> '$[${varying.push(values) - 1}]'`;
       constants.push(first);
       return '?';
     });
-    const json = JSON.stringify(rows.map((_, index) => varying.map((values) => values[index])));
-    await sql.run(`${into} SELECT ${sources.join()} FROM json_each(?) WHERE true ${orReplace}`, [
+    const json = JSON.stringify(
+      Array.from({ length: count }, (_, index) => varying.map((values) => values[index])),
+    );
+    // OFFSET keeps the subquery whole, so each row is parsed once and not once for each column.
+    const lines = 'SELECT jsonb(value) AS line FROM json_each(?) LIMIT -1 OFFSET 0';
+    await sql.run(`${into} SELECT ${sources.join()} FROM (${lines}) WHERE true ${onConflict}`, [
       ...constants,
       json,
     ]);
   }
+
+  const putChunk = (rows: readonly Entity[]): Promise<void> =>
+    insert(
+      rows.length,
+      columns.map(([, read]) => rows.map((row) => toSqlValue(read(row)))),
+      orReplace,
+    );
 
   const table: Table<Entity> = {
     select,
@@ -112,6 +126,15 @@ export function openTable<Entity extends Row>(
       for (let start = 0; start < rows.length; start += ROWS_EACH_CALL) {
         await putChunk(rows.slice(start, start + ROWS_EACH_CALL));
       }
+    },
+    insertColumns(given) {
+      const own = fields.map(([column]) => (given.each[column] ?? [given.same[column]]).map(toSqlValue));
+      const workedOut = Object.values(derived).map((workOut) => {
+        const values: SqlValue[] = [];
+        scanRows<Entity>(given, (row) => values.push(workOut(row)));
+        return values;
+      });
+      return insert(given.rows, [...own, ...workedOut], '');
     },
     async update(id, changes) {
       const row = await table.get(id);

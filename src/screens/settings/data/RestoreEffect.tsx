@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, FigureRow, Notice, Stack, Text } from '../../../components';
 import { useT } from '../../../i18n/useT';
-import { type Comparison, type Effect, sumEffects } from '../../../services/backup/compare';
+import { type Comparison, type Effect, sumEffects } from '../../../services/backup/preview';
 import type { CheckedBackup } from '../../../services/backup/inspectBackup';
 import { BackUpControl } from './BackUpControl';
 import { NAMED_RECORDS } from './previewFacts';

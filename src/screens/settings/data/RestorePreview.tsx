@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 import { Columns, HeadlineCard, StatCard, StatRow, Text } from '../../../components';
 import { useT } from '../../../i18n/useT';
-import type { Comparison } from '../../../services/backup/compare';
-import type { CheckedBackup } from '../../../services/backup/inspectBackup';
+import type { Preview } from '../../../services/backup/preview';
 import type { BooksSummary } from '../../../services/backup/summary';
 import { businessFacts, recordFacts, yearFacts } from './previewFacts';
 import { RestoreEffect } from './RestoreEffect';
 import { type Fact, SideBySide } from './SideBySide';
 import { countText, momentText } from './wording';
-
-export interface Preview {
-  backup: CheckedBackup;
-  /** Null before first run. */
-  comparison: Comparison | null;
-}
 
 /** What is in a file, beside what is on this device. */
 export function RestorePreview({ backup, comparison }: Preview): ReactElement {

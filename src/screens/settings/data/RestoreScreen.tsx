@@ -2,17 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { Button, Card, Notice, Progress, Row, Screen, Stack, Text, useNav } from '../../../components';
 import { useBooks, useDevice, useProfileIfSetUp, useToast } from '../../../contexts';
 import { useT } from '../../../i18n/useT';
-import { compareWithBooks } from '../../../services/backup/compare';
 import { BACKUP_FILES } from '../../../services/backup/format';
-import { inspectBackup } from '../../../services/backup/inspectBackup';
+import { type Preview, previewBackup } from '../../../services/backup/preview';
 import { restoreBackup } from '../../../services/backup/restore';
-import { type Preview, RestorePreview } from './RestorePreview';
+import { RestorePreview } from './RestorePreview';
 import { UndoCard } from './UndoCard';
 import { failureText } from './wording';
 
 type Stage =
   | { is: 'choosing'; refused?: { name: string; error: unknown } }
-  | { is: 'checking' | 'comparing'; fraction: number }
+  | { is: 'checking'; fraction: number }
   | ({ is: 'previewing'; name: string } & Preview);
 
 interface PreviewStepProps extends Preview {
@@ -82,14 +81,10 @@ export function RestoreScreen(): ReactElement {
     const file = await device.files.pick(BACKUP_FILES);
     if (!file) return;
     const { name, bytes } = file;
-    const onProgress = (fraction: number): void => setStage({ is: 'checking', fraction: fraction * 0.6 });
+    const onProgress = (fraction: number): void => setStage({ is: 'checking', fraction });
     onProgress(0);
     try {
-      const backup = await inspectBackup(books, device, bytes, { onProgress });
-      const comparison = await compareWithBooks(books, backup, (fraction) =>
-        setStage({ is: 'comparing', fraction: 0.6 + fraction * 0.4 }),
-      );
-      setStage({ is: 'previewing', name, backup, comparison });
+      setStage({ is: 'previewing', name, ...(await previewBackup(books, device, bytes, onProgress)) });
     } catch (error) {
       setStage({ is: 'choosing', refused: { name, error } });
     }
@@ -120,7 +115,7 @@ export function RestoreScreen(): ReactElement {
             onPress={choose}
           />
         ) : (
-          <Progress label={t(`backup.restore.${stage.is}`)} fraction={stage.fraction} />
+          <Progress label={t('backup.restore.checking')} fraction={stage.fraction} />
         )}
       </Card>
       {isSetUp && stage.is === 'choosing' && <UndoCard />}
