@@ -4,7 +4,7 @@ import { nodeHasher } from '../../scripts/books/nodeHasher';
 import type { Block } from '../../src/services/backup/blocks';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { BACKUP_FORMAT, upgradesFrom } from '../../src/services/backup/format';
-import { inspectBackup } from '../../src/services/backup/inspectBackup';
+import { inspectBackup, loadConstraints } from '../../src/services/backup/inspectBackup';
 import { restoreBackup } from '../../src/services/backup/restore';
 import type { Books } from '../../src/services/books/books';
 import { emptyBooks, TEST_NOW, testBooks } from '../support/testBooks';
@@ -17,7 +17,6 @@ import {
   opened,
   outcomeOf,
   packed,
-  restore,
   sealed,
 } from './support';
 
@@ -53,15 +52,18 @@ test('a backup is a sealed ZIP of a manifest and the data, named for the company
 test('acceptance 8: a change to each byte, and each truncation, is refused with the books untouched', async () => {
   const before = await everythingIn(books);
   const outcomes = new Set<string>();
+  const constraints = await loadConstraints(books);
+  const attempt = (file: Uint8Array) =>
+    outcomeOf(inspectBackup(constraints, nodeHasher, file).then((checked) => restoreBackup(books, checked)));
   for (let at = 0; at < bytes.length; at++) {
     for (const flip of [1 << (at % 8), 0xff]) {
       const changed = bytes.slice();
       changed[at]! ^= flip;
-      outcomes.add(await outcomeOf(restore(books, changed)));
+      outcomes.add(await attempt(changed));
     }
-    outcomes.add(await outcomeOf(restore(books, bytes.subarray(0, at))));
+    outcomes.add(await attempt(bytes.subarray(0, at)));
   }
-  outcomes.add(await outcomeOf(restore(books, Buffer.concat([bytes, Buffer.from([0])]))));
+  outcomes.add(await attempt(Buffer.concat([bytes, Buffer.from([0])])));
   expect([...outcomes].sort()).toEqual([
     expect.stringMatching(/^The file has no seal/),
     expect.stringMatching(/its seal does not match/),
@@ -169,7 +171,7 @@ describe('known fault 9: a backup from another version', () => {
     ]);
 
     const fresh = (await emptyBooks()).books;
-    const checked = await inspectBackup(fresh, nodeHasher, older, {
+    const checked = await inspectBackup(await loadConstraints(fresh), nodeHasher, older, {
       format: { version: version + 2, upgrades },
     });
     expect(checked.summary.years[0]).toMatchObject({ count: 25, income: '210000.00', expense: '700.50' });

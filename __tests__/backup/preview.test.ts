@@ -1,5 +1,5 @@
 import { nodeHasher } from '../../scripts/books/nodeHasher';
-import { previewBackup } from '../../src/services/backup/preview';
+import { beginPreview } from '../../src/services/backup/preview';
 import { backupIsDue, loadBackupStatus } from '../../src/services/backup/reminder';
 import { updateAppMeta } from '../../src/services/books/appMeta';
 import type { Books } from '../../src/services/books/books';
@@ -18,7 +18,7 @@ import {
 } from './support';
 
 const compare = async (books: Books, bytes: Uint8Array) =>
-  (await previewBackup(books, nodeHasher, bytes)).comparison;
+  (await beginPreview(books, nodeHasher)(bytes)).comparison;
 
 /** Books whose clock moves on a minute each time it is read. */
 function ticking() {

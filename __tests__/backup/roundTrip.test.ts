@@ -7,7 +7,7 @@ import { BUILT_IN_CATEGORIES } from '../../src/domain/ledger/categories';
 import { settingsOf } from '../../src/domain/rules/catalogue';
 import { DEFAULT_RULES } from '../../src/domain/rules/defaults';
 import { typedValues } from '../../src/domain/rules/edits';
-import { previewBackup } from '../../src/services/backup/preview';
+import { beginPreview } from '../../src/services/backup/preview';
 import type { Books } from '../../src/services/books/books';
 import { saveEmployee } from '../../src/services/books/employees';
 import { markFiled } from '../../src/services/books/filings';
@@ -35,7 +35,7 @@ async function expectToComeBack(books: Books) {
 
   // The edited file holds the same records in other blocks, so it has to be compared row by row.
   for (const file of [bytes, edited(bytes, () => undefined)]) {
-    const { backup, comparison } = await previewBackup(books, nodeHasher, file);
+    const { backup, comparison } = await beginPreview(books, nodeHasher)(file);
     expect(comparison!.here).toEqual(backup.summary);
     expect(comparison!.total).toEqual({ lost: 0, changed: 0, added: 0 });
   }

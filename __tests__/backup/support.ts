@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { nodeHasher } from '../../scripts/books/nodeHasher';
 import { inEnglish } from '../../src/i18n';
 import { createBackup } from '../../src/services/backup/createBackup';
-import { inspectBackup } from '../../src/services/backup/inspectBackup';
+import { inspectBackup, loadConstraints } from '../../src/services/backup/inspectBackup';
 import { restoreBackup } from '../../src/services/backup/restore';
 import type { Books } from '../../src/services/books/books';
 import { lockRun, startRun } from '../../src/services/books/payrollRuns';
@@ -13,7 +13,8 @@ import { PAID_AT_MONTH_END } from '../../src/types/payrollRun';
 import { addEntry, testBooks } from '../support/testBooks';
 
 export const backupOf = async (books: Books) => (await createBackup(books, nodeHasher)).bytes;
-export const inspect = (books: Books, bytes: Uint8Array) => inspectBackup(books, nodeHasher, bytes);
+export const inspect = async (books: Books, bytes: Uint8Array) =>
+  inspectBackup(await loadConstraints(books), nodeHasher, bytes);
 export const restore = async (books: Books, bytes: Uint8Array) =>
   restoreBackup(books, await inspect(books, bytes));
 

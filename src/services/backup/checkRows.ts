@@ -2,6 +2,7 @@ import { Refusal } from '../../types/message';
 import {
   BOOK_TABLE_NAMES,
   type BookTable,
+  type Constraints,
   fieldsOf,
   type TableConstraints,
   type UniqueField,
@@ -98,7 +99,7 @@ const forEachTable = <Value>(make: () => Value): Record<BookTable, Value> =>
 
 export async function checkRows(
   blocks: readonly Block[],
-  constraints: Record<BookTable, TableConstraints>,
+  constraints: Constraints,
   pace: Pace,
 ): Promise<RecordIndex> {
   // A record's place is one number, because a million small objects would cost too much memory.

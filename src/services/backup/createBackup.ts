@@ -55,7 +55,7 @@ export const createBackup = (books: Books, hasher: Hasher, onProgress?: OnProgre
 
     archive.begin(DATA_FILE);
     await append(`[${JSON.stringify({ createdAt })}`, 0);
-    await forEachColumnPage(repo.sql, { rowsEachPage: ROWS_EACH_BLOCK, pagesEachCall: 4 }, (page, fraction) =>
+    await forEachColumnPage(repo.sql, { rowsEachPage: ROWS_EACH_BLOCK, pagesEachCall: 1 }, (page, fraction) =>
       append(`,\n${blockText(page)}`, fraction),
     );
     await append(']\n', 1);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Refusal } from '../../types/message';
 import { TRANSACTION_TYPES } from '../../types/transaction';
 import type { Books } from '../books/books';
-import { BOOK_TABLE_NAMES, readConstraints } from '../database/backupQueries';
+import { BOOK_TABLE_NAMES, type Constraints, readConstraints } from '../database/backupQueries';
 import { type Hasher, openArchive, tooLarge, unpack } from './archive';
 import { type Block, blockSchema, countRows } from './blocks';
 import { checkBooks } from './checkBooks';
@@ -114,14 +114,16 @@ function checkClaim(what: string, claimed: string | number, found: string | numb
   if (claimed !== found) throw new Refusal('backup.refused.manifest', { what, claimed, found });
 }
 
+export const loadConstraints = (books: Books): Promise<Constraints> =>
+  books.read((repo) => readConstraints(repo.sql));
+
 /** Checks a file wholly and changes nothing. It throws a `Refusal` that names the first fault. */
 export async function inspectBackup(
-  books: Books,
+  constraints: Constraints,
   hasher: Hasher,
   bytes: Uint8Array,
   { onProgress, format = BACKUP_FORMAT }: { onProgress?: OnProgress; format?: BackupFormat } = {},
 ): Promise<CheckedBackup> {
-  const constraints = await books.read((repo) => readConstraints(repo.sql));
   const pace = createPace(onProgress);
   const { manifest, createdAt, upgrades, ...written } = await readContents(
     bytes,

@@ -9,7 +9,7 @@ import type { Repository } from '../database/repository';
 import type { Hasher } from './archive';
 import { type Block, blockText } from './blocks';
 import { ROWS_EACH_BLOCK } from './format';
-import { type CheckedBackup, inspectBackup } from './inspectBackup';
+import { type CheckedBackup, inspectBackup, loadConstraints } from './inspectBackup';
 import { createPace, type OnProgress, type Pace, stageOf } from './pace';
 import { type BooksSummary, summariseYears } from './summary';
 
@@ -153,19 +153,26 @@ async function compare(
   return { here: own.summary, sameBooks, older: sameBooks && differs && laterHere, byTable, total };
 }
 
-/** Checks a file and sets it against this device's books, record by record. It changes nothing. */
-export async function previewBackup(
+/**
+ * Starts reading this device's books, so that the work is done while the user is still picking a file. The function
+ * that it returns checks a file and sets it against them, record by record. Neither changes anything.
+ */
+export function beginPreview(
   books: Books,
   hasher: Hasher,
-  bytes: Uint8Array,
-  onProgress?: OnProgress,
-): Promise<Preview> {
-  const [backup, own] = await Promise.all([
-    inspectBackup(books, hasher, bytes, { onProgress: (fraction) => onProgress?.(fraction * 0.8) }),
-    books.read(readOwnBooks),
-  ]);
-  return {
-    backup,
-    comparison: own && (await compare(own, backup, hasher, stageOf(createPace(onProgress), 0.8, 1))),
+): (bytes: Uint8Array, onProgress?: OnProgress) => Promise<Preview> {
+  const constraints = loadConstraints(books);
+  const reading = books.read(readOwnBooks);
+  // A failure is reported with the preview. If the picker is cancelled, nothing depends on either.
+  void Promise.allSettled([constraints, reading]);
+  return async (bytes, onProgress) => {
+    const backup = await inspectBackup(await constraints, hasher, bytes, {
+      onProgress: (fraction) => onProgress?.(fraction * 0.8),
+    });
+    const own = await reading;
+    return {
+      backup,
+      comparison: own && (await compare(own, backup, hasher, stageOf(createPace(onProgress), 0.8, 1))),
+    };
   };
 }

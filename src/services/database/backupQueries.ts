@@ -20,27 +20,34 @@ export interface ColumnPage {
 /** JSON never holds a raw control character. */
 const BETWEEN_COLUMNS = '\n';
 
-function pageQuery(table: BookTable, afterRowid: number, size: number): string {
+function pageQuery(table: BookTable): string {
   const arrays = fieldsOf(table).map(([name, type]) => `json_group_array(${columnAsJson(name, type)})`);
   return `SELECT '${table}' AS "table", count(*) AS rows, concat_ws('${BETWEEN_COLUMNS}', ${arrays.join()}) AS arrays
-    FROM ${BOOK_TABLES[table].name} WHERE rowid > ${afterRowid} AND rowid <= ${afterRowid + size}`;
+    FROM ${BOOK_TABLES[table].name} WHERE rowid BETWEEN ? AND ?`;
 }
 
-async function pageQueries(sql: SqlDriver, size: number): Promise<string[]> {
+interface Span {
+  table: BookTable;
+  rowids: [first: number, last: number];
+}
+
+async function spansOf(sql: SqlDriver, size: number): Promise<Span[]> {
   const lastRowids = await queryJson<(number | null)[]>(
     sql,
     `SELECT json_array(${BOOK_TABLE_NAMES.map((table) => `(SELECT max(rowid) FROM ${BOOK_TABLES[table].name})`).join()}) AS json`,
   );
   return BOOK_TABLE_NAMES.flatMap((table, index) =>
-    Array.from({ length: Math.ceil((lastRowids[index] ?? 0) / size) }, (_, page) =>
-      pageQuery(table, page * size, size),
-    ),
+    Array.from({ length: Math.ceil((lastRowids[index] ?? 0) / size) }, (_, page): Span => ({
+      table,
+      rowids: [page * size + 1, (page + 1) * size],
+    })),
   );
 }
 
-async function readPages(sql: SqlDriver, queries: readonly string[]): Promise<ColumnPage[]> {
+async function readPages(sql: SqlDriver, spans: readonly Span[]): Promise<ColumnPage[]> {
   const pages = await sql.all<{ table: BookTable; rows: number; arrays: string }>(
-    queries.join(' UNION ALL '),
+    spans.map(({ table }) => pageQuery(table)).join(' UNION ALL '),
+    spans.flatMap(({ rowids }) => rowids),
   );
   return pages
     .filter(({ rows }) => rows > 0)
@@ -59,14 +66,14 @@ export async function forEachColumnPage(
   { rowsEachPage, pagesEachCall }: { rowsEachPage: number; pagesEachCall: number },
   visit: (page: ColumnPage, fraction: number) => Promise<void>,
 ): Promise<void> {
-  const queries = await pageQueries(sql, rowsEachPage);
+  const spans = await spansOf(sql, rowsEachPage);
   let visited = 0;
   const visitAll = async (pages: readonly ColumnPage[]): Promise<void> => {
-    for (const page of pages) await visit(page, ++visited / queries.length);
+    for (const page of pages) await visit(page, ++visited / spans.length);
   };
   let held: ColumnPage[] = [];
-  for (let start = 0; start < queries.length; start += pagesEachCall) {
-    held = await alongside(readPages(sql, queries.slice(start, start + pagesEachCall)), visitAll(held));
+  for (let start = 0; start < spans.length; start += pagesEachCall) {
+    held = await alongside(readPages(sql, spans.slice(start, start + pagesEachCall)), visitAll(held));
   }
   await visitAll(held);
 }
@@ -97,7 +104,9 @@ export interface TableConstraints {
   unique: UniqueField[][];
 }
 
-export async function readConstraints(sql: SqlDriver): Promise<Record<BookTable, TableConstraints>> {
+export type Constraints = Record<BookTable, TableConstraints>;
+
+export async function readConstraints(sql: SqlDriver): Promise<Constraints> {
   const references = await sql.all<{ owner: string; field: string; target: string }>(
     `SELECT t.name AS owner, k."from" AS field, k."table" AS target
      FROM sqlite_schema t, pragma_foreign_key_list(t.name) k WHERE t.type = 'table'`,
@@ -125,7 +134,7 @@ export async function readConstraints(sql: SqlDriver): Promise<Record<BookTable,
   });
   return Object.fromEntries(
     BOOK_TABLE_NAMES.map((table) => [table, constraintsOf(BOOK_TABLES[table].name)]),
-  ) as Record<BookTable, TableConstraints>;
+  ) as Constraints;
 }
 
 /** Inside a transaction: lets `load` write checked rows in any order. References are enforced at the commit. */

@@ -3,7 +3,7 @@ import { Button, Card, Notice, Progress, Row, Screen, Stack, Text, useNav } from
 import { useBooks, useDevice, useProfileIfSetUp, useToast } from '../../../contexts';
 import { useT } from '../../../i18n/useT';
 import { BACKUP_FILES } from '../../../services/backup/format';
-import { type Preview, previewBackup } from '../../../services/backup/preview';
+import { beginPreview, type Preview } from '../../../services/backup/preview';
 import { restoreBackup } from '../../../services/backup/restore';
 import { RestorePreview } from './RestorePreview';
 import { UndoCard } from './UndoCard';
@@ -78,13 +78,14 @@ export function RestoreScreen(): ReactElement {
   const [stage, setStage] = useState<Stage>({ is: 'choosing' });
 
   async function choose(): Promise<void> {
+    const previewOf = beginPreview(books, device);
     const file = await device.files.pick(BACKUP_FILES);
     if (!file) return;
     const { name, bytes } = file;
     const onProgress = (fraction: number): void => setStage({ is: 'checking', fraction });
     onProgress(0);
     try {
-      setStage({ is: 'previewing', name, ...(await previewBackup(books, device, bytes, onProgress)) });
+      setStage({ is: 'previewing', name, ...(await previewOf(bytes, onProgress)) });
     } catch (error) {
       setStage({ is: 'choosing', refused: { name, error } });
     }
