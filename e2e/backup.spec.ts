@@ -2,7 +2,18 @@ import type { Page } from '@playwright/test';
 import { addAcceptanceRecords, addSales, backupOf, opened } from '../__tests__/backup/support';
 import { testBooks } from '../__tests__/support/testBooks';
 import { createMemoryStorage } from '../scripts/memoryStorage';
-import { button, downloadFrom, expect, expectAccessible, fill, openTab, pickFile, press, test, text } from './support';
+import {
+  button,
+  downloadFrom,
+  expect,
+  expectAccessible,
+  fill,
+  openTab,
+  pickFile,
+  press,
+  test,
+  text,
+} from './support';
 
 const NAME = 'Ọjà Foods Ltd';
 
@@ -69,15 +80,20 @@ async function storedFiles(page: Page): Promise<Buffer[]> {
 
 /** Runs SQLite's own check on the live database, after the header that the browser's file pool puts before it. */
 async function integrityOf(page: Page) {
-  const file = (await storedFiles(page)).find((stored) => /^[./]*books\.db\0/.test(stored.toString('latin1', 0, 40)))!;
+  const file = (await storedFiles(page)).find((stored) =>
+    /^[./]*books\.db\0/.test(stored.toString('latin1', 0, 40)),
+  )!;
   const storage = await createMemoryStorage();
   storage.load('books', file.subarray(file.indexOf('SQLite format 3')));
   const verdict = await (await storage.open('books')).all('PRAGMA integrity_check');
   await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Ledger' })).toBeVisible();
   return verdict;
 }
 
-test('acceptance 7 and 9, known fault 8: back up, reset, then restore without restarting', async ({ page }) => {
+test('acceptance 7 and 9, known fault 8: back up, reset, then restore without restarting', async ({
+  page,
+}) => {
   const { first } = await files();
   await restoreAtFirstRun(page, first);
   const backup = await backUp(page);
@@ -115,7 +131,10 @@ test('acceptance 8: one changed byte gives an error and leaves the books alone',
   expect(await recordsHere(page)).toEqual(opened(first).records);
 });
 
-test('known faults 7 and 10: a restore and its undo both outlive a forced close', async ({ page, desktop }) => {
+test('known faults 7 and 10: a restore and its undo both outlive a forced close', async ({
+  page,
+  desktop,
+}) => {
   const { first, later } = await files();
   await restoreAtFirstRun(page, later);
   await open(page, 'Restore');
@@ -140,7 +159,8 @@ test('reset leaves nothing readable in the browser’s files, the undo copy incl
   const { first, later } = await files();
   await restoreAtFirstRun(page, first);
   await replaceWith(page, later);
-  const holding = async () => (await storedFiles(page)).filter((file) => file.includes('Freezer') || file.includes(NAME));
+  const holding = async () =>
+    (await storedFiles(page)).filter((file) => file.includes('Freezer') || file.includes(NAME));
   expect(await holding()).toHaveLength(2);
 
   await page.goto('/reset');
@@ -156,7 +176,13 @@ test.describe('a restore that is cut off', () => {
     await addSales(books, 1);
     await books.write(async (repo) => {
       const [model] = await repo.transactions.all();
-      await repo.transactions.putMany(Array.from({ length: 12_000 }, (_, index) => ({ ...model!, id: `${name}${index}`, description: `${name} ${index}` })));
+      await repo.transactions.putMany(
+        Array.from({ length: 12_000 }, (_, index) => ({
+          ...model!,
+          id: `${name}${index}`,
+          description: `${name} ${index}`,
+        })),
+      );
     });
     return backupOf(books);
   }
@@ -170,15 +196,63 @@ test.describe('a restore that is cut off', () => {
     return name;
   }
 
+  /** Has SQLite's worker count its writes to disk, and stop dead before the nth until the browser is killed. */
+  async function watchWrites(page: Page, stopAt = Infinity) {
+    const [worker] = page.workers();
+    await worker!.evaluate(`{
+      const { write } = FileSystemSyncAccessHandle.prototype;
+      self.writes = 0;
+      FileSystemSyncAccessHandle.prototype.write = function (...parts) {
+        if (++self.writes === ${stopAt}) {
+          console.info('stopped');
+          for (;;);
+        }
+        return write.apply(this, parts);
+      };
+    }`);
+    return () => worker!.evaluate<number>('self.writes');
+  }
+
   test('by a killed browser leaves wholly the old books or wholly the new', async ({ page, desktop }) => {
     const candidates = { A: await largeFile('A'), B: await largeFile('B') };
-    await restoreAtFirstRun(page, candidates.A);
-    let held = 'A';
-    // While the records are written, while the undo copy is made, and during the swap itself.
-    for (const percent of [0, 80, 90]) {
-      const processes = await desktop.processIds();
-      await page.exposeFunction('crash', () => processes.forEach((id) => process.kill(id, 'SIGSTOP')));
-      await startReplacing(page, held === 'A' ? candidates.B : candidates.A);
+    await restoreAtFirstRun(page, candidates.B);
+    const writesSoFar = await watchWrites(page);
+    await replaceWith(page, candidates.A);
+    const writes = await writesSoFar();
+
+    // In the import, the undo copy and the swap's journal, and then twice with the live file half overwritten.
+    for (const share of [0.08, 0.25, 0.6, 0.88, 0.95]) {
+      await watchWrites(page, Math.round(writes * share));
+      const stopped = page.waitForEvent('console', (message) => message.text() === 'stopped');
+      await startReplacing(page, candidates.B);
+      await stopped;
+      await desktop.kill();
+      page = await desktop.restart();
+      expect(await wholeCompany(page, candidates)).toBe('A');
     }
+    await open(page, 'Restore');
+    await press(page, 'Undo last restore');
+    await press(page, 'Bring them back');
+    await expect(text(page, 'The earlier books are back')).toBeVisible();
+    expect(await wholeCompany(page, candidates)).toBe('B');
+  });
+
+  test('by a full disk says "Could not save file" and leaves the old books', async ({ page, desktop }) => {
+    const candidates = { [NAME]: (await files()).first, B: await largeFile('B') };
+    await restoreAtFirstRun(page, candidates[NAME]);
+    const devtools = await page.context().newCDPSession(page);
+    const origin = desktop.address;
+    // An open file keeps the space that it was promised, so the limit bites after a reload.
+    const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin });
+    await page.goto('/manifest.webmanifest');
+    await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: Math.min(usage, 3e6) });
+    await page.goto('/');
+    await startReplacing(page, candidates.B);
+    await expect(text(page, 'Could not save file')).toBeVisible();
+
+    page = await desktop.restart();
+    expect(await wholeCompany(page, candidates)).toBe(NAME);
+    await replaceWith(page, candidates.B);
+    expect(await wholeCompany(page, candidates)).toBe('B');
   });
 });

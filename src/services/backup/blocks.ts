@@ -48,7 +48,8 @@ export function recordsOf<Table extends BookTable>(
 ): EntityOf<Table>[] {
   const records: EntityOf<Table>[] = [];
   for (const block of blocks) {
-    if (block.table === table) scanRows<EntityOf<Table>>(block, (row) => records.push({ ...row }));
+    if (block.table === table)
+      scanRows<EntityOf<Table>>(block, (row) => records.push({ ...row } as EntityOf<Table>));
   }
   return records;
 }

@@ -1,5 +1,4 @@
 import { BUILT_IN_CATEGORIES, entryKindOf } from '../../domain/ledger/categories';
-import type { Tally } from '../../domain/ledger/ledgerTotals';
 import { ruleVersionOf } from '../../domain/rules/versions';
 import { yearStartingIn } from '../../domain/years';
 import { type Category, EXPENSE_TREATMENTS, INCOME_TREATMENTS } from '../../types/category';
@@ -15,7 +14,8 @@ import type { BookTable } from '../database/backupQueries';
 import { scanRows, valueAt } from '../database/columns';
 import { type Block, recordsOf } from './blocks';
 import type { RecordIndex } from './checkRows';
-import type { Pace } from './pace';
+import type { Pace } from '../import/pacing';
+import type { Tally } from './summary';
 
 /**
  * Checks that sound records also make sound books. A restore writes with the database's guards off, so whatever

@@ -10,7 +10,7 @@ import {
 import { valueAt } from '../database/columns';
 import type { Block } from './blocks';
 import { ROWS_EACH_BLOCK } from './format';
-import type { Pace } from './pace';
+import type { Pace } from '../import/pacing';
 
 /** Holds each record of a file to its entity, and to the references and unique fields of its table. */
 

@@ -23,7 +23,7 @@ import {
   MOST_UNPACKED_BYTES,
   ROWS_EACH_BLOCK,
 } from './format';
-import { createPace, type OnProgress } from './pace';
+import { createPace, type Watcher } from '../import/pacing';
 
 export interface Backup extends OutgoingFile {
   createdAt: string;
@@ -32,7 +32,11 @@ export interface Backup extends OutgoingFile {
 }
 
 /** Writes the books, as they stand at one moment, into a sealed file. It changes nothing. */
-export const createBackup = (books: Books, hasher: Hasher, onProgress?: OnProgress): Promise<Backup> =>
+export const createBackup = (
+  books: Books,
+  hasher: Hasher,
+  onProgress?: Watcher['onProgress'],
+): Promise<Backup> =>
   books.read(async (repo) => {
     const { company } = await profileIn(repo);
     const counts = await countRecords(repo.sql);
@@ -41,7 +45,7 @@ export const createBackup = (books: Books, hasher: Hasher, onProgress?: OnProgre
 
     const madeAt = books.now();
     const createdAt = madeAt.toISOString();
-    const pace = createPace(onProgress);
+    const pace = createPace({ onProgress });
     const archive = createArchive(hasher, madeAt);
     const data: Uint8Array[] = [];
     let size = 0;

@@ -25,7 +25,7 @@ import {
   upgradesFrom,
 } from './format';
 import { elementsOf } from './jsonArray';
-import { createPace, type OnProgress, type Pace, stageOf } from './pace';
+import { createPace, type Pace, partOf, type Watcher } from '../import/pacing';
 import { type BooksSummary, summariseYears } from './summary';
 
 /** A file that passed every check, with its records in the current format. Only this can be restored. */
@@ -95,19 +95,19 @@ async function readContents(
   }
   if (manifestFile.size > MEGABYTE || dataFile.size > MOST_UNPACKED_BYTES) throw tooLarge();
 
-  const envelope = await unpack(manifestFile, stageOf(pace, 0, 0))
+  const envelope = await unpack(manifestFile, partOf(pace, 0, 0))
     .then((text) => parseJson(text, envelopeSchema))
     .catch((cause: unknown) => {
       throw malformed(MANIFEST_FILE, cause);
     });
-  const data = await unpack(dataFile, stageOf(pace, 0, 0.4));
+  const data = await unpack(dataFile, partOf(pace, 0, 0.4));
   if (envelope.checksum !== (await hasher.sha256(data))) throw new Refusal('backup.refused.checksum');
 
   const upgrades = upgradesFrom(envelope.schemaVersion, format);
   if (!upgrades) throw new Refusal('backup.refused.newer');
   const manifest = manifestSchema.safeParse(envelope);
   if (!manifest.success) throw malformed(MANIFEST_FILE, manifest.error);
-  return { manifest: manifest.data, upgrades, ...(await parseData(data, hasher, stageOf(pace, 0.4, 1))) };
+  return { manifest: manifest.data, upgrades, ...(await parseData(data, hasher, partOf(pace, 0.4, 1))) };
 }
 
 function checkClaim(what: string, claimed: string | number, found: string | number): void {
@@ -122,20 +122,20 @@ export async function inspectBackup(
   constraints: Constraints,
   hasher: Hasher,
   bytes: Uint8Array,
-  { onProgress, format = BACKUP_FORMAT }: { onProgress?: OnProgress; format?: BackupFormat } = {},
+  { onProgress, format = BACKUP_FORMAT }: { onProgress?: Watcher['onProgress']; format?: BackupFormat } = {},
 ): Promise<CheckedBackup> {
-  const pace = createPace(onProgress);
+  const pace = createPace({ onProgress });
   const { manifest, createdAt, upgrades, ...written } = await readContents(
     bytes,
     hasher,
     format,
-    stageOf(pace, 0, 0.5),
+    partOf(pace, 0, 0.5),
   );
   const countsWritten = countRows(written.blocks);
   const blocks = upgrades.reduce((older, upgrade) => upgrade(older), written.blocks);
 
-  const index = await checkRows(blocks, constraints, stageOf(pace, 0.5, 0.9));
-  const { company, years, tallies } = await checkBooks(blocks, index, stageOf(pace, 0.9, 1));
+  const index = await checkRows(blocks, constraints, partOf(pace, 0.5, 0.9));
+  const { company, years, tallies } = await checkBooks(blocks, index, partOf(pace, 0.9, 1));
 
   for (const table of new Set([...countsWritten.keys(), ...Object.keys(manifest.counts)])) {
     checkClaim(`counts.${table}`, manifest.counts[table] ?? 0, countsWritten.get(table) ?? 0);

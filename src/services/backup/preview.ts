@@ -10,7 +10,7 @@ import type { Hasher } from './archive';
 import { type Block, blockText } from './blocks';
 import { ROWS_EACH_BLOCK } from './format';
 import { type CheckedBackup, inspectBackup, loadConstraints } from './inspectBackup';
-import { createPace, type OnProgress, type Pace, stageOf } from './pace';
+import { createPace, type Pace, partOf, type Watcher } from '../import/pacing';
 import { type BooksSummary, summariseYears } from './summary';
 
 /** What a restore would do to this device's records. */
@@ -160,7 +160,7 @@ async function compare(
 export function beginPreview(
   books: Books,
   hasher: Hasher,
-): (bytes: Uint8Array, onProgress?: OnProgress) => Promise<Preview> {
+): (bytes: Uint8Array, onProgress?: Watcher['onProgress']) => Promise<Preview> {
   const constraints = loadConstraints(books);
   const reading = books.read(readOwnBooks);
   // A failure is reported with the preview. If the picker is cancelled, nothing depends on either.
@@ -172,7 +172,7 @@ export function beginPreview(
     const own = await reading;
     return {
       backup,
-      comparison: own && (await compare(own, backup, hasher, stageOf(createPace(onProgress), 0.8, 1))),
+      comparison: own && (await compare(own, backup, hasher, partOf(createPace({ onProgress }), 0.8, 1))),
     };
   };
 }

@@ -9,7 +9,7 @@ import { openRepository, type Repository } from '../database/repository';
 import { readUndoPoint, UNDO_FILES, type UndoPoint, writeUndoPoint } from '../database/undoQueries';
 import type { Device } from '../device/types';
 import type { CheckedBackup } from './inspectBackup';
-import { createPace, type OnProgress, type Pace, stageOf } from './pace';
+import { createPace, type Pace, partOf, type Watcher } from '../import/pacing';
 
 /**
  * Restore, undo and reset each make the next books ready in another database, and then copy it over the live one.
@@ -88,7 +88,11 @@ async function nextUndoPoint(
 }
 
 /** Replaces the books with a checked file's, wholly or not at all, and keeps the old ones for `undoRestore`. */
-export const restoreBackup = (books: Books, backup: CheckedBackup, onProgress?: OnProgress): Promise<void> =>
+export const restoreBackup = (
+  books: Books,
+  backup: CheckedBackup,
+  onProgress?: Watcher['onProgress'],
+): Promise<void> =>
   books.replace(async (live, storage) => {
     const earlier = await readUndoPoint(live);
     const point = await nextUndoPoint(openRepository(live), earlier, books.now());
@@ -96,7 +100,7 @@ export const restoreBackup = (books: Books, backup: CheckedBackup, onProgress?: 
     try {
       await withBlankBooks(storage, async (next) => {
         await inTransaction(next.sql, async () => {
-          await importRecords(next, backup, stageOf(createPace(onProgress), 0, 0.7));
+          await importRecords(next, backup, partOf(createPace({ onProgress }), 0, 0.7));
           await carryDeviceRow(live, next, {
             activeYearId: null,
             lastBackupAt: backup.createdAt,

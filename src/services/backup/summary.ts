@@ -1,8 +1,10 @@
-import { type LedgerTotals, ledgerTotals, type Tally } from '../../domain/ledger/ledgerTotals';
+import { type LedgerTotals, ledgerTotals } from '../../domain/ledger/ledgerTotals';
+import type { EntryGroup } from '../../domain/ledger/totals';
 import type { Company } from '../../types/company';
 import type { FiscalYear } from '../../types/year';
 import type { BookTable } from '../database/backupQueries';
 
+export type Tally = Pick<EntryGroup, 'type' | 'kind' | 'count' | 'amount'>;
 export type YearSummary = Pick<FiscalYear, 'id' | 'label' | 'status'> & LedgerTotals;
 
 /** A set of books in brief. A file and this device are both put into this shape, to stand side by side. */

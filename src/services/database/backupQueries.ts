@@ -31,17 +31,22 @@ interface Span {
   rowids: [first: number, last: number];
 }
 
-async function spansOf(sql: SqlDriver, size: number): Promise<Span[]> {
+/** One row of these can hold thousands of figures. */
+const SMALLER_PAGES: Partial<Record<BookTable, number>> = { years: 1, importTraces: 2, payslips: 500 };
+
+async function spansOf(sql: SqlDriver, rowsEachPage: number): Promise<Span[]> {
   const lastRowids = await queryJson<(number | null)[]>(
     sql,
     `SELECT json_array(${BOOK_TABLE_NAMES.map((table) => `(SELECT max(rowid) FROM ${BOOK_TABLES[table].name})`).join()}) AS json`,
   );
-  return BOOK_TABLE_NAMES.flatMap((table, index) =>
-    Array.from({ length: Math.ceil((lastRowids[index] ?? 0) / size) }, (_, page): Span => ({
+  return BOOK_TABLE_NAMES.flatMap((table, index) => {
+    const size = SMALLER_PAGES[table] ?? rowsEachPage;
+    const length = Math.ceil((lastRowids[index] ?? 0) / size);
+    return Array.from({ length }, (_, page): Span => ({
       table,
       rowids: [page * size + 1, (page + 1) * size],
-    })),
-  );
+    }));
+  });
 }
 
 async function readPages(sql: SqlDriver, spans: readonly Span[]): Promise<ColumnPage[]> {
