@@ -38,7 +38,7 @@ for (const computer of [
       await expect(text(page, 'Ọláyínká Adé')).toBeVisible();
       await press(page, 'Import');
 
-      await expect(text(page, 'Headcount')).toBeVisible();
+      await expect(text(page, 'Monthly cost')).toBeVisible();
       await press(page, 'Add employee');
       await fillFields(page, {
         'Full name': 'Ada Obi',

@@ -212,7 +212,7 @@ describe('the year', () => {
   });
 
   test('earlier pay belongs to its own calendar year', async () => {
-    const { books } = await staffed({ earlierYear: '2026', earlierGross: '9000000' });
+    const { books } = await staffed({ earlierYear: '2026', earlierGross: '9000000', earlierPaye: '0' });
     const slip = await payMonth(books, '2027-12');
     expect(slip).toMatchObject({ paye: '55670.00', working: { unsettled: { earlierPayUnknown: true } } });
   });
@@ -259,4 +259,10 @@ test('the next run is this month, then the month after the last, unless a draft 
   expect(await next()).toEqual({ month: '2026-06', started: false });
   await startRun(books, '2026-03');
   expect(await next()).toEqual({ month: '2026-03', started: true });
+});
+
+test('earlier pay needs its PAYE, since a blank is not nil', async () => {
+  await expect(staffed({ earlierYear: '2026', earlierGross: '9000000' })).rejects.toMatchObject({
+    field: 'earlierPaye',
+  });
 });

@@ -59,7 +59,7 @@ function formOf(
     earlierYear: earlierPay && firstRun ? String(calendarYearOf(firstRun)) : '',
     earlierGross: earlierPay?.gross ?? '',
     earlierContributions: earlierPay?.contributions ?? '',
-    earlierPaye: earlierPay?.paye ?? '',
+    earlierPaye: earlierPay?.paye ?? '0',
   };
 }
 

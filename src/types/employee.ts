@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NIL_AMOUNT } from '../utils/money';
 import * as field from './fields';
 import { fault } from './message';
 import { STATES } from './states';
@@ -95,13 +96,21 @@ export const employeeForm = payTermsForm
     earlierYear: z.string().regex(/^(\d{4})?$/, fault('roster.faults.earlierYear')),
     earlierGross: field.amountOrNil,
     earlierContributions: field.amountOrNil,
-    earlierPaye: field.amountOrNil,
+    earlierPaye: field.optionalAmount,
     active: z.boolean(),
   })
   .refine(({ startedOn, leftOn }) => startedOn === null || leftOn === null || startedOn <= leftOn, {
     path: ['leftOn'],
     error: fault('roster.faults.leftBeforeStart'),
-  });
+  })
+  // A blank taken for nil would make December deduct the earlier pay's whole tax a second time.
+  .refine(
+    (form) => form.earlierYear === '' || form.earlierGross === NIL_AMOUNT || form.earlierPaye !== null,
+    {
+      path: ['earlierPaye'],
+      error: fault('roster.faults.earlierPaye'),
+    },
+  );
 export type EmployeeInput = z.input<typeof employeeForm>;
 export type EmployeeValues = z.output<typeof employeeForm>;
 

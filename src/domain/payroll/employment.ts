@@ -7,7 +7,8 @@ import {
 } from '../../types/employee';
 import { Refusal } from '../../types/message';
 import { dayNumberOf, firstDayOf, lastDayOf, type Month, shiftMonth } from '../../utils/dates';
-import { NIL_AMOUNT } from '../../utils/money';
+import { groupedAmount, NIL_AMOUNT } from '../../utils/money';
+import { asTyped } from './amounts';
 
 export const payOf = ({ basic, housing, transport, otherAllowances, benefitsInKind }: Pay): Pay => ({
   basic,
@@ -69,10 +70,12 @@ export function buildEmployee(
             year: Number(earlierYear),
             gross: earlierGross,
             contributions: earlierContributions,
-            paye: earlierPaye,
+            paye: earlierPaye ?? NIL_AMOUNT,
           },
   };
 }
+
+const TYPED_AMOUNTS: readonly string[] = [...PAY_FIELDS, 'annualRent', 'homeLoanInterest', 'lifePremium'];
 
 /** The form that would save this employee unchanged. */
 export function employeeInputOf({
@@ -83,14 +86,14 @@ export function employeeInputOf({
 }: Employee): EmployeeInput {
   const typed = Object.entries(fields).map(([name, value]) => [
     name,
-    value === null || value === NIL_AMOUNT ? '' : value,
+    TYPED_AMOUNTS.includes(name) ? asTyped(String(value)) : (value ?? ''),
   ]);
   return {
     ...(Object.fromEntries(typed) as Pick<EmployeeInput, keyof typeof fields>),
     payFrom: '',
     earlierYear: earlierPay ? String(earlierPay.year) : '',
-    earlierGross: earlierPay?.gross ?? '',
-    earlierContributions: earlierPay?.contributions ?? '',
-    earlierPaye: earlierPay?.paye ?? '',
+    earlierGross: earlierPay ? groupedAmount(earlierPay.gross) : '',
+    earlierContributions: earlierPay ? groupedAmount(earlierPay.contributions) : '',
+    earlierPaye: earlierPay ? groupedAmount(earlierPay.paye) : '',
   };
 }

@@ -90,6 +90,7 @@ export const payroll = {
       totals: 'Totals',
       exports: 'Slips and lists',
     },
+    contributions: 'Contributions',
   },
   owedTo: {
     paye: 'To each employee’s state',
@@ -122,8 +123,6 @@ export const payroll = {
   },
   change: {
     title: 'Changes since {{month, month}}',
-    summary_one: '{{count}} employee. Net pay moves by {{amount, naira}}.',
-    summary_other: '{{count}} employees. Net pay moves by {{amount, naira}}.',
     none: 'Nothing has changed since {{month, month}}.',
     more: 'Show more',
     joined: 'New in this run',
@@ -153,9 +152,11 @@ export const payroll = {
       gone: 'No after-tax adjustment this time',
     },
     payeSettlement: {
-      now: 'Year-end settlement of {{amount, naira}}',
+      now: 'The year’s tax is settled',
       gone: 'No year-end settlement this time',
     },
+    netUp: 'Net pay is up {{amount, naira}}',
+    netDown: 'Net pay is down {{amount, naira}}',
   },
   extras: {
     open: 'Edit this line',
@@ -233,4 +234,5 @@ export const payroll = {
     settlementLaw: 'The year’s PAYE must equal the tax on the year’s pay (Tax Administration Act s.51(7))',
     deductedBefore: 'PAYE already deducted',
   },
+  payeOf: 'PAYE {{amount, naira}}',
 };

@@ -92,6 +92,7 @@ export const payroll: typeof english = {
       totals: 'Total',
       exports: 'Slips and lists',
     },
+    contributions: 'Contribution',
   },
   owedTo: {
     paye: 'To each worker state',
@@ -123,8 +124,6 @@ export const payroll: typeof english = {
   },
   change: {
     title: 'Wetin change since {{month, month}}',
-    summary_one: '{{count}} worker. Take-home pay change by {{amount, naira}}.',
-    summary_other: '{{count}} workers. Take-home pay change by {{amount, naira}}.',
     none: 'Nothing change since {{month, month}}.',
     more: 'Show more',
     joined: 'E new for this run',
@@ -154,9 +153,11 @@ export const payroll: typeof english = {
       gone: 'No correction after tax this time',
     },
     payeSettlement: {
-      now: 'Year-end balance of {{amount, naira}}',
+      now: 'The year tax don balance',
       gone: 'No year-end balance this time',
     },
+    netUp: 'Take-home go up by {{amount, naira}}',
+    netDown: 'Take-home come down by {{amount, naira}}',
   },
   extras: {
     open: 'Edit this line',
@@ -235,4 +236,5 @@ export const payroll: typeof english = {
     settlementLaw: 'The year PAYE must tally with tax on the year pay (Tax Administration Act s.51(7))',
     deductedBefore: 'PAYE wey don comot already',
   },
+  payeOf: 'PAYE {{amount, naira}}',
 };

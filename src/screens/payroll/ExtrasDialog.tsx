@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { AmountField, Fold, FormDialog, Text, TextField, useSchemaForm } from '../../components';
 import { useBooks } from '../../contexts';
+import { asTyped } from '../../domain/payroll/amounts';
 import { useT } from '../../i18n/useT';
 import { saveExtras } from '../../services/books/payrollRuns';
 import type { RunView } from '../../services/books/payrollViews';
 import { extrasForm, NO_EXTRAS } from '../../types/payrollRun';
-import { NIL_AMOUNT } from '../../utils/money';
 
 export interface Payee {
   id: string;
   name: string;
 }
-
-const typed = (amount: string): string => (amount === NIL_AMOUNT ? '' : amount);
 
 /** One employee's bonus, after-tax deduction and adjustments in a draft. */
 export function ExtrasDialog({
@@ -28,10 +26,10 @@ export function ExtrasDialog({
   const books = useBooks();
   const saved = view.extras.find(({ employeeId }) => employeeId === payee.id) ?? NO_EXTRAS;
   const start = {
-    bonus: typed(saved.bonus),
-    deduction: typed(saved.deduction),
-    payAdjustment: typed(saved.payAdjustment),
-    afterTaxAdjustment: typed(saved.afterTaxAdjustment),
+    bonus: asTyped(saved.bonus),
+    deduction: asTyped(saved.deduction),
+    payAdjustment: asTyped(saved.payAdjustment),
+    afterTaxAdjustment: asTyped(saved.afterTaxAdjustment),
     note: saved.note,
   };
   const form = useSchemaForm(extrasForm, start);

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { AmountField, Button, Card, FigureRow, FormDialog, Text, useSchemaForm } from '../../components';
 import { useBooks, useProfile } from '../../contexts';
+import { asTyped } from '../../domain/payroll/amounts';
 import { grossToNet, ORDINARY_MONTH } from '../../domain/payroll/grossToNet';
 import { termsForNet } from '../../domain/payroll/wantedNet';
 import { rulesOn } from '../../domain/rules/versions';
@@ -16,7 +17,6 @@ import {
 import { Refusal } from '../../types/message';
 import type { Rules } from '../../types/rules';
 import { lastDayOf, monthOf } from '../../utils/dates';
-import { groupedAmount, NIL_AMOUNT } from '../../utils/money';
 import { EmployerCost, GrossToNet } from './PayBreakdown';
 
 /** The parts of the employee form that follow the pay as it is typed. */
@@ -75,8 +75,7 @@ function WantedNetDialog({
   const apply = (): void => {
     if (!found) throw new Refusal('roster.wanted.unreachable', undefined, { field: 'net' });
     for (const name of CASH_PAY_FIELDS) {
-      const typed = found[name] === NIL_AMOUNT ? '' : groupedAmount(found[name]);
-      form.setValue(name, typed, { shouldDirty: true, shouldValidate: true });
+      form.setValue(name, asTyped(found[name]), { shouldDirty: true, shouldValidate: true });
     }
   };
   return (

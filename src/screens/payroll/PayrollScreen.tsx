@@ -22,6 +22,7 @@ import { type RosterLine, searchPeople } from '../../domain/payroll/roster';
 import { costToEmployer } from '../../domain/payroll/totals';
 import { useT } from '../../i18n/useT';
 import { loadPayrollHome, type PayrollHome } from '../../services/books/payrollViews';
+import { useIsWide } from '../../theme';
 import { PeopleList } from './PeopleList';
 import { personCaption, PersonCell } from './PersonCell';
 import { rosterPills } from './pills';
@@ -35,31 +36,35 @@ const FILTERS = {
 };
 type Filter = keyof typeof FILTERS;
 
+function NextRunButton({ next }: Pick<PayrollHome, 'next'>): ReactElement | null {
+  const t = useT();
+  const openRun = useOpenRun();
+  if (!next) return null;
+  const label = t(next.started ? 'payroll.runs.continue' : 'payroll.runs.start', { month: next.month });
+  return <Button icon="play" label={label} onPress={() => openRun(next.month, next.started)} />;
+}
+
 function Overview({ home: { lines, monthly, next } }: { home: PayrollHome }): ReactElement {
   const t = useT();
   const nav = useNav();
-  const openRun = useOpenRun();
+  const wide = useIsWide();
+  const count = lines.filter(FILTERS.active).length;
   return (
     <>
       <StatRow>
         <HeadlineCard
           label={t('roster.monthlyCost')}
           amount={costToEmployer(monthly)}
-          caption={t('roster.monthlyPaye', { amount: monthly.paye })}
+          caption={
+            wide
+              ? undefined
+              : `${t('payroll.employees', { count })} · ${t('payroll.payeOf', { amount: monthly.paye })}`
+          }
         />
-        <StatCard
-          label={t('roster.headcount')}
-          text={lines.filter(FILTERS.active).length.toLocaleString('en')}
-          caption={t('roster.onStaff')}
-        />
+        {wide && <StatCard label={t('roster.monthlyPaye')} amount={monthly.paye} />}
+        {wide && <StatCard label={t('roster.headcount')} text={count.toLocaleString('en')} />}
       </StatRow>
-      {next && (
-        <Button
-          icon="play"
-          label={t(next.started ? 'payroll.runs.continue' : 'payroll.runs.start', { month: next.month })}
-          onPress={() => openRun(next.month, next.started)}
-        />
-      )}
+      {!wide && <NextRunButton next={next} />}
       <Shortcuts
         items={[
           { label: t('roster.add'), icon: 'user-plus', onPress: () => nav.navigate('EmployeeForm') },
@@ -148,8 +153,10 @@ export function PayrollScreen(): ReactElement {
   const t = useT();
   const nav = useNav();
   const query = useBooksQuery([], loadPayrollHome);
+  const wide = useIsWide();
+  const staffed = query.data?.lines.length ? query.data : undefined;
   return (
-    <Screen scroll={!query.data?.lines.length}>
+    <Screen scroll={!staffed} actions={wide && staffed && <NextRunButton next={staffed.next} />}>
       <QueryView query={query}>
         {(home) =>
           home.lines.length > 0 ? (

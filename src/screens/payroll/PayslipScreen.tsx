@@ -55,7 +55,7 @@ function Slip({ view, slip }: { view: RunView; slip: Payslip }): ReactElement {
         </Card>
         {remarks.length > 0 && (
           <Notice
-            text={remarks.map(({ key, values }) => t(key, values)).join('\n')}
+            text={remarks.map(({ key, values }) => t(key, values)).join('\n\n')}
             action={!locked && slip.working.unsettled?.earlierPayUnknown ? enterEarlierPay : undefined}
           />
         )}

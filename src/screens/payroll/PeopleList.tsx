@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import {
   type Column,
+  type SizedColumn,
   Stack,
   TableHead,
   TableRow,
@@ -16,12 +17,13 @@ interface PeopleListProps<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   columns: readonly Column<Item>[];
+  /** Tried when `columns` do not fit. */
+  fewerColumns?: readonly Column<Item>[];
   /** The row as a card, for where the table does not fit. */
   card: (item: Item) => ReactElement;
   onPress?: (item: Item) => void;
   trailing?: (item: Item) => ReactNode;
   header: ReactNode;
-
   empty?: ReactElement;
 }
 
@@ -33,9 +35,13 @@ export function PeopleList<Item>(props: PeopleListProps<Item>): ReactElement {
   const { items, keyOf, card, onPress, trailing, header, empty } = props;
   const wide = useIsWide();
   const [room, setRoom] = useState(Infinity);
-  const columns = useSizedColumns(props.columns, wide ? items : NO_ROWS);
-  const needed = columns.reduce((sum, { box }) => sum + box.width, MARGINS + (trailing ? TOUCH_SIZE : 0));
-  const asTable = wide && needed <= room && items.length > 0;
+  const fits = (sized: readonly SizedColumn<Item>[]): boolean =>
+    sized.reduce((sum, { box }) => sum + box.width, MARGINS + (trailing ? TOUCH_SIZE : 0)) <= room;
+  const all = useSizedColumns(props.columns, wide ? items : NO_ROWS);
+  const cramped = wide && !fits(all) && props.fewerColumns;
+  const fewer = useSizedColumns(cramped || NO_ROWS, items);
+  const columns = cramped ? fewer : all;
+  const asTable = wide && fits(columns) && items.length > 0;
   const band = { columns, trailing: trailing !== undefined };
 
   return (

@@ -7,7 +7,7 @@ import { useT } from '../../i18n/useT';
 import { loadRunChanges } from '../../services/books/payrollViews';
 import { type Message, reasonFor } from '../../types/message';
 import type { Month } from '../../utils/dates';
-import { NIL_AMOUNT } from '../../utils/money';
+import { money, NIL_AMOUNT } from '../../utils/money';
 import { EmployerCost, GrossToNet } from './PayBreakdown';
 
 export function RunWarnings({ warnings }: { warnings: readonly Message[] }): ReactElement | null {
@@ -67,13 +67,16 @@ export function RunChanges({ month }: { month: Month }): ReactElement | null {
   const { since, changes } = data;
   if (changes.length === 0)
     return <Notice tone="success" text={t('payroll.change.none', { month: since })} />;
-  const amount = sumOfAmounts(changes.map((change) => change.netChange));
+  const netChange = money(sumOfAmounts(changes.map((change) => change.netChange)));
+  const summary = [
+    t('payroll.employees', { count: changes.length }),
+    t(netChange.isNegative() ? 'payroll.change.netDown' : 'payroll.change.netUp', {
+      amount: netChange.abs().toFixed(),
+    }),
+  ];
   return (
     <Card>
-      <Fold
-        title={t('payroll.change.title', { month: since })}
-        summary={t('payroll.change.summary', { count: changes.length, amount })}
-      >
+      <Fold title={t('payroll.change.title', { month: since })} summary={summary.join(' · ')}>
         <Stack gap="none">
           {changes.slice(0, limit).map(({ employeeId, name, reasons, netChange }) => (
             <FigureRow

@@ -24,7 +24,7 @@ import {
 } from '../../components';
 import { useBooks, useBooksQuery, useConfirm } from '../../contexts';
 import { searchPeople } from '../../domain/payroll/roster';
-import { costToEmployer, sumOfSlips } from '../../domain/payroll/totals';
+import { costToEmployer } from '../../domain/payroll/totals';
 import { useT } from '../../i18n/useT';
 import { discardDraft } from '../../services/books/payrollRuns';
 import { loadRunView, type RunView } from '../../services/books/payrollViews';
@@ -45,6 +45,9 @@ const PANELS = ['table', 'totals', 'exports'] as const;
 
 function RunHead({ view: { run, slips, totals, warnings } }: { view: RunView }): ReactElement {
   const t = useT();
+  // A phone keeps to one card, so that the employees are not pushed out of sight.
+  const wide = useIsWide();
+  const headcount = t('payroll.employees', { count: slips.length });
   return (
     <>
       <Row wrap>
@@ -57,10 +60,10 @@ function RunHead({ view: { run, slips, totals, warnings } }: { view: RunView }):
         <HeadlineCard
           label={t('payroll.line.net')}
           amount={totals.net}
-          caption={t('payroll.employees', { count: slips.length })}
+          caption={wide ? headcount : `${headcount} · ${t('payroll.payeOf', { amount: totals.paye })}`}
         />
-        <StatCard label={t('payroll.line.paye')} amount={totals.paye} />
-        <StatCard label={t('payroll.cost')} amount={costToEmployer(totals)} />
+        {wide && <StatCard label={t('payroll.line.paye')} amount={totals.paye} />}
+        {wide && <StatCard label={t('payroll.cost')} amount={costToEmployer(totals)} />}
       </StatRow>
       {run.status === 'locked' && <Notice icon="lock" text={t('payroll.faults.locked')} />}
       <RunWarnings warnings={warnings} />
@@ -77,10 +80,7 @@ function RunList({ view, onEdit }: { view: RunView; onEdit: (payee: Payee) => vo
   const [panel, setPanel] = useState<(typeof PANELS)[number]>('table');
   const { run, totals } = view;
   const slips = useMemo(() => searchPeople(view.slips, search, (slip) => slip.employee), [view, search]);
-  const columns = useMemo(
-    () => runColumns(slips, slips === view.slips ? view.totals : sumOfSlips(slips), t),
-    [slips, view, t],
-  );
+  const table = useMemo(() => runColumns(slips, t), [slips, t]);
   const open = ({ month, employeeId }: Payslip): void => nav.navigate('Payslip', { month, employeeId });
   const editButton =
     run.status === 'draft'
@@ -109,7 +109,7 @@ function RunList({ view, onEdit }: { view: RunView; onEdit: (payee: Payee) => vo
     <PeopleList
       items={panel === 'table' ? slips : []}
       keyOf={(slip) => slip.id}
-      columns={columns}
+      {...table}
       onPress={open}
       trailing={editButton}
       card={(slip) => (
