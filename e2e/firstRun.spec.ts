@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support';
+import { completeFirstRun, expect, expectAccessible, test } from './support';
 
 const button = (page: Page, name: string) =>
   page.getByRole('button', { name }).filter({ visible: true }).first();
@@ -7,10 +7,7 @@ const field = (page: Page, name: string) => page.getByRole('textbox', { name, ex
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
 
 async function openProfile(page: Page) {
-  await button(page, 'Set up my business').click();
-  await field(page, 'Business name').fill('Ọjà Foods Ltd');
-  await page.getByRole('checkbox').click();
-  await button(page, 'Start my books').click();
+  await completeFirstRun(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await button(page, 'Business profile').click();
   await expect(page).toHaveURL(/\/profile$/);
