@@ -96,7 +96,7 @@ test('the sample books are marked on every screen, and leaving them returns to f
   await press('Try sample books');
   await openTab('Settings');
   await press('Business profile');
-  expect(screen.getByText(/nothing here is real/)).toBeVisible();
+  expect(screen.getByText('Sample books, not real')).toBeVisible();
 
   await press('Leave the sample');
   await press('Cancel');
@@ -106,6 +106,6 @@ test('the sample books are marked on every screen, and leaving them returns to f
   await press('Erase the sample');
   await completeFirstRun();
   expect(await screen.findByRole('tab', { name: 'Ledger' })).toBeSelected();
-  expect(screen.queryByText(/nothing here is real/)).toBeNull();
+  expect(screen.queryByText('Sample books, not real')).toBeNull();
   expect(await books.read((repo) => repo.transactions.count())).toBe(0);
 });

@@ -30,6 +30,8 @@ export async function settle(firstWait = 0) {
   await act(() => new Promise((resolve) => setTimeout(resolve, firstWait)));
   for (let round = 0; round < 2; round += 1)
     await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  // The crash guard would otherwise let a test pass with a broken screen beneath the one in view.
+  expect(screen.queryAllByTestId('crashed', { includeHiddenElements: true }).length).toBe(0);
 }
 
 /** The whole app on in-memory books with a fake device, on 6 January 2027. The active year is then 2027. */
@@ -130,4 +132,5 @@ export async function completeFirstRun(name = TEST_COMPANY.name, fields: Record<
   await fill({ 'Business name': name, ...fields });
   await toggle('I understand that the figures are estimates');
   await press('Start my books');
+  await settle(TAB_TIMER_MS);
 }

@@ -33,6 +33,8 @@ export interface AmountProps {
   signed?: boolean;
   /** The px that icons or buttons take on the same line. */
   beside?: number;
+  /** Sets it smaller than its variant. */
+  scale?: number;
 }
 
 /** A naira figure. It is never cut short or broken: where the window is too narrow, it is set smaller. */
@@ -42,10 +44,11 @@ export function Amount({
   tone = 'ink',
   signed,
   beside,
+  scale: most = 1,
 }: AmountProps): ReactElement {
   const written = naira(value);
   const text = signed && /^₦.*[1-9]/.test(written) ? `+${written}` : written;
-  const { scale } = useFigureFit(text, variant, beside);
+  const scale = Math.min(most, useFigureFit(text, variant, beside).scale);
   return (
     <Text
       variant={variant}

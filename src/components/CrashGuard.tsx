@@ -13,7 +13,7 @@ function Crashed({ error, onRetry }: Crash & { onRetry: () => void }): ReactElem
   const t = useT();
   const { key, values } = reasonFor(error);
   return (
-    <Screen>
+    <Screen testID="crashed">
       <EmptyState
         icon="alert-triangle"
         tone="danger"

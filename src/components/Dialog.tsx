@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLock } from '../contexts/lock';
 import { useT } from '../i18n/useT';
-import { corner, space, themedStyles, useViewport } from '../theme';
+import { corner, PHONE_BELOW, space, themedStyles, useViewport } from '../theme';
 import { IconButton } from './Button';
 import { Row } from './layout';
 import { useQuestionOutlet } from './questionOutlet';
@@ -22,8 +22,6 @@ export interface DialogProps {
   list?: boolean;
   children?: ReactNode;
 }
-
-const SHEET_BELOW = 600;
 
 /** A sheet at the foot of a phone and a centred box on a desktop. The focus stays inside it while it is open. */
 export function Dialog({ visible = true, ...props }: DialogProps): ReactElement | null {
@@ -46,7 +44,7 @@ function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogP
   useFocusReturn();
   const question = useQuestionOutlet();
   const insets = useSafeAreaInsets();
-  const sheet = useViewport().width < SHEET_BELOW;
+  const sheet = useViewport().width < PHONE_BELOW;
   return (
     <Modal
       transparent

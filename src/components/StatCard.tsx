@@ -1,8 +1,15 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  createContext,
+  isValidElement,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles } from '../theme';
+import { corner, PHONE_BELOW, space, themedStyles, useViewport } from '../theme';
 import { naira, type MoneyLike } from '../utils/money';
-import { Amount, useFigureFit } from './Amount';
+import { Amount, figureWidth, useFigureFit } from './Amount';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text, type Ink } from './Text';
@@ -21,17 +28,30 @@ interface StatProps {
   children?: ReactNode;
 }
 
-const InStatRow = createContext(false);
+/** `pairScale` is set when a StatRow shrinks its two figures to keep them side by side. */
+const InStatRow = createContext<{ pairScale: number | null } | null>(null);
+
+const PAIR_INSET = space.md + 1;
+const LEAST_PAIR_SCALE = 0.72;
 
 function Stat({ navy, ...props }: StatProps & { navy: boolean }): ReactElement {
   const { label, amount, text, caption, icon, onPress, testID, children } = props;
   const styles = useStyles();
-  const variant = navy ? 'display' : 'title';
+  const row = useContext(InStatRow);
+  const pairScale = row?.pairScale ?? undefined;
+  const variant = navy && !pairScale ? 'display' : 'title';
   const quiet = navy ? 'onHeadlineMuted' : 'muted';
   const tone = navy ? 'onHeadline' : props.tone;
   const { width } = useFigureFit(naira(amount ?? '0'), variant);
-  const share = { flexGrow: navy ? 1.5 : 1, flexBasis: Math.max(width + 2 * space.lg + 2, 140) };
-  const style = [styles.card, navy ? styles.navy : styles.white, useContext(InStatRow) && share];
+  const share = pairScale
+    ? {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: width * pairScale + 2 * PAIR_INSET,
+        paddingHorizontal: space.md,
+      }
+    : { flexGrow: navy ? 1.5 : 1, flexBasis: Math.max(width + 2 * space.lg + 2, 140) };
+  const style = [styles.card, navy ? styles.navy : styles.white, row && share];
   const content = (
     <>
       <Row>
@@ -46,7 +66,7 @@ function Stat({ navy, ...props }: StatProps & { navy: boolean }): ReactElement {
           {text}
         </Text>
       ) : (
-        <Amount value={amount} variant={variant} tone={tone} />
+        <Amount value={amount} variant={variant} tone={tone} scale={pairScale} />
       )}
       {caption ? (
         <Text variant="small" tone={quiet}>
@@ -73,12 +93,30 @@ export const HeadlineCard = (props: Omit<StatProps, 'tone'>): ReactElement => <S
 /** The white card beside a HeadlineCard. */
 export const StatCard = (props: StatProps): ReactElement => <Stat {...props} navy={false} />;
 
+/** On a phone, two plain amounts share a line if they need shrink only a little to do so. */
+function usePairScale(children: ReactNode): number | null {
+  const { width, fontScale } = useViewport();
+  const cards = Children.toArray(children);
+  const widths = cards.flatMap((card) =>
+    isValidElement<StatProps>(card) && card.props.amount !== undefined && !card.props.children
+      ? figureWidth(naira(card.props.amount), 'title')
+      : [],
+  );
+  if (width >= PHONE_BELOW || fontScale > 1.15 || cards.length !== 2 || widths.length !== 2) return null;
+  const room = width - 2 * space.lg - space.md - 4 * PAIR_INSET;
+  const scale = Math.min(1, room / (widths.reduce((sum, each) => sum + each) * fontScale));
+  return scale >= LEAST_PAIR_SCALE ? scale : null;
+}
+
 /** Sets headline and stat cards side by side, moving one down when its figure needs the room. */
-export const StatRow = ({ children }: { children: ReactNode }): ReactElement => (
-  <Row wrap gap="md" align="stretch">
-    <InStatRow value>{children}</InStatRow>
-  </Row>
-);
+export function StatRow({ children }: { children: ReactNode }): ReactElement {
+  const pairScale = usePairScale(children);
+  return (
+    <Row wrap={pairScale === null} gap="md" align="stretch">
+      <InStatRow value={{ pairScale }}>{children}</InStatRow>
+    </Row>
+  );
+}
 
 const useStyles = themedStyles((palette) => ({
   card: { borderRadius: corner.xl - 4, padding: space.lg, gap: space.xs, boxShadow: palette.softShadow },

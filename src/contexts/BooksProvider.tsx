@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import type { Profile } from '../domain/profile';
-import { updateAppMeta } from '../services/books/appMeta';
 import { loadProfile } from '../services/books/profile';
 import { booksReplaced, createStore } from '../store';
 import { Refusal } from '../types/message';
@@ -45,11 +45,23 @@ export function BooksProvider({
       // Most changes leave the profile alone, and then nothing that reads it is drawn again.
       if (fingerprint(latest) !== fingerprint(shown)) setProfile(latest);
       shown = latest;
-      if (otherBusiness) await updateAppMeta(books, () => ({ activeYearId: null }));
+      // A screen that comes back into view must not show the last business's figures, even for a moment.
+      if (otherBusiness) await queryClient.resetQueries({ type: 'inactive' });
       if (latest) await refreshQueries(queryClient);
     };
     return books.subscribe(() => void refresh().catch(showFailure));
   }, [session, store, queryClient, showFailure]);
+
+  // Due dates and the runway count from today, and a phone can hold the app open for days.
+  useEffect(() => {
+    let day = session.books.today();
+    const subscription = AppState.addEventListener('change', () => {
+      if (day === session.books.today()) return;
+      day = session.books.today();
+      refreshQueries(queryClient).catch(showFailure);
+    });
+    return () => subscription.remove();
+  }, [session, queryClient, showFailure]);
 
   return (
     <ServicesContext value={session}>

@@ -3,12 +3,13 @@ import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
   StackActions,
+  useIsFocused,
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useNav } from '../components';
 import { CrashGuard } from '../components/CrashGuard';
 import { PlaceContext } from '../components/routing';
@@ -31,6 +32,7 @@ const noHeader = { headerShown: false };
 function Place({ name, children }: { name: string; children: ReactNode }): ReactElement {
   const t = useT();
   const nav = useNav();
+  const focused = useIsFocused();
   const place = useMemo(() => {
     const key = routeNamed(name)?.title;
     const isTab = TABS.some((tab) => tab.name === name);
@@ -43,7 +45,9 @@ function Place({ name, children }: { name: string; children: ReactNode }): React
   }, [name, nav, t]);
   return (
     <PlaceContext value={place}>
-      <CrashGuard>{children}</CrashGuard>
+      <View style={[styles.main, place.isTab && !focused && styles.outOfView]}>
+        <CrashGuard>{children}</CrashGuard>
+      </View>
     </PlaceContext>
   );
 }
@@ -132,4 +136,6 @@ export function AppNavigation(): ReactElement {
 const styles = StyleSheet.create({
   shell: { flex: 1, flexDirection: 'row' },
   main: { flex: 1, minWidth: 0 },
+  // A browser keeps the other tabs in the page, where the Tab key would otherwise reach them.
+  outOfView: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
 });

@@ -72,6 +72,8 @@ export const corner = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 } as const;
 export const TOUCH_SIZE = 44;
 /** From this window width the tabs become a side rail and long lists become tables. */
 export const WIDE_FROM = 900;
+/** Under this width a dialog is a sheet, and figures share a line more tightly. */
+export const PHONE_BELOW = 600;
 export const pageWidth = { form: 680, page: 1120 } as const;
 
 export const typeface = { regular: 'Inter-Regular', medium: 'Inter-SemiBold', heavy: 'Inter-Bold' } as const;

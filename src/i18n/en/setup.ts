@@ -69,7 +69,7 @@ export const setup = {
   mustAccept: 'Tick this to continue.',
   finish: 'Start my books',
   sample: {
-    banner: 'Sample books: nothing here is real.',
+    banner: 'Sample books, not real',
     leave: 'Leave the sample',
     leaveTitle: 'Leave the sample books?',
     leaveText:

@@ -71,7 +71,7 @@ export const setup: typeof english = {
   mustAccept: 'Tick am make you continue.',
   finish: 'Start my books',
   sample: {
-    banner: 'Sample books: nothing here na real.',
+    banner: 'Sample books, no be real',
     leave: 'Comot for sample',
     leaveTitle: 'You wan comot for the sample books?',
     leaveText:
