@@ -2,7 +2,7 @@
 const { execSync } = require('node:child_process');
 const { existsSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
-const { dependencies, devDependencies } = require('../package.json');
+const { devDependencies } = require('../package.json');
 
 const root = join(__dirname, '..');
 
@@ -12,7 +12,7 @@ function isInstalled([name, version]) {
   return existsSync(manifest) && JSON.parse(readFileSync(manifest, 'utf8')).version === version;
 }
 
-if (!Object.entries({ ...dependencies, ...devDependencies }).every(isInstalled)) {
+if (!Object.entries(devDependencies).every(isInstalled)) {
   console.error('Installing packages…');
   // A global install from git hands its own settings down to this one, so they are all spelled out.
   execSync(
