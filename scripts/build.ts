@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { finishPage } from './build/page';
+import { writeServiceWorker } from './build/serviceWorker';
 import { sourceFingerprint } from './build/sources';
 
 const ROOT = join(__dirname, '..');
@@ -10,26 +11,6 @@ const OUTPUT = join(ROOT, 'dist');
 // A running server keeps the old build until the new one is whole.
 const STAGING = join(ROOT, '.expo', 'web-build');
 const STAMP = '.sources';
-const LARGEST_FILE_BYTES = 16 * 1024 * 1024;
-
-async function writeServiceWorker(folder: string): Promise<void> {
-  const { generateSW } = await import('workbox-build');
-  const { warnings } = await generateSW({
-    globDirectory: folder,
-    globPatterns: ['**/*'],
-    // The default skips assets/node_modules, where SQLite and the fonts are.
-    globIgnores: [],
-    maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
-    swDest: join(folder, 'sw.js'),
-    navigateFallback: '/index.html',
-    inlineWorkboxRuntime: true,
-    clientsClaim: true,
-    sourcemap: false,
-  });
-  // A warning means that a file was left out, and the app would not start without its server.
-  if (warnings.length > 0) throw new Error(warnings.join('\n'));
-}
 
 async function build(): Promise<void> {
   const fingerprint = sourceFingerprint(ROOT);

@@ -4,7 +4,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 export type Fields = Record<string, string | boolean>;
 
 // Screens beneath the one in front stay in the page, so every search keeps to what can be seen.
-const inView = (locator: Locator): Locator => locator.filter({ visible: true });
+const inView = (locator: Locator): Locator =>
+  locator.filter({ visible: true }).and(locator.page().locator(':not([aria-hidden="true"] *)'));
 
 export const button = (page: Page, name: string | RegExp): Locator =>
   inView(page.getByRole('button', { name, exact: true })).last();

@@ -109,20 +109,20 @@ export class Desktop {
     return this.page;
   }
 
-  /** The ids of this browser's processes. */
-  async processIds(): Promise<number[]> {
+  /** This browser's own processes. */
+  async processes(): Promise<{ id: number; type: string }[]> {
     const browser = this.context?.browser();
     if (!browser) return [];
     const session = await browser.newBrowserCDPSession();
     const { processInfo } = await session.send('SystemInfo.getProcessInfo');
     await session.detach();
-    return processInfo.map(({ id }) => id);
+    return processInfo;
   }
 
   /** Ends the browser with no chance to finish anything, as a crash would. */
   async kill(): Promise<void> {
     const closed = this.context?.waitForEvent('close');
-    for (const id of await this.processIds()) {
+    for (const { id } of await this.processes()) {
       try {
         process.kill(id, 'SIGKILL');
       } catch (error) {

@@ -6,6 +6,8 @@ import { expoConnections, fileNameOf, type Guard } from './expoDriver';
 const TAB_LOCK = 'books';
 /** How long a page that is being reloaded may take to let go of the books. */
 const HANDOVER_MS = 1500;
+/** Lets a form show that its save failed, and so ask before what was typed goes with the page. */
+const RESTART_DELAY_MS = 500;
 const FULL_DISK_MARK = 'restartedForFullDisk';
 
 /** True when this page was loaded because storage filled up, which the user has not yet been told. */
@@ -20,11 +22,15 @@ for (const event of ['pointerdown', 'keydown']) {
 }
 
 let fullDisk: unknown;
+let restart: ReturnType<typeof setTimeout> | undefined;
 
 function restartForFullDisk(): never {
   if (mayRestart) {
-    history.replaceState({ [FULL_DISK_MARK]: true }, '');
-    location.reload();
+    clearTimeout(restart);
+    restart = setTimeout(() => {
+      history.replaceState({ [FULL_DISK_MARK]: true }, '');
+      location.reload();
+    }, RESTART_DELAY_MS);
   }
   throw new Refusal('faults.diskFull', undefined, { cause: fullDisk });
 }
