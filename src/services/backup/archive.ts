@@ -19,7 +19,7 @@ const DEFLATED = 8;
 // A phone packs one slice in about a tenth of a second.
 const PACKING_SLICE = 128 * 1024;
 // Deflate can expand a thousandfold, so this also bounds what one step may allocate.
-const UNPACKING_SLICE = 32 * 1024;
+const UNPACKING_SLICE = 8 * 1024;
 
 export const tooLarge = (): Refusal =>
   new Refusal('backup.refused.tooLarge', { limit: MOST_UNPACKED_BYTES / MEGABYTE });

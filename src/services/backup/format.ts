@@ -12,7 +12,7 @@ export const MANIFEST_FILE = 'manifest.json';
 export const DATA_FILE = 'data.json';
 
 export const MEGABYTE = 1024 * 1024;
-/** A million entries unpack to about 200 MB. */
+/** A million entries unpack to about 180 MB. */
 export const MOST_UNPACKED_BYTES = 750 * MEGABYTE;
 export const MOST_RECORDS = 5_000_000;
 export const MOST_BLOCK_BYTES = 128 * MEGABYTE;

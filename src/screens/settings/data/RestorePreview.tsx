@@ -3,6 +3,7 @@ import { Columns, HeadlineCard, StatCard, StatRow, Text } from '../../../compone
 import { useT } from '../../../i18n/useT';
 import type { Preview } from '../../../services/backup/preview';
 import type { BooksSummary } from '../../../services/backup/summary';
+import { useIsWide } from '../../../theme';
 import { businessFacts, recordFacts, yearFacts } from './previewFacts';
 import { RestoreEffect } from './RestoreEffect';
 import { type Fact, SideBySide } from './SideBySide';
@@ -11,6 +12,7 @@ import { countText, momentText } from './wording';
 /** What is in a file, beside what is on this device. */
 export function RestorePreview({ backup, comparison }: Preview): ReactElement {
   const t = useT();
+  const wide = useIsWide();
   const file = backup.summary;
   const here = comparison?.here;
   const both = (factsOf: (summary: BooksSummary) => Fact[]): { file: Fact[]; here?: Fact[] } => ({
@@ -18,32 +20,43 @@ export function RestorePreview({ backup, comparison }: Preview): ReactElement {
     here: here && factsOf(here),
   });
   const years = [...new Map([...(here?.years ?? []), ...file.years].map((year) => [year.id, year])).values()];
+  const heading = (
+    <HeadlineCard
+      icon="check-circle"
+      label={t('backup.preview.sound')}
+      caption={t('backup.preview.made', { when: momentText(backup.createdAt, t) })}
+      text={file.company.name}
+      testID="backup-heading"
+    />
+  );
+  const counts = (['transactions', 'assets'] as const).map((kind) => (
+    <StatCard
+      key={kind}
+      label={t(`backup.records.${kind}`)}
+      text={countText(file.counts[kind])}
+      testID={`backup-${kind}`}
+    />
+  ));
 
   return (
     <>
-      <StatRow>
-        <HeadlineCard
-          icon="check-circle"
-          label={t('backup.preview.sound')}
-          caption={t('backup.preview.made', { when: momentText(backup.createdAt, t) })}
-          text={file.company.name}
-          testID="backup-heading"
-        />
-        {(['transactions', 'assets'] as const).map((kind) => (
-          <StatCard
-            key={kind}
-            label={t(`backup.records.${kind}`)}
-            text={countText(file.counts[kind])}
-            testID={`backup-${kind}`}
-          />
-        ))}
-      </StatRow>
+      {wide ? (
+        <StatRow>
+          {heading}
+          {counts}
+        </StatRow>
+      ) : (
+        <>
+          {heading}
+          <StatRow>{counts}</StatRow>
+        </>
+      )}
       {comparison && <RestoreEffect backup={backup} comparison={comparison} />}
       <Columns min={400}>
         <SideBySide
           title={t('backup.preview.business')}
           icon="briefcase"
-          cell={128}
+          cell={108}
           testID="preview-business"
           {...both((books) => businessFacts(books, t))}
         />

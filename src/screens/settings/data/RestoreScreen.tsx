@@ -51,6 +51,7 @@ function PreviewStep({ name, backup, comparison, onCancel }: PreviewStepProps): 
           <Button kind="secondary" label={t('common.cancel')} onPress={onCancel} />
           <Button
             grow
+            kind={comparison && comparison.total.lost + comparison.total.changed > 0 ? 'danger' : 'primary'}
             label={t(
               failure ? 'common.tryAgain' : comparison ? 'backup.restore.replace' : 'backup.restore.confirm',
             )}
