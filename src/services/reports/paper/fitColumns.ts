@@ -2,6 +2,7 @@ import { type Column, isFigure, type ShownRow } from '../model';
 import { textWidth } from './measure';
 
 export const BODY_SIZE = 9;
+const SNUG_SIZE = 8;
 /** These three are in ems. */
 export const CELL_PADDING = 0.5;
 const NARROWEST_TEXT = 11;
@@ -36,9 +37,11 @@ export function measureColumns(columns: readonly Column[], rows: readonly ShownR
   });
 }
 
-/** The largest type, up to the usual, in which these columns fit across the room. */
-export const sizeToFit = (spans: readonly ColumnSpan[], room: number): number =>
-  Math.min(BODY_SIZE, room / total(spans.map((span) => span.least)));
+/** Type gets a little smaller to save text from wrapping, and as small as it must for the columns to fit. */
+export function sizeToFit(spans: readonly ColumnSpan[], room: number): number {
+  const fitting = (need: 'least' | 'wanted'): number => room / total(spans.map((span) => span[need]));
+  return Math.min(BODY_SIZE, Math.max(SNUG_SIZE, fitting('wanted')), fitting('least'));
+}
 
 /** Shares out the room: first what each column needs, then what it wants, and the rest among the text. */
 export function columnWidths(spans: readonly ColumnSpan[], room: number, size: number): number[] {

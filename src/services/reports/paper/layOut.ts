@@ -65,6 +65,17 @@ function addHead(flow: PageFlow, report: Report, room: number, t: Translate): vo
   }
 }
 
+/** Where a page has only a label and a figure, a detail's figure stands one column in, as in printed accounts. */
+function inInnerColumn(boxes: Box[]): Box[] {
+  const [label, figure] = boxes;
+  if (!label || !figure || boxes.length > 2) return boxes;
+  const shift = figure.width + GAP;
+  return [
+    { ...label, width: label.width - shift },
+    { ...figure, left: figure.left - shift },
+  ];
+}
+
 function addTable(
   flow: PageFlow,
   table: MeasuredTable,
@@ -99,7 +110,7 @@ function addTable(
       case 'heading':
         return { boxes: across(row.texts[0] ?? '', room, lettering, inset), padding };
       case 'detail':
-        return { boxes: boxesOf(row.texts, { size, ink: 'dimgray' }, size), padding, ruleBelow: 'lightgray' };
+        return { boxes: inInnerColumn(boxesOf(row.texts, { size, ink: 'dimgray' }, size)), padding, ruleBelow: 'lightgray' };
       case 'subtotal':
         return {
           boxes: boxesOf(row.texts, lettering),
