@@ -1,6 +1,6 @@
 import { nodeHasher } from '../../scripts/books/nodeHasher';
 import { createBackup } from '../../src/services/backup/createBackup';
-import { inspectBackup } from '../../src/services/backup/inspectBackup';
+import { inspectBackup, loadConstraints } from '../../src/services/backup/inspectBackup';
 import { restoreBackup } from '../../src/services/backup/restore';
 import { deleteAsset, saveAsset } from '../../src/services/books/assets';
 import type { Books } from '../../src/services/books/books';
@@ -120,7 +120,7 @@ describe('a closed year', () => {
     const { books, frozen } = await closedBooks();
     const { bytes } = await createBackup(books, nodeHasher);
     const { books: other } = await emptyBooks();
-    await restoreBackup(other, await inspectBackup(other, nodeHasher, bytes));
+    await restoreBackup(other, await inspectBackup(await loadConstraints(other), nodeHasher, bytes));
     expect(await yearsOf(other)).toEqual(await yearsOf(books));
     expect((await loadTaxPosition(other)).years[0]).toEqual(frozen);
     await expect(deleteAsset(other, 'van')).rejects.toThrow('faults.year.locked');
