@@ -96,6 +96,32 @@ test('a preview loads only its first rows, and still totals them all', async () 
   expect(table.totals).toContain('375.00');
 });
 
+test('a ledger of several batches is exported whole, in order and with its counterparties', async () => {
+  const { books } = await testBooks();
+  const { entry } = await addEntry(books, {
+    ...SALE,
+    amount: '1',
+    description: '0',
+    counterparty: 'First Ltd',
+  });
+  const copies = Array.from({ length: 10_500 }, (_, index) => ({
+    ...entry,
+    id: `z${100_000 + index}`,
+    description: String(index + 1),
+  }));
+  await books.write((repo) => repo.transactions.putMany(copies));
+  await addEntry(books, {
+    ...SALE,
+    amount: '1',
+    date: '2026-12-31',
+    description: '10501',
+    counterparty: 'Last Ltd',
+  });
+  const rows = await recordsOf(books, { report: 'ledger', period: '2026' });
+  expect(rows.map((row) => row.Description).join()).toBe([...Array(10_502).keys()].join());
+  expect(rows.slice(-2).map((row) => row.Counterparty)).toEqual(['First Ltd', 'Last Ltd']);
+});
+
 test('the PDF says when the estimate alone makes the company not small', async () => {
   const { books } = await testBooks({ turnoverEstimate: '500,000,000' });
   await addEntry(books, { ...SALE, amount: '10,000,000' });

@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Card,
   type Column,
@@ -19,11 +20,12 @@ import {
   shownTable,
   type Table,
 } from '../../services/reports/model';
+import { space } from '../../theme';
 
 /** Rough widths in px, for sizing a column to its longest cell. */
 const LETTER = 8.5;
 const PADDING = 18;
-const WIDEST_TEXT = 220;
+const WIDEST_TEXT = 144;
 const LONGEST_CELL = 160;
 
 const FIGURE_KINDS = { detail: 'plain', subtotal: 'strong', total: 'total' } as const;
@@ -34,15 +36,18 @@ function Statement({ rows }: { rows: readonly ShownRow[] }): ReactElement {
     <Card gap="none">
       {rows.map(({ texts: [label = '', ...rest], style }, index) =>
         style === 'heading' ? (
-          <FigureRow key={index} label={label} kind="strong" />
+          <Text key={index} variant="overline" tone="primary" level={3} style={index > 0 && styles.heading}>
+            {label}
+          </Text>
         ) : (
-          <FigureRow
-            key={index}
-            label={label}
-            text={rest.at(-1)}
-            kind={style && FIGURE_KINDS[style]}
-            tone={style === 'detail' ? 'muted' : undefined}
-          />
+          <View key={index} style={style === 'detail' && styles.detail}>
+            <FigureRow
+              label={label}
+              text={rest.at(-1)}
+              kind={style && FIGURE_KINDS[style]}
+              tone={style === 'detail' ? 'muted' : undefined}
+            />
+          </View>
         ),
       )}
     </Card>
@@ -51,6 +56,7 @@ function Statement({ rows }: { rows: readonly ShownRow[] }): ReactElement {
 
 function TablePreview({ table }: { table: Table }): ReactElement {
   const t = useT();
+  const [room, setRoom] = useState(Infinity);
   const { columns, rows } = useMemo(() => {
     const shown = shownTable(table);
     const sized = shown.columns.map(({ heading, kind }, index): Column<ShownRow> => {
@@ -72,8 +78,10 @@ function TablePreview({ table }: { table: Table }): ReactElement {
   if (rows.length === 0) return <Notice text={t('reports.page.noRows')} />;
   if (table.statement) return <Statement rows={rows} />;
   const [shown, all] = [table.rows.length, rowCountOf(table)];
+  const overflows = columns.reduce((sum, { width = 0 }) => sum + width, 0) > room;
   return (
-    <>
+    <Stack gap="sm" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      {overflows && <Text variant="small">{t('reports.screen.scrollHint')}</Text>}
       <DataTable
         label={table.title}
         columns={columns}
@@ -81,7 +89,7 @@ function TablePreview({ table }: { table: Table }): ReactElement {
         isStrong={({ style }) => style !== undefined && style !== 'detail'}
       />
       {shown < all && <Text variant="small">{t('reports.screen.firstRows', { shown, all })}</Text>}
-    </>
+    </Stack>
   );
 }
 
@@ -121,3 +129,8 @@ export function ReportPreview({ report }: { report: Report }): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.xl },
+  detail: { paddingLeft: space.lg },
+});

@@ -3,7 +3,13 @@ import { Columns, EmptyState, QueryView, Screen, type ScreenProps } from '../../
 import { useActiveYear, useBooksQuery, useProfile } from '../../contexts';
 import { useT } from '../../i18n/useT';
 import { loadRuns } from '../../services/books/payrollRuns';
-import { PREVIEW_ROWS, REPORTS, type ReportRequest, reportsFor } from '../../services/reports/catalogue';
+import {
+  PREVIEW_ROWS,
+  REPORTS,
+  type ReportId,
+  type ReportRequest,
+  reportsFor,
+} from '../../services/reports/catalogue';
 import { periodsFor } from '../../services/reports/periods';
 import { Choice, NoRuns } from './choices';
 import { ExportButton } from './ExportButton';
@@ -11,6 +17,8 @@ import { ReportPreview } from './ReportPreview';
 import { loadReports } from './useExport';
 
 const EVERY_AUTHORITY = '';
+/** These are mostly labels with figures, which are hard to follow across a wide page. */
+const NARROW: readonly ReportId[] = ['company-tax', 'personal-tax', 'profit-and-loss', 'cash-flow'];
 
 function OneReport({ report, ...start }: ScreenProps<'Report'>['route']['params']): ReactElement {
   const t = useT();
@@ -40,7 +48,11 @@ function OneReport({ report, ...start }: ScreenProps<'Report'>['route']['params'
 
   const authorities = preview.data?.authorities ?? [];
   return (
-    <Screen title={title} footer={<ExportButton request={request} />}>
+    <Screen
+      title={title}
+      width={NARROW.includes(report) ? 'form' : 'page'}
+      footer={<ExportButton request={request} />}
+    >
       <Columns min={240}>
         <Choice
           label={t('reports.column.period')}

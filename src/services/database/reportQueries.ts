@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countOf } from '../../domain/ledger/ledgerTotals';
 import type { StoredGroup } from '../../domain/ledger/totals';
 import type { Counterparty } from '../../types/counterparty';
 import { type Transaction, transactionSchema } from '../../types/transaction';
@@ -7,7 +8,7 @@ import { NIL_AMOUNT } from '../../utils/money';
 import type { Repository } from './repository';
 import { groupKeyOf } from './schema/totals';
 import { queryJson } from './table';
-import { groupsWhere } from './totalsQueries';
+import { type EntryCursor, groupsWhere } from './totalsQueries';
 
 const FIELDS = Object.keys(transactionSchema.shape) as (keyof Transaction)[];
 const IS_FLAG = FIELDS.map((field) => transactionSchema.shape[field] instanceof z.ZodBoolean);
@@ -26,51 +27,72 @@ function entryOf(values: readonly unknown[]): Transaction {
 const ROWS_EACH_CALL = 10_000;
 const HAS_WHT = `whtAmount <> '${NIL_AMOUNT}'`;
 
-/**
- * The entries in some groups, oldest first, up to a limit. This is `entriesInGroups` for a whole year at once:
- * rows cross as arrays, which are a third of the size of objects.
- */
-export async function listEntries(
-  repo: Repository,
-  groups: readonly StoredGroup[],
-  limit: number,
-  { wholeMonths = false, withWhtOnly = false } = {},
-): Promise<Transaction[]> {
-  const months = groups.map((group) => group.month).sort();
-  const wanted = Math.min(
-    limit,
-    groups.reduce((count, group) => count + group.count, 0),
-  );
-  // Working out each row's group is the dearest part, and is needless when every group is wanted.
-  const inGroups = wholeMonths ? '' : `AND ${groupKeyOf('transactions')} IN (SELECT value FROM json_each(?))`;
-  const keys = wholeMonths ? [] : [JSON.stringify(groups.map((group) => group.key))];
-
-  const entries: Transaction[] = [];
-  for (let start = 0; start < wanted; start += ROWS_EACH_CALL) {
-    const { date, id } = entries.at(-1) ?? { date: months[0] ?? '', id: '' };
-    const rows = await queryJson<unknown[][]>(
-      repo.sql,
-      `SELECT json_group_array(json_array(${FIELDS.join()})) AS json FROM (
-         SELECT ${FIELDS.join()} FROM transactions WHERE (date, id) > (?, ?) AND date <= ?
-         ${withWhtOnly ? `AND ${HAS_WHT}` : ''} ${inGroups}
-         ORDER BY date, id LIMIT ?)`,
-      [date, id, `${months.at(-1)}-31`, ...keys, Math.min(ROWS_EACH_CALL, wanted - start)],
-    );
-    for (const row of rows) entries.push(entryOf(row));
-  }
-  return entries;
-}
-
-/** The counterparties of these entries, by id. */
-export async function partiesOf(
+async function addParties(
   repo: Repository,
   entries: readonly Transaction[],
-): Promise<Map<string | null, Counterparty>> {
-  const ids = [...new Set(entries.map((entry) => entry.counterpartyId))];
+  known: Map<string | null, Counterparty>,
+): Promise<void> {
+  const ids = [
+    ...new Set(entries.flatMap(({ counterpartyId: id }) => (id === null || known.has(id) ? [] : id))),
+  ];
+  if (ids.length === 0) return;
   const parties = await repo.counterparties.select('WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(ids),
   ]);
-  return new Map(parties.map((party) => [party.id, party]));
+  for (const party of parties) known.set(party.id, party);
+}
+
+interface Listing {
+  groups: readonly StoredGroup[];
+  limit: number;
+  /** Says that the groups are all those of their months, which spares working out each row's group. */
+  wholeMonths?: boolean;
+  withWhtOnly?: boolean;
+}
+
+/**
+ * A row for each entry in some groups, oldest first. This is `entriesInGroups` for a whole year at once: entries
+ * cross as arrays, which are a third of the size of objects, and SQLite reads each batch while the last is turned into rows.
+ */
+export async function listEntries<Row>(
+  repo: Repository,
+  { groups, limit, wholeMonths, withWhtOnly }: Listing,
+  rowOf: (entry: Transaction, party: Counterparty | undefined) => Row,
+): Promise<Row[]> {
+  const months = groups.map((group) => group.month).sort();
+  const inGroups = wholeMonths ? '' : `AND ${groupKeyOf('transactions')} IN (SELECT value FROM json_each(?))`;
+  const keys = wholeMonths ? [] : [JSON.stringify(groups.map((group) => group.key))];
+  const parties = new Map<string | null, Counterparty>();
+  let left = Math.min(limit, countOf(groups));
+
+  async function batchAfter({ date, id }: EntryCursor): Promise<Transaction[]> {
+    const count = Math.min(ROWS_EACH_CALL, left);
+    if (count === 0) return [];
+    left -= count;
+    const found = await queryJson<unknown[][]>(
+      repo.sql,
+      `SELECT json_group_array(json_array(${FIELDS.join()})) AS json FROM (
+         SELECT ${FIELDS.join()} FROM transactions WHERE (date, id) > (?, ?) AND date <= ?
+         ${withWhtOnly ? `AND ${HAS_WHT}` : ''} ${inGroups} ORDER BY date, id LIMIT ?)`,
+      [date, id, `${months.at(-1)}-31`, ...keys, count],
+    );
+    const entries = found.map(entryOf);
+    await addParties(repo, entries, parties);
+    return entries;
+  }
+
+  const rows: Row[] = [];
+  let batch = await batchAfter({ date: months[0] ?? '', id: '' });
+  for (let last = batch.at(-1); last; last = batch.at(-1)) {
+    const next = batchAfter(last);
+    try {
+      for (const entry of batch) rows.push(rowOf(entry, parties.get(entry.counterpartyId)));
+    } finally {
+      // Even after a fault, no call may be left running on the one connection.
+      batch = await next;
+    }
+  }
+  return rows;
 }
 
 /** Totals of just the entries that bear WHT and were paid in these months. The stored groups mix them with others. */

@@ -1,5 +1,5 @@
 import { sumOf, toAmount } from '../../utils/money';
-import { type Cell, type CellKind, type Column, type Table, valueOf } from './model';
+import { type Cell, type CellKind, type Column, type Row, type Table, valueOf } from './model';
 
 /** A column that knows how to fill itself from a record. */
 export interface ColumnOf<Item> extends Column {
@@ -15,6 +15,10 @@ export const columnOf = <Item>(
 
 export const SHEET_ONLY = { sheetOnly: true } as const;
 
+export const rowOf = <Item>(columns: readonly ColumnOf<Item>[], item: Item): Row => ({
+  cells: columns.map((column) => column.read(item)),
+});
+
 export const tableOf = <Item>(
   title: string,
   columns: readonly ColumnOf<Item>[],
@@ -22,7 +26,7 @@ export const tableOf = <Item>(
 ): Table => ({
   title,
   columns,
-  rows: items.map((item) => ({ cells: columns.map((column) => column.read(item)) })),
+  rows: items.map((item) => rowOf(columns, item)),
 });
 
 /** A totals row: the label under the first column that a page shows, and what `total` gives under each amount. */

@@ -5,10 +5,10 @@ import type { Counterparty } from '../../../types/counterparty';
 import type { Transaction } from '../../../types/transaction';
 import type { MeasureId } from '../../../types/yearFigures';
 import { amountOfKobo } from '../../../utils/money';
-import { listEntries, partiesOf } from '../../database/reportQueries';
+import { listEntries } from '../../database/reportQueries';
 import type { Table } from '../model';
 import type { SpanSource } from '../spanReport';
-import { type ColumnOf, columnOf, SHEET_ONLY, tableOf, totalsRow } from '../tables';
+import { type ColumnOf, columnOf, rowOf, SHEET_ONLY, totalsRow } from '../tables';
 
 /** The entries behind a return. The same measures fill each row and the totals, so the two agree with the tax. */
 
@@ -66,15 +66,13 @@ export async function entryTable(
   },
 ): Promise<Table> {
   const { title, columns, groups, withWhtOnly } = list;
-  const entries = await listEntries(repo, groups, rowLimit, { withWhtOnly });
-  const parties = await partiesOf(repo, entries);
-  const listed = entries.map((entry) => ({
-    entry,
-    group: groupOfEntry(entry, profile.categories),
-    party: parties.get(entry.counterpartyId),
-  }));
+  const rows = await listEntries(repo, { groups, limit: rowLimit, withWhtOnly }, (entry, party) =>
+    rowOf(columns, { entry, party, group: groupOfEntry(entry, profile.categories) }),
+  );
   return {
-    ...tableOf(title, columns, listed),
+    title,
+    columns,
+    rows,
     main: true,
     rowCount: countOf(groups),
     totals: totalsRow(columns, t('common.total'), ({ kobo }) =>

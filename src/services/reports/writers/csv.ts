@@ -5,10 +5,12 @@ import { amountText, inBatches, joinBytes } from './shared';
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 
+// Some spreadsheets split on a semicolon or a tab, which would start a new, unguarded cell.
+const NEEDS_QUOTES = /[",;\t\r\n&<>']/;
+
 function textField(text: string): string {
   const guarded = looksLikeFormula(text) ? `'${text}` : text;
-  // Some spreadsheets split on a semicolon or a tab, which would start a new, unguarded cell.
-  return /[",;\t\r\n&<>']/.test(guarded) ? `"${guarded.replaceAll('"', '""')}"` : guarded;
+  return NEEDS_QUOTES.test(guarded) ? `"${guarded.replaceAll('"', '""')}"` : guarded;
 }
 
 function field(cell: Cell | undefined, column: Column): string {
