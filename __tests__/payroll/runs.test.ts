@@ -245,8 +245,8 @@ test('a draft lists what changed, and warns of wages that would count twice', as
   const { changes } = (await loadRunChanges(books, '2026-03'))!;
   expect(changes.map(({ name, reasons, netChange }) => [name, words(reasons), netChange])).toEqual([
     ['Bala', 'Not in this run', '-350830.00'],
-    ['Ada Obi', 'Pay went from ₦450,000.00 to ₦550,000.00\nBank account changed', '73390.00'],
     ['Chi', 'New in this run', '350830.00'],
+    ['Ada Obi', 'Pay went from ₦450,000.00 to ₦550,000.00\nBank account changed', '73390.00'],
   ]);
   expect(await warningsOf(books, '2026-03')).toContain('count twice');
 });

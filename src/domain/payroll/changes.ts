@@ -1,7 +1,7 @@
 import type { Message } from '../../types/message';
 import type { Payslip } from '../../types/payslip';
 import { daysInMonth } from '../../utils/dates';
-import { money, NIL_AMOUNT, toAmount } from '../../utils/money';
+import { koboOf, money, NIL_AMOUNT, toAmount } from '../../utils/money';
 import { cashPayOf } from './contributions';
 import { isSamePay } from './employment';
 
@@ -44,7 +44,7 @@ function reasonsBetween(before: Payslip, after: Payslip): Message[] {
   return reasons;
 }
 
-/** Who is new, who is gone, and whose pay differs from the run before, with why. */
+/** Who is new, who is gone, and whose pay differs from the run before, with why. The largest move comes first. */
 export function changesBetween(before: readonly Payslip[], after: readonly Payslip[]): PayChange[] {
   const earlier = new Map(before.map((slip) => [slip.employeeId, slip]));
   const present = new Set(after.map((slip) => slip.employeeId));
@@ -54,6 +54,7 @@ export function changesBetween(before: readonly Payslip[], after: readonly Paysl
     reasons,
     netChange,
   });
+  const size = ({ netChange }: PayChange): bigint => koboOf(netChange.replace('-', ''));
   return [
     ...before
       .filter((slip) => !present.has(slip.employeeId))
@@ -64,5 +65,5 @@ export function changesBetween(before: readonly Payslip[], after: readonly Paysl
       const reasons = reasonsBetween(last, slip);
       return reasons.length > 0 ? [change(slip, reasons, toAmount(money(slip.net).minus(last.net)))] : [];
     }),
-  ];
+  ].sort((a, b) => Number(size(b) - size(a)));
 }
