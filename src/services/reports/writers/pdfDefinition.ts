@@ -51,6 +51,7 @@ export const pdfDefinition = ({ title, width, height, pages }: Printout): TDocum
   pageSize: { width, height },
   pageOrientation: width > height ? 'landscape' : 'portrait',
   pageMargins: 0,
-  defaultStyle: { font: 'Inter' },
+  // Lines are already broken, so pdfmake need not measure their spaces to trim them.
+  defaultStyle: { font: 'Inter', preserveTrailingSpaces: true },
   content: pages.flatMap(pageContent),
 });
