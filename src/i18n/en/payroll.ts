@@ -71,6 +71,8 @@ export const payroll = {
     text: 'Pick a month to start or open its run. Lock months in order, so that December can settle the year’s tax.',
     start: 'Run payroll for {{month, month}}',
     continue: 'Continue {{month, month}}',
+    noMonthLeft: 'The next month to pay is not in an open year. Add the next year to run it.',
+    openYears: 'Go to Years',
   },
   run: {
     title: 'Payroll run',

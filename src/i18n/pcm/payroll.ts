@@ -73,6 +73,8 @@ export const payroll: typeof english = {
     text: 'Pick one month to start or open im run. Lock the months one after the other, so December go fit balance the year tax.',
     start: 'Run payroll for {{month, month}}',
     continue: 'Continue {{month, month}}',
+    noMonthLeft: 'The next month to pay no dey any open year. Add the next year make you fit run am.',
+    openYears: 'Go see the years',
   },
   run: {
     title: 'Payroll run',

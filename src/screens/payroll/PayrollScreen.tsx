@@ -7,6 +7,7 @@ import {
   EmptyState,
   EstimateNote,
   HeadlineCard,
+  Notice,
   QueryView,
   Screen,
   SearchBox,
@@ -65,6 +66,12 @@ function Overview({ home: { lines, monthly, next } }: { home: PayrollHome }): Re
         {wide && <StatCard label={t('roster.headcount')} text={count.toLocaleString('en')} />}
       </StatRow>
       {!wide && <NextRunButton next={next} />}
+      {!next && (
+        <Notice
+          text={t('payroll.runs.noMonthLeft')}
+          action={{ label: t('payroll.runs.openYears'), onPress: () => nav.navigate('Years') }}
+        />
+      )}
       <Shortcuts
         items={[
           { label: t('roster.add'), icon: 'user-plus', onPress: () => nav.navigate('EmployeeForm') },
