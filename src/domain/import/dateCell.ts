@@ -10,7 +10,7 @@ const MONTHS = [
 ];
 const LONGEST = 64;
 const TIME =
-  /(?:[ T,]+|,? at | - )\d{1,2}(?::\d\d(?::\d\d(?:[.,:]\d+)?)?|\.\d\d\.\d\d(?:\.\d+)?) ?(?:[ap]\.?m\.?)? ?(?:z|wat|utc|gmt)? ?(?:[+-]\d\d?:?\d{0,2})?$/i;
+  /(?<=\d)(?:[ T,]+|,? at | - )\d{1,2}(?::\d\d(?::\d\d(?:[.,:]\d+)?)?|\.\d\d\.\d\d(?:\.\d+)?) ?(?:[ap]\.?m\.?)? ?(?:z|wat|utc|gmt)? ?(?:[+-]\d\d?:?\d{0,2})?$/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d\d?|[a-z]+)[-/. ]+(\d\d?)$|^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{6})?$/;
 const NUMERIC = /^(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{4}|\d\d)$/;

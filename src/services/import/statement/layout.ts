@@ -101,8 +101,9 @@ export function layoutOf(sheets: readonly Sheet[], choices: ReadingChoices, read
   const scores = sheets.map(({ name, rows }, index) => {
     const headings = found[index];
     if (!headings) return 0;
+    if (/saving|owealth/i.test(name)) return 1;
     const hasRows = rows.some((cells) => isDated(cellAt(cells, headings.columns.date), readDate));
-    return hasRows ? rolesIn(headings) + (/saving|owealth/i.test(name) ? 1 : 1.5) : 1;
+    return hasRows ? 2 + rolesIn(headings) : 2;
   });
   const sheet = choices.sheet ?? scores.indexOf(Math.max(...scores));
   const { row, columns } = found[sheet] ?? bareLayout(sheets[sheet] ?? { name: '', rows: [] }, readDate);

@@ -27,8 +27,8 @@ export interface Table extends HeadingRow<Role> {
 export interface Scan {
   movements: Movement[];
   skipped: SkippedRow[];
-  /** Balances and totals that rows of the table state, from the top down. */
-  stated: Partial<BankFigures>[];
+  /** Balances and totals that rows of the table state, from the top down, with the count of movements above each. */
+  stated: (Partial<BankFigures> & { after: number })[];
 }
 
 export const skippedRow = (sheet: Sheet, index: number, reason: Message, isProblem: boolean): SkippedRow => ({
@@ -86,7 +86,8 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
 
   function takeStated(index: number, cells: Cells, label: keyof BankFigures): void {
     const balance = label === 'opening' || label === 'closing' ? balanceOn(cells, table) : null;
-    scan.stated.push(balance === null ? figuresIn(cells, [], mark) : { [label]: balance });
+    const figures = balance === null ? figuresIn(cells, [], mark) : { [label]: balance };
+    scan.stated.push({ ...figures, after: scan.movements.length });
     skip(index, { key: 'importing.skip.summary' });
   }
 
@@ -127,14 +128,15 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
   }
 
   function takeUndated(index: number, cells: Cells, money: Money | Message): void {
-    const filled = cells.filter((cell) => !isBlankCell(cell));
-    const label = filled.map(figureLabelled).find((found) => found !== null);
-    if (label) return takeStated(index, cells, label);
     const moneyCells = [columns.amount, columns.moneyIn, columns.moneyOut].map((column) =>
       cellAt(cells, column),
     );
     const hasMoney = 'key' in money ? /\d/.test(moneyCells.join('')) : money.cash !== 0n;
     const date = cellAt(cells, columns.date);
+    // A row with a mistyped date is a transaction, even if its narration is only "Balance".
+    const filled = /^\d+[-/. ]/.test(date) ? [] : cells.filter((cell) => !isBlankCell(cell));
+    const label = filled.map(figureLabelled).find((found) => found !== null);
+    if (label) return takeStated(index, cells, label);
     const isNameless = isBlankCell(date) && cellAt(cells, columns.description) === '';
     if (filled.some(isSummaryLabel) || (hasMoney && isNameless && isTotal(money))) {
       return skip(index, { key: 'importing.skip.summary' });

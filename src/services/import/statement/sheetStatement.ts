@@ -34,16 +34,17 @@ function lineOf(movement: Movement, day: Day, { columns, sheet }: Table): BankLi
   };
 }
 
-/** The titles' figures come first. Of those repeated on each page, the oldest opening and the newest closing count. */
+/** The titles' figures come first. Of the table's own, those between two pages speak of a page alone. */
 function statedFigures(
   { sheet, row, mark }: Table,
-  inTable: Scan['stated'],
+  { stated, movements }: Scan,
   isNewestFirst: boolean,
 ): BankFigures {
   const titles = sheet.rows.slice(0, Math.max(0, row));
   const above = titles.map((cells, index) => figuresIn(cells, titles[index + 1] ?? [], mark));
+  const inTable = stated.filter(({ after }) => after === 0 || after === movements.length);
   const oldestFirst = isNewestFirst ? [...inTable].reverse() : inTable;
-  const first = (figure: keyof BankFigures, rows: Scan['stated']): bigint | null =>
+  const first = (figure: keyof BankFigures, rows: Partial<BankFigures>[]): bigint | null =>
     [...above, ...rows].find((figures) => figures[figure] !== undefined)?.[figure] ?? null;
   return {
     opening: first('opening', oldestFirst),
@@ -82,7 +83,7 @@ export function sheetStatement(table: Table, scan: Scan, order: DateOrder, given
   const [top, bottom] = [scan.movements[0]?.dates?.[order], scan.movements.at(-1)?.dates?.[order]];
   const isNewestFirst = runsUpwards(scan.movements) ?? (top ?? '') > (bottom ?? '');
   const movements = isNewestFirst ? [...scan.movements].reverse() : scan.movements;
-  const stated = statedFigures(table, scan.stated, isNewestFirst);
+  const stated = statedFigures(table, scan, isNewestFirst);
   markChanges(movements, stated.opening);
   const answers = settleMoney(movements, table, stated, given);
 

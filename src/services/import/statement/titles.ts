@@ -18,6 +18,8 @@ export function figuresIn(cells: Cells, beneath: Cells, mark: DecimalMark): Part
     const within =
       /(?:: *|[a-z] +(?=.*\.\d\d))([^a-z:]+(?:[cd]r)?)$/i.exec(cell.replace(/ngn/i, ''))?.[1] ?? '';
     const value = [within.trim(), valueAfter(cells, column), cellAt(beneath, column)]
+      // Digits with leading zeros are an account's number.
+      .filter((text) => !/^0\d/.test(text))
       .map((text) => readAmountCell(text, mark))
       .find((read) => typeof read === 'bigint');
     if (value !== undefined) figures[figure] = figure === 'statedOut' && value < 0n ? -value : value;
