@@ -15,6 +15,8 @@ import type { BankLine } from './statement/types';
 export interface Suggestion {
   label: Label;
   from: 'file' | 'past' | 'offer';
+  /** Offered as a transfer because the payment was reversed. */
+  isBounce?: boolean;
 }
 
 /** Lines with one key are categorised together. */
@@ -123,9 +125,8 @@ export async function createSorter(
     if (named) return likeness(`${type}/file/${named}`, () => labelled(line, named, 'file'));
     const words = `${type}|${likenessOf(line.payee || line.description)}`;
     if (bounced.has(line)) {
-      return likeness(`${words}/bounced`, () =>
-        labelled(line, line.cash > 0n ? 'transfer-in' : 'transfer-out', 'offer'),
-      );
+      const offer = labelled(line, line.cash > 0n ? 'transfer-in' : 'transfer-out', 'offer');
+      return likeness(`${words}/bounced`, () => offer && { ...offer, isBounce: true });
     }
     return likeness(words, () => {
       const habit = byWords.get(words) ?? partyHabit(line);

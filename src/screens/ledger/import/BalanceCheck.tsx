@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Card, FigureRow, HeadlineCard, Notice, Pill, StatCard, StatRow } from '../../../components';
+import { Card, FigureRow, HeadlineCard, Notice, Pill, StatCard, StatRow, Text } from '../../../components';
 import { useT } from '../../../i18n/useT';
 import { differenceOf, shortfallOf } from '../../../services/import/statement/balances';
 import type { Statement } from '../../../services/import/statement/types';
 import { amountOfKobo } from '../../../utils/money';
+import { rowsText } from './rowsText';
 
 /** The file's totals, and opening + in − out beside the bank's closing balance. */
 export function BalanceCheck({ statement }: { statement: Statement }): ReactElement | null {
@@ -11,11 +12,6 @@ export function BalanceCheck({ statement }: { statement: Statement }): ReactElem
   const { lines, opening, closing, totalIn, totalOut, firstBreak, otherSheets } = statement;
   if (lines.length === 0) return null;
   const shortfall = shortfallOf(statement);
-  const span = t('importing.balance.rows', {
-    count: lines.length,
-    from: statement.firstDay,
-    to: statement.lastDay,
-  });
   const verdict =
     shortfall === null ? (
       <Pill tone="success" icon="check" label={t('importing.balance.agrees')} />
@@ -29,11 +25,11 @@ export function BalanceCheck({ statement }: { statement: Statement }): ReactElem
 
   return (
     <>
+      <Text variant="label">{rowsText(lines.length, statement.firstDay, statement.lastDay, t)}</Text>
       <StatRow>
         <HeadlineCard
           label={t('importing.balance.in')}
           amount={amountOfKobo(totalIn)}
-          caption={span}
           testID="import-in"
         />
         <StatCard label={t('importing.balance.spent')} amount={amountOfKobo(totalOut)} testID="import-out" />

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Button, Notice, Progress, Row, Screen, useNav } from '../../../components';
+import { Button, Notice, Row, Screen, useNav } from '../../../components';
 import { useDiscardQuestion } from '../../../components/form/useDiscardQuestion';
 import { useBooks, useBooksQuery, useConfirm, useDevice } from '../../../contexts';
 import type { Sheet } from '../../../domain/import/cells';
@@ -21,7 +21,7 @@ import { LedgerSummary } from './LedgerSummary';
 import { NewRows } from './NewRows';
 import { Ask, ReadingCard } from './ReadingCard';
 import { HarmlessRows, ProblemRows } from './SkippedRows';
-import { useJob } from './useJob';
+import { JobProgress, useJob } from './useJob';
 
 export interface OpenFile {
   name: string;
@@ -46,7 +46,7 @@ export function ImportPreview({ file, onClose }: ImportPreviewProps): ReactEleme
   const [choices, setChoices] = useState<ReadingChoices>({});
   const [decisions, setDecisions] = useState(NO_DECISIONS);
 
-  const isSaving = saving.progress !== null;
+  const { isRunning: isSaving } = saving;
   const { data, error, isFetching } = useBooksQuery(
     [choices],
     () => checking.run((pace) => previewImport(books, file.sheets, choices, inEnglish, pace)),
@@ -82,7 +82,7 @@ export function ImportPreview({ file, onClose }: ImportPreviewProps): ReactEleme
 
   const { added = 0, matched = 0 } = outcome ?? {};
   const footer = isSaving ? (
-    <Progress label={t('importing.saving')} fraction={saving.progress ?? 0} onCancel={saving.cancel} />
+    <JobProgress label={t('importing.saving')} job={saving} onCancel={saving.cancel} />
   ) : (
     <Row justify="flex-end">
       <Button kind="secondary" label={t('common.cancel')} onPress={putAside} />
@@ -99,10 +99,12 @@ export function ImportPreview({ file, onClose }: ImportPreviewProps): ReactEleme
   );
 
   const reason = error ? reasonFor(error) : null;
+  // The card stays open while a change made in it is being tried.
+  const hasBeenRead = !!plan || !!error || Object.keys(choices).length > 0;
   const deciding = { decisions, onDecide: isSaving ? () => undefined : setDecisions };
   return (
     <Screen width="form" subtitle={file.name} footer={footer}>
-      {!plan && !error && <Progress label={t('importing.checking')} fraction={checking.progress ?? 0} />}
+      {!plan && !error && <JobProgress label={t('importing.checking')} job={checking} />}
       {error instanceof Unsettled ? (
         <Ask unsettled={error} onAnswer={(answer) => setChoices({ ...choices, ...answer })} />
       ) : (
@@ -112,7 +114,7 @@ export function ImportPreview({ file, onClose }: ImportPreviewProps): ReactEleme
       {plan?.source === 'ledger' && <LedgerSummary plan={plan} />}
       {plan?.source === 'statement' && <BalanceCheck statement={plan.statement} />}
       {plan && <ProblemRows skipped={plan.skipped} />}
-      {!isLedger && (plan || error) && (
+      {!isLedger && hasBeenRead && (
         <ReadingCard
           sheets={file.sheets}
           choices={choices}

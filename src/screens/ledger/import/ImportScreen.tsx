@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Button, Card, EmptyState, Notice, Progress, Screen, Text, useNav } from '../../../components';
+import { Button, Card, EmptyState, Notice, Screen, Text, useNav } from '../../../components';
 import { useChooseYear, useDevice, useProfile } from '../../../contexts';
 import { yearHolding } from '../../../domain/years';
 import { useT } from '../../../i18n/useT';
@@ -9,7 +9,7 @@ import type { Import } from '../../../types/import';
 import { type Message, Refusal } from '../../../types/message';
 import { ImportPreview, type OpenFile } from './ImportPreview';
 import { PastImports } from './PastImports';
-import { useJob } from './useJob';
+import { JobProgress, useJob } from './useJob';
 
 function Imported({ record, onPick }: { record: Import; onPick: () => Promise<void> }): ReactElement {
   const t = useT();
@@ -74,8 +74,8 @@ export function ImportScreen(): ReactElement {
           text={t(refused.reason.key, refused.reason.values)}
         />
       )}
-      {reading.progress !== null ? (
-        <Progress label={t('importing.reading')} fraction={reading.progress} onCancel={reading.cancel} />
+      {reading.isRunning ? (
+        <JobProgress label={t('importing.reading')} job={reading} onCancel={reading.cancel} />
       ) : imported ? (
         <Imported record={imported} onPick={pick} />
       ) : (

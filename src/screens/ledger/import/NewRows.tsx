@@ -9,6 +9,7 @@ import { amountOfKobo } from '../../../utils/money';
 import type { DecidingProps } from './KnownRows';
 import { LabelDialog } from './LabelDialog';
 import { Paged } from './Paged';
+import { rowsText } from './rowsText';
 
 const SETS_BEFORE_SEARCH = 12;
 
@@ -43,6 +44,7 @@ export function NewRows({ plan, decisions, onDecide }: DecidingProps): ReactElem
 
   function pillsOf({ label, suggestion }: LineSet): PillProps[] {
     const category = nameOf(label);
+    if (suggestion?.isBounce) return [{ tone: 'info', label: t('importing.sets.bounce') }];
     if (suggestion?.from === 'offer') {
       return [
         { tone: 'info', label: t('importing.sets.offer', { category: nameOf(suggestion.label) ?? '' }) },
@@ -64,11 +66,7 @@ export function NewRows({ plan, decisions, onDecide }: DecidingProps): ReactElem
     <ListRow
       key={set.key}
       title={set.lines[0].description.slice(0, 120) || t('importing.sets.noWords')}
-      subtitle={t('importing.balance.rows', {
-        count: set.lines.length,
-        from: set.lines[0].day,
-        to: set.lines.at(-1)?.day ?? '',
-      })}
+      subtitle={rowsText(set.lines.length, set.lines[0].day, (set.lines.at(-1) ?? set.lines[0]).day, t)}
       amount={amountOfKobo(set.cash)}
       amountTone={set.type === 'income' ? 'success' : 'ink'}
       signed
