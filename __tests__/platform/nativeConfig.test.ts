@@ -79,7 +79,10 @@ describe('iOS', () => {
 
 test.each(['android', 'apple'])('the native libraries are linked into the %s build', (platform) => {
   const autolinking = require.resolve('expo/bin/autolinking');
-  const found = execFileSync(process.execPath, [autolinking, 'resolve', '--platform', platform, '--json'], { cwd: root, encoding: 'utf8' });
+  const found = execFileSync(process.execPath, [autolinking, 'resolve', '--platform', platform, '--json'], {
+    cwd: root,
+    encoding: 'utf8',
+  });
   expect(JSON.parse(found).modules.map((module: { packageName: string }) => module.packageName)).toEqual(
     expect.arrayContaining(['expo-sqlite', 'expo-secure-store', 'expo-print', 'expo-sharing']),
   );
