@@ -123,6 +123,23 @@ test('a list names who lacks a detail, and takes it once it is supplied', async 
   ]);
 });
 
+test('a state supplied late gives one row in the annual return, under the latest name', async () => {
+  const { books } = await testBooks();
+  await hire(books, 'ola', { state: '' });
+  await lockMonth(books, '2026-01');
+  await hire(books, 'ola');
+  await lockMonth(books, '2026-02');
+  await hire(books, 'ola', { name: 'Ola Bello' });
+  await lockMonth(books, '2026-03');
+  const request = { report: 'paye-annual-return', period: '2026', authority: 'Lagos' } as const;
+  expect(await recordsOf(books, request)).toMatchObject([
+    { Employee: 'Ola Bello', 'Months paid': '3', 'Last month paid': '2026-03', PAYE: '167010.00' },
+  ]);
+  expect((await buildReport(books, request, inEnglish)).tables[1]!.rows.map(({ cells }) => cells)).toEqual(
+    ['2026-01', '2026-02', '2026-03'].map((month) => [month, '1', '450000.00', '55670.00']),
+  );
+});
+
 test('the annual return equals its locked runs, for each employee and each state', () => {
   const pay = fc.integer({ min: 3_000_000, max: 500_000_000 }).map((amount) => (amount / 100).toFixed(2));
   const month = fc.record({

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { countOf } from '../../domain/ledger/ledgerTotals';
 import type { StoredGroup } from '../../domain/ledger/totals';
+import { type PayAmounts, sumOfSlips } from '../../domain/payroll/totals';
 import type { Counterparty } from '../../types/counterparty';
+import type { Payslip } from '../../types/payslip';
 import { type Transaction, transactionSchema } from '../../types/transaction';
-import type { Month } from '../../utils/dates';
-import { NIL_AMOUNT } from '../../utils/money';
+import { type Month, monthAt } from '../../utils/dates';
+import { amountOfKobo, NIL_AMOUNT } from '../../utils/money';
 import type { Repository } from './repository';
-import { groupKeyOf } from './schema/totals';
+import { groupKeyOf, koboIn } from './schema/totals';
 import { queryJson } from './table';
 import { type EntryCursor, groupsWhere } from './totalsQueries';
 
@@ -107,4 +109,34 @@ export function whtGroups(
     from,
     `${to}-31`,
   ]);
+}
+
+/** The last of an employee's slips in one state, with the sums of them all in place of its own amounts. */
+export interface PayStretch extends Payslip {
+  paid: Pick<Payslip, 'month' | 'gross' | 'paye' | 'ruleVersion'>[];
+}
+
+/** A calendar year's locked slips, added up in SQLite so that only one slip of each employee has to be read whole. */
+export async function payStretches(repo: Repository, year: number): Promise<PayStretch[]> {
+  const amounts = Object.keys(sumOfSlips([]));
+  // With max() in the query, SQLite takes the bare `id` from the row that holds the maximum.
+  const sums = await queryJson<[id: string, paid: PayStretch['paid'], kobo: string[]][]>(
+    repo.sql,
+    `SELECT json_group_array(json_array(id, json(paid), json(kobo))) AS json FROM (
+       SELECT id, max(month),
+         json_group_array(json_object('month', month, 'gross', gross, 'paye', paye, 'ruleVersion', ruleVersion)) AS paid,
+         json_array(${amounts.map((name) => `CAST(sum(${koboIn(name)}) AS TEXT)`).join()}) AS kobo
+       FROM payslips WHERE month BETWEEN ? AND ? GROUP BY employeeId, employee ->> 'state')`,
+    [monthAt(year, 1), monthAt(year, 12)],
+  );
+  const byId = new Map(sums.map(([id, ...rest]) => [id, rest]));
+  const lastSlips = await repo.payslips.select(
+    'WHERE id IN (SELECT value FROM json_each(?)) ORDER BY month',
+    [JSON.stringify([...byId.keys()])],
+  );
+  return lastSlips.map((slip) => {
+    const [paid = [], kobo = []] = byId.get(slip.id) ?? [];
+    const summed = kobo.map((sum, index) => [amounts[index], amountOfKobo(BigInt(sum))]);
+    return { ...slip, ...(Object.fromEntries(summed) as PayAmounts), paid };
+  });
 }

@@ -3,9 +3,8 @@ import { inNameOrder, isUnderOldLaw } from '../../../domain/payroll/run';
 import { sumOfSlips } from '../../../domain/payroll/totals';
 import { rulesOn } from '../../../domain/rules/versions';
 import { listsBy } from '../../../domain/tax/context';
-import type { Payslip } from '../../../types/payslip';
-import { calendarYearOf, monthText } from '../../../utils/dates';
-import { slipsInYear } from '../../database/payrollQueries';
+import { calendarYearOf, type Month, monthText } from '../../../utils/dates';
+import { type PayStretch, payStretches } from '../../database/reportQueries';
 import { type BuildReport, titleOf } from '../source';
 import { type ColumnOf, columnOf, SHEET_ONLY, tableOf, withTotals } from '../tables';
 import {
@@ -19,40 +18,44 @@ import {
   withLaterDetails,
 } from './lists';
 
-/** The last slip of the year, with the year's amounts in place of its own. */
-type EmployeeYear = Payslip & { months: number };
-
-/** Someone who moved has a row in each state's return, holding what was deducted for that state. */
-function employeeYears(slips: readonly Payslip[]): EmployeeYear[] {
-  const groups = listsBy(slips, (slip) => `${slip.employeeId} ${slip.employee.state}`);
+/**
+ * Someone who moved has a row in each state's return, holding what was deducted for that state. Two stretches
+ * become one where a state was supplied after some runs were locked.
+ */
+function employeeYears(stretches: readonly PayStretch[]): PayStretch[] {
+  const groups = listsBy(stretches, ({ employeeId, employee }) => `${employeeId} ${employee.state}`);
   const years = [...groups.values()].flatMap((own) =>
-    own.slice(-1).map((last) => ({ ...last, ...sumOfSlips(own), months: own.length })),
+    own.length === 1
+      ? own
+      : own.slice(-1).map((last) => ({ ...last, ...sumOfSlips(own), paid: own.flatMap(({ paid }) => paid) })),
   );
   return inNameOrder(years, (year) => year.employee);
 }
 
+type MonthPaid = [Month, PayStretch['paid']];
+
 export const annualReturn: BuildReport = async (source) => {
   const { repo, profile, request, t } = source;
   const year = Number(request.period);
-  const everyone = await withLaterDetails(source, await slipsInYear(repo, year));
-  const slips = inState(everyone, request.authority);
-  const rows = employeeYears(slips);
-  const relief = (field: 'rentRelief' | 'homeLoanInterest' | 'lifePremium'): ColumnOf<EmployeeYear> =>
+  const everyone = await withLaterDetails(source, await payStretches(repo, year));
+  const rows = employeeYears(inState(everyone, request.authority));
+  const slips = rows.flatMap(({ paid }) => paid);
+  const relief = (field: 'rentRelief' | 'homeLoanInterest' | 'lifePremium'): ColumnOf<PayStretch> =>
     columnOf(t(`reports.column.${field}`), 'amount', (row) => row.working[field], SHEET_ONLY);
   const columns = [
     ...(['name', 'staffId', 'taxId', 'state'] as const).map((field) => personColumn(t, field)),
     personColumn(t, 'jobTitle', SHEET_ONLY),
     personColumn(t, 'nationality', SHEET_ONLY),
-    columnOf<EmployeeYear>(t('reports.column.monthsPaid'), 'count', (row) => String(row.months)),
-    columnOf<EmployeeYear>(t('reports.column.lastMonthPaid'), 'month', (row) => row.month, SHEET_ONLY),
+    columnOf<PayStretch>(t('reports.column.monthsPaid'), 'count', (row) => String(row.paid.length)),
+    columnOf<PayStretch>(t('reports.column.lastMonthPaid'), 'month', (row) => row.month, SHEET_ONLY),
     ...grossColumns(t),
     ...(['benefitsInKind', 'pension', 'nhf', 'nhis'] as const).map((field) => payColumn(t, field)),
     ...(['rentRelief', 'homeLoanInterest', 'lifePremium'] as const).map(relief),
     payColumn(t, 'paye'),
   ];
-  const total = (field: 'gross' | 'paye'): ColumnOf<[string, Payslip[]]> =>
+  const total = (field: 'gross' | 'paye'): ColumnOf<MonthPaid> =>
     columnOf(t(`payroll.line.${field}`), 'amount', ([, own]) => sumOfAmounts(own.map((slip) => slip[field])));
-  const byMonth = tableOf<[string, Payslip[]]>(
+  const byMonth = tableOf<MonthPaid>(
     t('reports.table.byMonth'),
     [
       columnOf(t('reports.column.month'), 'month', ([month]) => month),
@@ -60,13 +63,15 @@ export const annualReturn: BuildReport = async (source) => {
       total('gross'),
       total('paye'),
     ],
-    [...listsBy(slips, (slip) => slip.month)],
+    [...listsBy(slips, (slip) => slip.month)].sort(([a], [b]) => (a < b ? -1 : 1)),
   );
 
   const drafts = (await repo.payrollRuns.all()).filter(
     (run) => run.status === 'draft' && calendarYearOf(run.month) === year,
   );
-  const versions = [...new Set(everyone.map((slip) => slip.ruleVersion))].join(', ');
+  const versions = [...new Set(everyone.flatMap(({ paid }) => paid.map((slip) => slip.ruleVersion)))]
+    .sort()
+    .join(', ');
   return {
     ...stateChoice(source, everyone),
     title: titleOf(source),

@@ -48,10 +48,10 @@ export const listTable = <Item>(
   );
 
 /** A return needs IDs that may have been entered only after the run was locked. What a slip does hold stands. */
-export async function withLaterDetails(
+export async function withLaterDetails<Slip extends Payslip>(
   { repo }: ReportSource,
-  slips: readonly Payslip[],
-): Promise<Payslip[]> {
+  slips: readonly Slip[],
+): Promise<Slip[]> {
   const roster = new Map((await rosterIn(repo)).map((employee) => [employee.id, employee]));
   return slips.map((slip) => {
     const now = roster.get(slip.employeeId);
