@@ -10,7 +10,9 @@ async function openFile(file: File, seed?: NonNullable<Parameters<typeof renderA
 }
 
 test('asks the date order, then imports similar rows with their VAT and WHT as one milestone', async () => {
-  const { books } = await openFile(plain('03/04/2026,Example Oil 1,1025000', '03/05/2026,Example Oil 2,1025', '03/06/2026,Fuel,-9'));
+  const { books } = await openFile(
+    plain('03/04/2026,Example Oil 1,1025000', '03/05/2026,Example Oil 2,1025', '03/06/2026,Fuel,-9'),
+  );
   await press('Month first (12/31)');
   await press(/Example Oil 1/);
   await choose('Category', 'Services and fees');
@@ -31,7 +33,9 @@ test('asks the date order, then imports similar rows with their VAT and WHT as o
 });
 
 test('lets the user map unknown columns, and confirms before leaving a row out', async () => {
-  const { books } = await openFile('Ojo,Alaye,Jade,Wole\n2026-03-01,Fuel,40,\n2026-03-02,Sale,,90\n2026-03-03,Odd,forty,');
+  const { books } = await openFile(
+    'Ojo,Alaye,Jade,Wole\n2026-03-01,Fuel,40,\n2026-03-02,Sale,,90\n2026-03-03,Odd,forty,',
+  );
   expect(inView().getByText(/No columns for money in and out/)).toBeTruthy();
   await choose('Money out column', 'Jade');
   await choose('Money in column', 'Wole');
@@ -39,7 +43,10 @@ test('lets the user map unknown columns, and confirms before leaving a row out',
   await press('Import 2 rows');
   expect(await entriesIn(books)).toEqual([]);
   await press('Import anyway');
-  expect(await entriesIn(books)).toMatchObject([{ type: 'expense', amount: '40.00' }, { type: 'income', amount: '90.00' }]);
+  expect(await entriesIn(books)).toMatchObject([
+    { type: 'expense', amount: '40.00' },
+    { type: 'income', amount: '90.00' },
+  ]);
 });
 
 test('shows a match, which the user can overrule', async () => {

@@ -123,9 +123,9 @@ export async function statementAdditions(
     const pattern = patternOf(line, label);
     const split = splitOf(line, pattern.terms);
     if (!split) throw noCashLeft();
-    // A plain copy and then assignment is several times quicker than one literal with two spreads.
     const entry = Object.assign({ ...pattern.entry }, split, {
-      id: books.newId(),
+      // These sort in the bank's order, and cost far less to make than ids of their own.
+      id: `${additions.id}.${index.toString(36).padStart(4, '0')}`,
       description: line.description,
       counterpartyId: partyIdOf(label.counterparty ?? line.payee),
       importId: additions.id,

@@ -27,11 +27,7 @@ export function BalanceCheck({ statement }: { statement: Statement }): ReactElem
     <>
       <Text variant="label">{rowsText(lines.length, statement.firstDay, statement.lastDay, t)}</Text>
       <StatRow>
-        <HeadlineCard
-          label={t('importing.balance.in')}
-          amount={amountOfKobo(totalIn)}
-          testID="import-in"
-        />
+        <HeadlineCard label={t('importing.balance.in')} amount={amountOfKobo(totalIn)} testID="import-in" />
         <StatCard label={t('importing.balance.spent')} amount={amountOfKobo(totalOut)} testID="import-out" />
       </StatRow>
       {opening !== null && closing !== null && (

@@ -35,7 +35,15 @@ export function useJob(): Job {
   return { isRunning, run, cancel, listeners };
 }
 
-export function JobProgress({ job: { listeners }, label, onCancel }: { job: Job; label: string; onCancel?: () => void }): ReactElement {
+export function JobProgress({
+  job: { listeners },
+  label,
+  onCancel,
+}: {
+  job: Job;
+  label: string;
+  onCancel?: () => void;
+}): ReactElement {
   const [done, setDone] = useState(0);
   useEffect(() => {
     listeners.add(setDone);
