@@ -155,6 +155,15 @@ test('a full disk says "Could not save file", and trying again works, for a back
   await screen.findByText('Books restored');
 });
 
+test('a backup of books that restore would refuse says so at once', async () => {
+  const { books } = await renderApp({ seed: (seeded) => addSales(seeded, 1) });
+  await books.writeQuietly(({ sql }) => sql.run("UPDATE transactions SET date = '2026-02-30'"));
+  await openData('Backup');
+  await press('Back up now');
+  expect(await screen.findByText(/^That file would not restore/)).toBeTruthy();
+  expect(screen.getByText(/has a value for “date”/)).toBeTruthy();
+});
+
 test('known fault 12: a dismissed share sheet is never called saved, and one that hangs leaves the buttons working', async () => {
   const { books, device } = await renderApp();
   await openData('Reset');

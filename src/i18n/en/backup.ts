@@ -10,6 +10,7 @@ export const backup = {
   makeFirst: 'Back up current books first',
   making: 'Making the backup file',
   failed: 'No backup was made',
+  unsound: 'That file would not restore. Do not reset or replace these books.',
   made: {
     title: 'Backup file made',
     shared:

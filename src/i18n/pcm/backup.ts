@@ -12,6 +12,7 @@ export const backup: typeof english = {
   makeFirst: 'First do backup of dis books',
   making: 'We dey make di backup file',
   failed: 'Backup no happen',
+  unsound: 'Dat file no go fit restore. No reset or replace dis books.',
   made: {
     title: 'We don make di backup file',
     shared:

@@ -25,7 +25,7 @@ import {
   upgradesFrom,
 } from './format';
 import { elementsOf } from './jsonArray';
-import { createPace, type Pace, partOf, type Watcher } from '../import/pacing';
+import { Cancelled, createPace, type Pace, partOf, type Watcher } from '../import/pacing';
 import { type BooksSummary, summariseYears } from './summary';
 
 /** A file that passed every check, with its records in the current format. Only this can be restored. */
@@ -45,8 +45,10 @@ function parseJson<Result>(bytes: Uint8Array, schema: z.ZodType<Result>): Result
   return schema.parse(JSON.parse(strFromU8(bytes)));
 }
 
-const malformed = (file: string, cause: unknown): Refusal =>
-  cause instanceof Refusal ? cause : new Refusal('backup.refused.malformed', { file }, { cause });
+const malformed = (file: string, cause: unknown): Error =>
+  cause instanceof Refusal || cause instanceof Cancelled
+    ? cause
+    : new Refusal('backup.refused.malformed', { file }, { cause });
 
 interface Data {
   createdAt: string;
@@ -122,9 +124,9 @@ export async function inspectBackup(
   constraints: Constraints,
   hasher: Hasher,
   bytes: Uint8Array,
-  { onProgress, format = BACKUP_FORMAT }: { onProgress?: Watcher['onProgress']; format?: BackupFormat } = {},
+  { format = BACKUP_FORMAT, ...watcher }: Watcher & { format?: BackupFormat } = {},
 ): Promise<CheckedBackup> {
-  const pace = createPace({ onProgress });
+  const pace = createPace(watcher);
   const { manifest, createdAt, upgrades, ...written } = await readContents(
     bytes,
     hasher,
