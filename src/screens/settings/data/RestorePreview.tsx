@@ -19,7 +19,10 @@ export function RestorePreview({ backup, comparison }: Preview): ReactElement {
     file: factsOf(file),
     here: here && factsOf(here),
   });
-  const years = [...new Map([...(here?.years ?? []), ...file.years].map((year) => [year.id, year])).values()];
+  // By label, because 2026 and 2026/27 share an id and are not the same months.
+  const years = [...new Set([...(here?.years ?? []), ...file.years].map(({ label }) => label))]
+    .sort()
+    .reverse();
   const heading = (
     <HeadlineCard
       icon="check-circle"
@@ -66,17 +69,15 @@ export function RestorePreview({ backup, comparison }: Preview): ReactElement {
           testID="preview-records"
           {...both((books) => recordFacts(books, t))}
         />
-        {years
-          .sort((a, b) => Number(b.id) - Number(a.id))
-          .map(({ id, label }) => (
-            <SideBySide
-              key={id}
-              title={t('backup.preview.year', { year: label })}
-              icon="calendar"
-              testID={`preview-${id}`}
-              {...both((books) => yearFacts(books, id, t))}
-            />
-          ))}
+        {years.map((label) => (
+          <SideBySide
+            key={label}
+            title={t('backup.preview.year', { year: label })}
+            icon="calendar"
+            testID={`preview-${label}`}
+            {...both((books) => yearFacts(books, label, t))}
+          />
+        ))}
       </Columns>
       <Text variant="small">{t('backup.preview.totalsNote')}</Text>
     </>

@@ -30,8 +30,8 @@ export function businessFacts({ company }: BooksSummary, t: Translate): Fact[] {
 export const recordFacts = ({ counts }: BooksSummary, t: Translate): Fact[] =>
   NAMED_RECORDS.map((kind) => ({ label: t(`backup.records.${kind}`), value: countText(counts[kind]) }));
 
-export function yearFacts({ years }: BooksSummary, yearId: string, t: Translate): Fact[] {
-  const year = years.find(({ id }) => id === yearId);
+export function yearFacts({ years }: BooksSummary, yearLabel: string, t: Translate): Fact[] {
+  const year = years.find(({ label }) => label === yearLabel);
   const isAmount = year !== undefined;
   return [
     { label: t('backup.preview.status'), value: t(`backup.preview.${year?.status ?? 'absent'}`) },
