@@ -133,3 +133,34 @@ for (const computer of [
     });
   });
 }
+
+test('a list keeps its place and its focus behind a form, and Ctrl+Z undoes a delete', async ({ page }) => {
+  await button(page, 'Try sample books').click();
+  await button(page, 'Year: ').click();
+  await page.getByRole('radio', { name: /^2026/ }).click();
+  const all = page.getByRole('radio', { name: /^All/ });
+  await expect(all).toContainText(/\d{3}/);
+  const count = await all.innerText();
+
+  const scrolled = () =>
+    page.evaluate(() => Math.max(...[...document.querySelectorAll('div')].map((div) => div.scrollTop)));
+  await page.mouse.move(500, 600);
+  await page.mouse.wheel(0, 3000);
+  await expect.poll(scrolled).toBeGreaterThan(2500);
+  await expect(async () => {
+    await page.mouse.click(500, 500);
+    await expect(page).toHaveURL(/\/entry/, { timeout: 1000 });
+  }).toPass();
+  await button(page, 'Back').click();
+  await expect(page.locator(':focus')).toContainText('2026');
+  expect(await scrolled()).toBeGreaterThan(2500);
+
+  await page.getByRole('searchbox').fill('Diesel');
+  await button(page, 'Actions for Diesel').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.keyboard.press('Control+z');
+  await expect(page.getByRole('button', { name: 'Undo' })).toHaveCount(0);
+  await page.getByRole('searchbox').fill('');
+  await expect(all).toHaveText(count, { useInnerText: true });
+});

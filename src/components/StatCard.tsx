@@ -34,6 +34,14 @@ const InStatRow = createContext<{ pairScale: number | null } | null>(null);
 const PAIR_INSET = space.md + 1;
 const LEAST_PAIR_SCALE = 0.72;
 
+const COUNT_WIDTH = 96;
+
+/** The width of a card's amount or count. Words cannot be shrunk, so they have none and never share a line this way. */
+function pairWidth({ amount, text = '' }: StatProps): number | undefined {
+  if (amount !== undefined) return figureWidth(naira(amount), 'title');
+  return /^[\d,]{1,6}$/.test(text) ? COUNT_WIDTH : undefined;
+}
+
 function Stat({ navy, ...props }: StatProps & { navy: boolean }): ReactElement {
   const { label, amount, text, caption, icon, onPress, testID, children } = props;
   const styles = useStyles();
@@ -47,7 +55,7 @@ function Stat({ navy, ...props }: StatProps & { navy: boolean }): ReactElement {
     ? {
         flexGrow: 1,
         flexShrink: 1,
-        flexBasis: width * pairScale + 2 * PAIR_INSET,
+        flexBasis: (pairWidth(props) ?? 0) * pairScale + 2 * PAIR_INSET,
         paddingHorizontal: space.md,
       }
     : { flexGrow: navy ? 1.5 : 1, flexBasis: Math.max(width + 2 * space.lg + 2, 140) };
@@ -93,14 +101,12 @@ export const HeadlineCard = (props: Omit<StatProps, 'tone'>): ReactElement => <S
 /** The white card beside a HeadlineCard. */
 export const StatCard = (props: StatProps): ReactElement => <Stat {...props} navy={false} />;
 
-/** On a phone, two plain amounts share a line if they need shrink only a little to do so. */
+/** On a phone, two plain figures share a line if they need shrink only a little to do so. */
 function usePairScale(children: ReactNode): number | null {
   const { width, fontScale } = useViewport();
   const cards = Children.toArray(children);
   const widths = cards.flatMap((card) =>
-    isValidElement<StatProps>(card) && card.props.amount !== undefined && !card.props.children
-      ? figureWidth(naira(card.props.amount), 'title')
-      : [],
+    isValidElement<StatProps>(card) && !card.props.children ? (pairWidth(card.props) ?? []) : [],
   );
   if (width >= PHONE_BELOW || fontScale > 1.15 || cards.length !== 2 || widths.length !== 2) return null;
   const room = width - 2 * space.lg - space.md - 4 * PAIR_INSET;

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback, type ToastAction } from '../contexts/feedback';
+import { useT } from '../i18n/useT';
 import { corner, space, themedStyles, TOUCH_SIZE } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +20,7 @@ const CLEARANCE = 144;
 /** A passing message. Presses go through it, except on its action. */
 export function Toast(props: { content: ToastContent | null; onDone: (none: null) => void }): ReactElement {
   const { content, onDone } = props;
+  const t = useT();
   const styles = useStyles();
   const { showFailure } = useFeedback();
   const bottom = useSafeAreaInsets().bottom + CLEARANCE;
@@ -35,6 +37,20 @@ export function Toast(props: { content: ToastContent | null; onDone: (none: null
     onDone(null);
     Promise.resolve(content?.action?.onPress()).catch(showFailure);
   };
+
+  // After a row is deleted, its Undo button is many presses of Tab away.
+  const undoable = content?.action?.label === t('common.undo');
+  const undoOnShortcut = useEffectEvent((event: KeyboardEvent) => {
+    const isUndo = (event.ctrlKey || event.metaKey) && !event.shiftKey && event.key.toLowerCase() === 'z';
+    if (!isUndo || (event.target as Element).matches('input, textarea')) return;
+    event.preventDefault();
+    act();
+  });
+  useEffect(() => {
+    if (!undoable || Platform.OS !== 'web') return;
+    document.addEventListener('keydown', undoOnShortcut);
+    return () => document.removeEventListener('keydown', undoOnShortcut);
+  }, [undoable]);
 
   return (
     <View role="status" aria-live="polite" style={[styles.place, { bottom }]}>

@@ -52,6 +52,11 @@ export function BooksProvider({
     return books.subscribe(() => void refresh().catch(showFailure));
   }, [session, store, queryClient, showFailure]);
 
+  const isSetUp = profile !== null;
+  useEffect(() => {
+    if (isSetUp) session.device.persistence.request().catch(showFailure);
+  }, [isSetUp, session, showFailure]);
+
   // Due dates and the runway count from today, and a phone can hold the app open for days.
   useEffect(() => {
     let day = session.books.today();

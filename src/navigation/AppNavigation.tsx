@@ -3,13 +3,12 @@ import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
   StackActions,
-  useIsFocused,
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNav } from '../components';
 import { CrashGuard } from '../components/CrashGuard';
 import { PlaceContext } from '../components/routing';
@@ -20,19 +19,16 @@ import { useIsWide, usePalette } from '../theme';
 import { navigationThemeFor } from '../theme/libraryThemes';
 import { linkingFrom } from './linking';
 import { BOOK_ROUTES, FIRST_RUN_ROUTES, routeNamed, TABS, type NamedRoute } from './routes';
+import { Scene, stackOptions } from './Scene';
 import { SideRail, TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-// Each Screen draws its own title, in line with its content.
-const noHeader = { headerShown: false };
-
 /** Tells a Screen its title and way back, and keeps its crash to itself. */
 function Place({ name, children }: { name: string; children: ReactNode }): ReactElement {
   const t = useT();
   const nav = useNav();
-  const focused = useIsFocused();
   const place = useMemo(() => {
     const key = routeNamed(name)?.title;
     const isTab = TABS.some((tab) => tab.name === name);
@@ -45,9 +41,9 @@ function Place({ name, children }: { name: string; children: ReactNode }): React
   }, [name, nav, t]);
   return (
     <PlaceContext value={place}>
-      <View style={[styles.main, place.isTab && !focused && styles.outOfView]}>
+      <Scene>
         <CrashGuard>{children}</CrashGuard>
-      </View>
+      </Scene>
     </PlaceContext>
   );
 }
@@ -65,18 +61,21 @@ const screenProps = ({ name, screen }: NamedRoute) => ({
 function Tabs(): ReactElement {
   const wide = useIsWide();
   return (
-    <Tab.Navigator
-      screenOptions={noHeader}
-      tabBar={({ state, navigation }) =>
-        !wide && (
-          <TabBar current={state.routes[state.index]?.name} onOpen={(name) => navigation.navigate(name)} />
-        )
-      }
-    >
-      {TABS.map((tab) => (
-        <Tab.Screen key={tab.name} {...screenProps(tab)} />
-      ))}
-    </Tab.Navigator>
+    <Scene>
+      {' '}
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) =>
+          !wide && (
+            <TabBar current={state.routes[state.index]?.name} onOpen={(name) => navigation.navigate(name)} />
+          )
+        }
+      >
+        {TABS.map((tab) => (
+          <Tab.Screen key={tab.name} {...screenProps(tab)} />
+        ))}
+      </Tab.Navigator>
+    </Scene>
   );
 }
 
@@ -120,7 +119,7 @@ export function AppNavigation(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
-      <Stack.Navigator screenOptions={noHeader} layout={(props) => <Shell {...props} />}>
+      <Stack.Navigator screenOptions={stackOptions} layout={(props) => <Shell {...props} />}>
         {/* The key closes a screen that both groups hold, such as Restore, once the books arrive or go. */}
         <Stack.Group navigationKey={isSetUp ? 'books' : 'firstRun'}>
           {isSetUp && <Stack.Screen name="Tabs" component={Tabs} />}
@@ -136,6 +135,4 @@ export function AppNavigation(): ReactElement {
 const styles = StyleSheet.create({
   shell: { flex: 1, flexDirection: 'row' },
   main: { flex: 1, minWidth: 0 },
-  // A browser keeps the other tabs in the page, where the Tab key would otherwise reach them.
-  outOfView: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
 });
