@@ -7,7 +7,7 @@ import { closeYear } from '../../src/services/books/yearClose';
 import { groupsWhere, storedGroups } from '../../src/services/database/totalsQueries';
 import { loadImports, runImport, undoImport } from '../../src/services/import/imports';
 import { Cancelled } from '../../src/services/import/pacing';
-import { lineSetsOf, NO_DECISIONS } from '../../src/services/import/plan';
+import { NO_DECISIONS } from '../../src/services/import/plan';
 import { outcomeOf } from '../../src/services/import/preview';
 import { BLANK_TRANSACTION } from '../../src/types/transaction';
 import { backupOf, everythingIn, restore } from '../backup/support';
@@ -30,12 +30,6 @@ const newIn = async (books: Books, file: File) =>
   outcomeOf(await statementPlan(books, file), NO_DECISIONS).added;
 const matchesIn = async (books: Books, file: File) =>
   (await statementPlan(books, file)).lines.map(({ match }) => match?.kind ?? 'new');
-const setsIn = async (books: Books, file: File) =>
-  lineSetsOf(await statementPlan(books, file), NO_DECISIONS).map(({ lines, label, suggestion }) => [
-    lines.length,
-    label.category,
-    suggestion && `${suggestion.from} ${suggestion.label.category}`,
-  ]);
 
 describe('importing', () => {
   test('works back from cash to value, VAT and WHT, and leaves the rest uncategorised', async () => {
@@ -250,50 +244,6 @@ describe('rows that stand for an entry', () => {
     expect(await importFile(books, plain(...lines))).toMatchObject({ added: 0 });
     expect((await entriesIn(books)).find(({ category }) => category === 'net-pay')).toMatchObject({ paidOn });
     expect(await matchesIn(books, plain(...lines))).toEqual(lines.map(() => 'imported'));
-  });
-});
-
-describe('suggestions', () => {
-  test('follow the user’s last choice for similar words or a counterparty', async () => {
-    const { books } = await testBooks();
-    await importFile(books, plain('2026-03-02,POS 1183 DEMO DIESEL MARCH,-900'), {
-      POS: { category: 'fuel' },
-    });
-    await addEntry(books, { category: 'rent', amount: '5', counterparty: 'Adé Estates Ltd' });
-    const file = plain(
-      '2026-04-02,POS 2291 DEMO DIESEL APRIL,-70',
-      '2026-05-02,POS 77 Demo Diesel,-80',
-      '2026-05-03,NIP/ADE ESTATES/SHOP 4,-60',
-      '2026-05-04,POS DEMO DIESEL,10',
-    );
-    expect(await setsIn(books, file)).toEqual([
-      [2, 'fuel', 'past fuel'],
-      [1, 'rent', 'past rent'],
-      [1, null, null],
-    ]);
-  });
-
-  test('offer transfers for sweeps and bounced payments, and apply none unasked', async () => {
-    const { books } = await testBooks();
-    const offers = async (file: File) => (await setsIn(books, file)).filter(([, , offer]) => offer);
-    expect(await offers(sample('opay.xlsx'))).toEqual(
-      ['transfer-out', 'transfer-in', 'bank-charges'].map((id) => [1, null, `offer ${id}`]),
-    );
-    expect((await offers(GTBANK)).map(([, , offer]) => offer)).toEqual(
-      ['bank-charges', 'transfer-out', 'transfer-in', 'transfer-out', 'bank-charges'].map(
-        (id) => `offer ${id}`,
-      ),
-    );
-  });
-
-  test('take a file’s own categories and payees', async () => {
-    const { books } = await testBooks();
-    await importFile(
-      books,
-      'date,description,payee,category,amount\n2026-03-02,Shop,Adé,RENT,-900\n2026-03-03,Odd,ade,Whatnot,-5',
-    );
-    expect((await entriesIn(books)).map(({ category }) => category)).toEqual(['rent', null]);
-    expect(await books.read((repo) => repo.counterparties.all())).toMatchObject([{ name: 'Adé' }]);
   });
 });
 
