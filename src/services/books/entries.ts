@@ -1,5 +1,5 @@
 import { buildEntry } from '../../domain/ledger/entry';
-import { rulesOn } from '../../domain/rules/versions';
+import { assetClassesFor } from '../../domain/rules/edits';
 import { partyNamed } from '../../types/counterparty';
 import { parseForm } from '../../types/fields';
 import { Refusal } from '../../types/message';
@@ -55,10 +55,7 @@ export async function writeEntry(
   if (entry.type !== 'capex' || !values.addToRegister || (await assetBoughtBy(repo, id)))
     return { entry, newAssetId: null };
   const { assetClass } = values;
-  if (
-    assetClass === null ||
-    !Object.hasOwn(rulesOn(profile.ruleVersions, entry.date).rules.assetClasses, assetClass)
-  ) {
+  if (assetClass === null || !Object.hasOwn(assetClassesFor(profile, entry.date), assetClass)) {
     throw new Refusal('faults.asset.class', undefined, { field: 'assetClass' });
   }
   const asset = assetFromEntry(entry, books.newId(), assetClass);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AmountField, Card, ListRow, SelectField, SwitchField, useNav } from '../../../components';
 import { assetClassName } from '../../../domain/assets';
 import { gainReliefsFor } from '../../../domain/ledger/gainReliefs';
+import { assetClassesFor } from '../../../domain/rules/edits';
 import { useT } from '../../../i18n/useT';
 import type { Asset } from '../../../types/asset';
 import { GAIN_RELIEFS } from '../../../types/transaction';
@@ -22,7 +23,7 @@ export function CapexFields({ control, draft, asset }: EntryFields & { asset?: A
       </Card>
     );
   }
-  const classes = Object.entries(draft.rules.assetClasses).map(([value, rate]) => ({
+  const classes = Object.entries(assetClassesFor(draft.profile, draft.date)).map(([value, rate]) => ({
     value,
     label: assetClassName(value, t),
     hint: rate === '0' ? t('entry.capex.noAllowance') : t('entry.capex.allowance', { rate }),

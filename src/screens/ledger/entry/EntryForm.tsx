@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { FormScreen, IconButton, useNav } from '../../../components';
+import { FormScreen, IconButton, Screen, useNav } from '../../../components';
 import { useActiveYear, useBooks, useChooseYear, useDevice, useToast } from '../../../contexts';
 import { useT } from '../../../i18n/useT';
 import { saveEntry } from '../../../services/books/entries';
@@ -36,6 +36,7 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
   const activeYear = useActiveYear();
   const chooseYear = useChooseYear();
   const remove = useDeleteEntries();
+  const [deleted, setDeleted] = useState(false);
   const { form, fields } = useEntryForm(start, choices);
   const { id, draft } = fields;
   const before = start.opened?.entry;
@@ -66,12 +67,11 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
     if (assetId !== null) nav.navigate('Asset', { id: assetId });
   }
 
-  async function deleteAndLeave(): Promise<void> {
-    if (!(await remove([id]))) return;
-    // What was typed went with the entry, so there is nothing to ask about on leaving.
-    form.reset(form.getValues());
-    setTimeout(() => nav.goBack());
-  }
+  // The form goes first, so that leaving does not ask about changes to an entry that is no longer there.
+  useEffect(() => {
+    if (deleted) nav.goBack();
+  }, [deleted, nav]);
+  if (deleted) return <Screen width="form" />;
 
   const actions = before && (
     <>
@@ -80,7 +80,12 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
         label={t('ledger.duplicate')}
         onPress={() => nav.replace('Entry', { copyOf: id })}
       />
-      <IconButton icon="trash-2" tone="danger" label={t('common.delete')} onPress={deleteAndLeave} />
+      <IconButton
+        icon="trash-2"
+        tone="danger"
+        label={t('common.delete')}
+        onPress={async () => setDeleted(await remove([id]))}
+      />
     </>
   );
 

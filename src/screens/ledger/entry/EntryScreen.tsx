@@ -34,9 +34,10 @@ function Entry({ id, copyOf, prefill }: NonNullable<ScreenProps<'Entry'>['route'
   const profile = useProfile();
   const year = useActiveYear();
   // Each "save and add another" starts a fresh form, with the type and date of the last.
-  const [next, setNext] = useState<{ round: number; given: Pick<TransactionInput, 'type' | 'date'> } | null>(
-    null,
-  );
+  const [next, setNext] = useState<{
+    round: number;
+    given: Pick<TransactionInput, 'type' | 'date' | 'includesVat'>;
+  } | null>(null);
   const sourceId = id ?? copyOf;
   const source = useBooksQuery(
     [sourceId],
@@ -84,7 +85,9 @@ function Entry({ id, copyOf, prefill }: NonNullable<ScreenProps<'Entry'>['route'
       start={startFrom(source.data)}
       choices={choices.data}
       staysInYear={prefill !== undefined}
-      onAnother={({ type, date }) => setNext({ round: (next?.round ?? 0) + 1, given: { type, date } })}
+      onAnother={({ type, date, includesVat }) =>
+        setNext({ round: (next?.round ?? 0) + 1, given: { type, date, includesVat } })
+      }
     />
   );
 }

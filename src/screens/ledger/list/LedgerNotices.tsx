@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { useDispatch } from 'react-redux';
 import { Notice, useNav } from '../../../components';
 import { useActiveYear } from '../../../contexts';
 import { type LedgerFilters, NO_FILTERS } from '../../../domain/ledger/filters';
 import { useT } from '../../../i18n/useT';
 import type { LedgerSummary, ListedEntry } from '../../../services/books/ledger';
 import { useAppSelector } from '../../../store';
+import { entryAdded } from '../../../store/ledgerFilters';
 import type { ChangeFilters } from './useLedgerFilters';
 
 interface UncategorisedProps {
@@ -35,12 +37,22 @@ export function UncategorisedNotice({ summary, filters, onChange }: Uncategorise
 const ROWS_IN_SIGHT = 10;
 
 /** An entry with an earlier date, or one that the filters leave out, would otherwise seem not to have been saved. */
-export function AddedNotice({ entries }: { entries: readonly ListedEntry[] }): ReactElement | null {
+export function AddedNotice({
+  entries,
+}: {
+  entries: readonly ListedEntry[] | undefined;
+}): ReactElement | null {
   const t = useT();
   const nav = useNav();
   const year = useActiveYear();
   const added = useAppSelector((state) => state.ledgerFilters.added);
-  if (added?.fiscalYearId !== year.id || entries.slice(0, ROWS_IN_SIGHT).some(({ id }) => id === added.id))
+  const dispatch = useDispatch();
+  useEffect(() => nav.addListener('blur', () => dispatch(entryAdded(null))), [nav, dispatch]);
+  if (
+    !entries ||
+    added?.fiscalYearId !== year.id ||
+    entries.slice(0, ROWS_IN_SIGHT).some(({ id }) => id === added.id)
+  )
     return null;
   return (
     <Notice

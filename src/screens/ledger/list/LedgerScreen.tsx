@@ -21,6 +21,7 @@ import {
   loadLedgerSummary,
 } from '../../../services/books/ledger';
 import { space, useIsWide } from '../../../theme';
+import { BackupReminder } from '../../settings/data/BackupReminder';
 import { useRowActions } from '../useRowActions';
 import { EntryRow } from './EntryRow';
 import { FilterBar } from './FilterBar';
@@ -68,7 +69,8 @@ export function LedgerScreen(): ReactElement {
       {summary.data && (
         <UncategorisedNotice summary={summary.data} filters={filters} onChange={changeFilters} />
       )}
-      {pages.data && <AddedNotice entries={pages.data} />}
+      <AddedNotice entries={summary.isFetching ? undefined : pages.data} />
+      <BackupReminder />
       {hasEntries && (
         <FilterBar
           filters={filters}
