@@ -63,6 +63,7 @@ CREATE TABLE transactions (
 ) STRICT;
 CREATE INDEX transactions_by_date ON transactions (date, id, category, type);
 CREATE INDEX transactions_unpaid ON transactions (date, id) WHERE paidOn IS NULL;
+CREATE INDEX transactions_paid_apart ON transactions (paidOn) WHERE paidOn <> date;
 CREATE INDEX transactions_by_party ON transactions (counterpartyId, date) WHERE counterpartyId IS NOT NULL;
 CREATE UNIQUE INDEX transactions_one_disposal ON transactions (assetId) WHERE assetId IS NOT NULL;
 CREATE UNIQUE INDEX transactions_posted_once ON transactions (payrollRunId, category) WHERE payrollRunId IS NOT NULL;
