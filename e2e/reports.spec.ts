@@ -5,11 +5,23 @@ import { hire, lockMonth } from '../__tests__/reports/support';
 import { fakeDevice } from '../__tests__/support/fakeDevice';
 import { addEntry, testBooks } from '../__tests__/support/testBooks';
 import { createBackup } from '../src/services/backup/createBackup';
-import { choose, downloadFrom, expect, expectAccessible, openTab, pickFile, press, test, text } from './support';
+import {
+  choose,
+  downloadFrom,
+  expect,
+  expectAccessible,
+  openTab,
+  pickFile,
+  press,
+  test,
+  text,
+} from './support';
 
-const poppler = (program: string, args: string[], pdf: Uint8Array) => execFileSync(program, args, { input: pdf }).toString();
+const poppler = (program: string, args: string[], pdf: Uint8Array) =>
+  execFileSync(program, args, { input: pdf }).toString();
 /** Extraction can put spaces around tone marks, so all white space is dropped. */
-const textOf = (pdf: Uint8Array) => poppler('pdftotext', ['-layout', '-', '-'], pdf).replace(/\s/g, '').normalize('NFC');
+const textOf = (pdf: Uint8Array) =>
+  poppler('pdftotext', ['-layout', '-', '-'], pdf).replace(/\s/g, '').normalize('NFC');
 
 async function openBooks(page: Page) {
   const { books } = await testBooks({ name: 'Ọ̀ṣẹ́ ọ ẹ ṣ ị ụ Ltd' });
@@ -17,7 +29,14 @@ async function openBooks(page: Page) {
   await hire(books, 'zainab', { name: 'Zainab Bello', staffId: '008', basic: '111000' });
   await hire(books, 'uche', { name: 'Uche Obi', staffId: '009', basic: '222000' });
   await lockMonth(books, '2027-01');
-  await addEntry(books, { date: '2027-01-01', type: 'income', category: 'sales', description: 'A&B <Ltd> "=1+1"', amount: '1000', vatStatus: 'standard' });
+  await addEntry(books, {
+    date: '2027-01-01',
+    type: 'income',
+    category: 'sales',
+    description: 'A&B <Ltd> "=1+1"',
+    amount: '1000',
+    vatStatus: 'standard',
+  });
   const backup = await createBackup(books, fakeDevice());
   await press(page, 'Restore a backup');
   await pickFile(page, () => press(page, 'Choose backup file'), backup);
@@ -28,7 +47,9 @@ async function openBooks(page: Page) {
 // West of Greenwich, where a date read as an instant slips into the month before.
 test.use({ computer: { timeZone: 'America/New_York' } });
 
-test('known faults 6, 19 and 20: slips download as A4 PDFs with the right month, figures and letters', async ({ page }) => {
+test('known faults 6, 19 and 20: slips download as A4 PDFs with the right month, figures and letters', async ({
+  page,
+}) => {
   await openBooks(page);
   await press(page, /^Pay slips/);
   await choose(page, 'Employee', /^Ọláyínká/);
@@ -37,14 +58,30 @@ test('known faults 6, 19 and 20: slips download as A4 PDFs with the right month,
   const slip = await downloadFrom(page, () => press(page, 'Export this slip (PDF)'));
   expect(slip.name).toMatch(/^pay-slip-January-2027-007-.*\.pdf$/);
   const words = textOf(slip.bytes);
-  for (const expected of ['January2027', 'Ọláyínká', 'ọẹṣịụLtd', 'Jobtitleọẹṣịụ', 'Pension₦36,000.00', 'NHF₦7,500.00', 'PAYE₦55,670.00', 'Netpay₦350,830.00', 'Thesefiguresareestimates']) {
+  for (const expected of [
+    'January2027',
+    'Ọláyínká',
+    'ọẹṣịụLtd',
+    'Jobtitleọẹṣịụ',
+    'Pension₦36,000.00',
+    'NHF₦7,500.00',
+    'PAYE₦55,670.00',
+    'Netpay₦350,830.00',
+    'Thesefiguresareestimates',
+  ]) {
     expect(words).toContain(expected);
   }
-  expect(poppler('pdffonts', ['-'], slip.bytes)).toMatch(/Inter-Bold.* yes yes yes[^]*Inter-Regular.* yes yes yes/);
+  expect(poppler('pdffonts', ['-'], slip.bytes)).toMatch(
+    /Inter-Bold.* yes yes yes[^]*Inter-Regular.* yes yes yes/,
+  );
 
   const all = await downloadFrom(page, () => press(page, 'Export all slips (ZIP)'));
   const slips = Object.values(unzipSync(all.bytes));
-  expect(slips.map((pdf) => textOf(pdf).match(/Ọláyínká|Uche|Zainab/g))).toEqual([['Ọláyínká'], ['Uche'], ['Zainab']]);
+  expect(slips.map((pdf) => textOf(pdf).match(/Ọláyínká|Uche|Zainab/g))).toEqual([
+    ['Ọláyínká'],
+    ['Uche'],
+    ['Zainab'],
+  ]);
   for (const pdf of slips) expect(poppler('pdfinfo', ['-'], pdf)).toMatch(/Pages: +1\n[^]*\(A4\)/);
 });
 
@@ -58,6 +95,10 @@ test('the VAT schedule downloads as a PDF and a CSV with its text and dates inta
       await press(page, 'Export');
       await press(page, format);
     });
-  expect(textOf((await exportAs(/^PDF/)).bytes)).toContain('1Jan2027SaleA&B<Ltd>"=1+1"Standard₦1,000.00₦75.00');
-  expect((await exportAs(/^Plain CSV/)).bytes.toString()).toContain('2027-01-01,2027-01,Sale,,,,,"A&B <Ltd> ""=1+1""",Standard,1000.00');
+  expect(textOf((await exportAs(/^PDF/)).bytes)).toContain(
+    '1Jan2027SaleA&B<Ltd>"=1+1"Standard₦1,000.00₦75.00',
+  );
+  expect((await exportAs(/^Plain CSV/)).bytes.toString()).toContain(
+    '2027-01-01,2027-01,Sale,,,,,"A&B <Ltd> ""=1+1""",Standard,1000.00',
+  );
 });

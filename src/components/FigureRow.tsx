@@ -13,8 +13,8 @@ interface FigureRowProps {
   /** In place of an amount: a rate, a date or a count. */
   text?: string;
   note?: string;
-  /** `total` is ruled off from the rows above it. */
-  kind?: 'plain' | 'strong' | 'total';
+  /** A `detail` is part of the row above it. `total` is ruled off from the rows above it. */
+  kind?: 'plain' | 'detail' | 'strong' | 'total';
   tone?: Ink;
   signed?: boolean;
   onPress?: () => void;
@@ -22,7 +22,7 @@ interface FigureRowProps {
 }
 
 const WORDS_WIDTH = 120;
-const variants = { plain: 'body', strong: 'strong', total: 'heading' } as const;
+const variants = { plain: 'body', detail: 'small', strong: 'strong', total: 'heading' } as const;
 
 /** A label and its figure. Stack them in `<Card gap="none">`. */
 export function FigureRow(props: FigureRowProps): ReactElement {
@@ -32,8 +32,8 @@ export function FigureRow(props: FigureRowProps): ReactElement {
   const flexBasis = WORDS_WIDTH * useViewport().fontScale;
   const content = (
     <>
-      <View style={[styles.words, { flexBasis }]}>
-        <Text variant={variant} tone={kind === 'plain' ? 'neutral' : 'ink'}>
+      <View style={[styles.words, { flexBasis }, kind === 'detail' && styles.detail]}>
+        <Text variant={variant} tone={kind === 'plain' || kind === 'detail' ? 'neutral' : 'ink'}>
           {label}
         </Text>
         {note ? <Text variant="small">{note}</Text> : null}
@@ -79,6 +79,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.neutral.border,
   },
+  detail: { paddingLeft: space.lg },
   words: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   figure: { marginLeft: 'auto', maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1 },

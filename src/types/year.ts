@@ -74,3 +74,10 @@ export const filingSchema = z.object({
   figures: z.record(z.string(), stored.signedAmount),
 });
 export type Filing = z.infer<typeof filingSchema>;
+
+export const taxPaymentForm = z.object({
+  amount: field.amountAboveNil,
+  date: field.requiredDay,
+  description: field.freeText,
+});
+export type TaxPaymentInput = z.input<typeof taxPaymentForm>;

@@ -1,8 +1,8 @@
 import type { MessageKey } from '../../types/message';
 import type { Line, YearFigures } from '../../types/yearFigures';
 import type { Month } from '../../utils/dates';
-import { money, NIL_AMOUNT, toAmount } from '../../utils/money';
-import { lineOf } from './lines';
+import { NIL_AMOUNT, toAmount } from '../../utils/money';
+import { lineOf, signedAmountOf } from './lines';
 
 /** Which lines each computation shows, and in what order. Screens and reports both draw these. */
 
@@ -27,7 +27,7 @@ function rowsOf(
 ): Record<'item' | 'optional' | 'details' | 'terms' | 'memo' | 'subtotal' | 'total', RowMaker> {
   const row = (id: string, weight: LayoutRow['weight']): LayoutRow => {
     const line = lineOf(figures, id);
-    return { line, weight, amount: id.startsWith('-') ? money(line.amount).neg().toFixed() : line.amount };
+    return { line, weight, amount: signedAmountOf(line, id) };
   };
   const unlessNil = (rows: LayoutRow[]): LayoutRow[] =>
     rows.filter(({ amount }) => toAmount(amount) !== NIL_AMOUNT);
@@ -215,6 +215,14 @@ export function vatLayout(figures: YearFigures, month: Month): LayoutSection[] {
     { title: 'lines.sections.inputVat', rows: input.flat() },
     { title: 'lines.sections.netVat', rows: net.flat() },
   ];
+}
+
+/** One WHT register's months that have something in them. */
+export function whtLayout(figures: YearFigures, register: 'suffered' | 'federal' | 'state'): LayoutSection {
+  const { optional, memo, total } = rowsOf(figures);
+  const months = figures.months.flatMap(({ month }) => optional(`wht/${month}/${register}`));
+  const final = register === 'suffered' ? memo(`wht/${figures.yearId}/final`) : [];
+  return { title: 'tax.byMonth', rows: [...months, ...total(`wht/${figures.yearId}/${register}`), ...final] };
 }
 
 /** The employer's PAYE for the year, by month and by state. */

@@ -1,5 +1,6 @@
 import type { MessageKey, Translate } from '../../types/message';
 import type { Line, Note, YearFigures } from '../../types/yearFigures';
+import { money } from '../../utils/money';
 import { categoryName } from '../ledger/categories';
 import { type LineKind, SECTIONS } from './lineKinds';
 
@@ -15,6 +16,10 @@ export function lineOf({ lines }: YearFigures, id: string): Line {
   if (!line) throw new Error(`The year has no line ${id}.`);
   return line;
 }
+
+/** A line's amount as the term of a sum that names it: negative where the sum subtracts it. */
+export const signedAmountOf = (line: Line, term: string): string =>
+  term.startsWith('-') ? money(line.amount).neg().toFixed() : line.amount;
 
 function wording(line: Line, part: 'label' | 'how', t: Translate): string {
   const values: Record<string, string> = { ...line.values };

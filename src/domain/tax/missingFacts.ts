@@ -1,4 +1,5 @@
 import { amountOfKobo } from '../../utils/money';
+import { countOf } from '../ledger/ledgerTotals';
 import { cashOf } from '../ledger/totals';
 import { ACT_START } from '../rules/defaults';
 import type { YearContext } from './context';
@@ -12,7 +13,6 @@ export function noteMissingFacts({ sheet, facts, year, span, previous }: YearCon
     sheet.note('openingMissing');
 
   const groups = facts.groups.filter(({ month }) => span.from <= month && month <= span.to);
-  const countOf = (list: typeof groups): number => list.reduce((count, group) => count + group.count, 0);
 
   const waiting = groups.filter(({ kind }) => kind === 'uncategorised');
   if (waiting.length > 0) {

@@ -1,7 +1,7 @@
 import type { Filing } from '../../types/year';
 import type { YearFigures } from '../../types/yearFigures';
 import { type Day, lastDayOf } from '../../utils/dates';
-import { amountOfKobo, koboOf } from '../../utils/money';
+import { amountOfKobo, atLeastNil, koboOf, type Money, sumOf } from '../../utils/money';
 import type { EntryGroup } from '../ledger/totals';
 import type { Profile } from '../profile';
 import { listsBy } from './context';
@@ -112,3 +112,14 @@ export const changedFigures = (
     const now = after[id] ?? amount;
     return now === amount ? [] : [{ id, before: amount, after: now }];
   });
+
+/** What is still to pay for periods that have ended. An overpayment of one does not reduce another. */
+export const owedNow = (items: readonly DueItem[]): Money =>
+  sumOf(
+    items
+      .filter(({ status }) => status === 'overdue' || status === 'due')
+      .map(({ outstanding }) => atLeastNil(outstanding)),
+  );
+
+export const differsFromFiled = ({ filing, figures }: DueItem): boolean =>
+  filing !== undefined && changedFigures(filing.figures, figures).length > 0;

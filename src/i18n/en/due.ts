@@ -1,5 +1,7 @@
 export const due = {
-  gone: 'That item is no longer due. Look at the list again.',
+  heading: 'What is due',
+  gone: 'That item is no longer due. Go back to see the list.',
+  nothingToPay: 'This is a return only, with nothing to pay.',
   title: {
     vat: 'VAT, {{month, month}}',
     whtFederal: 'WHT to NRS, {{month, month}}',
@@ -11,5 +13,83 @@ export const due = {
     employerReturn: 'Employer’s annual return, {{year}}',
     cit: 'CIT and levy, {{year}}',
     pit: 'Personal income tax, {{year}}',
+  },
+  about: {
+    vat: 'File the return with the Nigeria Revenue Service and pay it. A return is due even when nothing is payable (NTAA s.22).',
+    whtFederal:
+      'Pay the WHT taken from companies and non-residents to the Nigeria Revenue Service, with its schedule (WHT Regulations 2024, Reg. 7).',
+    whtState:
+      'Pay the WHT taken from individuals to the state where each lives. Late penalties can run from the 21st, so pay early (Reg. 7; NTAA s.107).',
+    paye: 'Pay each employee’s PAYE to the state where they live. Tap the amount to see each state’s share (Reg. 7(1)(b)).',
+    pension:
+      'Pay it to the pension administrators. The date counts working days from the month’s last day, so pay sooner if payday was earlier.',
+    nhf: 'Pay it to the Federal Mortgage Bank within a month of deducting it.',
+    nhis: 'Pay it to your health insurance scheme. Check the date with them.',
+    employerReturn:
+      'File each employee’s pay, deductions and tax for the calendar year with their state (NTAA s.14).',
+    cit: 'File the company’s return with the Nigeria Revenue Service and pay it. A small company files too (NTAA s.11).',
+    pit: 'File your own return with the state where you live and pay it (NTAA s.13).',
+  },
+  owed: 'Still to pay',
+  overdueCount_one: '{{count}} item is overdue',
+  overdueCount_other: '{{count}} items are overdue',
+  noneOverdue: 'Nothing is overdue',
+  next: 'Next date',
+  seeAll: 'See all ({{count}})',
+  by: 'Due {{date, day}}',
+  byPaid: 'Due {{date, day}} · {{paid, naira}} paid of {{amount, naira}}',
+  returnOnly: 'Return to file',
+  pills: {
+    overdue: 'Overdue',
+    running: 'Period not ended',
+    nil: 'Nil return',
+    partPaid: 'Part paid',
+    paid: 'Paid',
+    overpaid: 'Overpaid',
+    filed: 'Filed',
+    changed: 'Changed since filed',
+  },
+  lists: {
+    toDo: 'To do',
+    coming: 'Coming',
+    done: 'Done',
+  },
+  empty: {
+    toDo: 'Nothing to file or pay',
+    coming: 'Nothing is coming up',
+    done: 'Nothing is settled yet',
+    text: 'Returns and payments appear here as you add entries and lock payroll.',
+  },
+  unmatched:
+    '{{amount, naira}} of tax payments in the ledger name no period, and match nothing that was owed. Open each and choose its period.',
+  nilReturns: {
+    text: '{{count}} past VAT returns have nothing to pay but are not marked as filed.',
+    ask: 'Did you file all {{count}} of these nil returns?',
+    mark: 'Mark them filed',
+  },
+  amount: 'Amount',
+  paid: 'Paid',
+  outstanding: 'Outstanding',
+  record: 'Record payment',
+  openReturn: 'Open the return',
+  payments: 'Payments',
+  unnamed: 'Payments that name no period',
+  unnamedHint: 'These settle the oldest amount first.',
+  form: {
+    amount: 'Amount paid',
+    hint: 'It goes into the ledger as cash out, and is not a cost.',
+    date: 'Date paid',
+    description: 'Description',
+  },
+  filing: {
+    title: 'Filing',
+    hint: 'Once you have filed, mark it. The app then asks before any edit changes these figures.',
+    filedOn: 'Marked as filed on {{date, day}}.',
+    mark: 'Mark as filed',
+    unmark: 'Mark as not filed',
+    changed: 'Changed since it was filed',
+    difference:
+      '{{name}}: filed {{before, naira}}, now {{after, naira}}, a difference of {{difference, naira}}.',
+    again: 'I have filed the new figures',
   },
 };

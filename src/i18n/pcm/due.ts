@@ -1,7 +1,9 @@
 import type { due as english } from '../en/due';
 
 export const due: typeof english = {
-  gone: 'Dat one no dey due again. Check di list again.',
+  heading: 'Wetin dey due',
+  gone: 'Dat one no dey due again. Go back make you see di list.',
+  nothingToPay: 'Na only return be dis; nothing dey to pay.',
   title: {
     vat: 'VAT, {{month, month}}',
     whtFederal: 'WHT to NRS, {{month, month}}',
@@ -13,5 +15,83 @@ export const due: typeof english = {
     employerReturn: 'Employer yearly return, {{year}}',
     cit: 'CIT and levy, {{year}}',
     pit: 'Personal income tax, {{year}}',
+  },
+  about: {
+    vat: 'File di return give Nigeria Revenue Service and pay am. You must file even if nothing dey to pay (NTAA s.22).',
+    whtFederal:
+      'Remit di WHT wey you comot from companies and people wey no dey Nigeria give Nigeria Revenue Service, with di schedule (WHT Regulations 2024, Reg. 7).',
+    whtState:
+      'Remit di WHT wey you comot from individuals give di state wey each person dey live. Penalty fit start from di 21st, so pay early (Reg. 7; NTAA s.107).',
+    paye: 'Remit each worker PAYE give di state wey e dey live. Tap di amount make you see each state share (Reg. 7(1)(b)).',
+    pension:
+      'Remit am give di pension administrators. Di date count working days from month end, so pay quick if payday come before dat.',
+    nhf: 'Remit am give Federal Mortgage Bank within one month after you comot am.',
+    nhis: 'Remit am give your health insurance scheme. Confirm di date with dem.',
+    employerReturn:
+      'File each worker pay, deduction and tax for di calendar year give dia state (NTAA s.14).',
+    cit: 'File di company return give Nigeria Revenue Service and pay am. Small company too must file (NTAA s.11).',
+    pit: 'File your own return give di state wey you dey live and pay am (NTAA s.13).',
+  },
+  owed: 'Wetin remain to pay',
+  overdueCount_one: '{{count}} item don pass im date',
+  overdueCount_other: '{{count}} items don pass dia date',
+  noneOverdue: 'Nothing don pass im date',
+  next: 'Next date',
+  seeAll: 'See all ({{count}})',
+  by: 'E due {{date, day}}',
+  byPaid: 'E due {{date, day}} · you don pay {{paid, naira}} out of {{amount, naira}}',
+  returnOnly: 'Return wey you go file',
+  pills: {
+    overdue: 'E don late',
+    running: 'Period never end',
+    nil: 'Nil return',
+    partPaid: 'You pay part',
+    paid: 'You don pay',
+    overpaid: 'You pay pass',
+    filed: 'You don file',
+    changed: 'E change after you file',
+  },
+  lists: {
+    toDo: 'Never do',
+    coming: 'Dey come',
+    done: 'Don do',
+  },
+  empty: {
+    toDo: 'Nothing to file or pay',
+    coming: 'Nothing dey come',
+    done: 'You never settle any one',
+    text: 'Return and payment go show here as you dey add entries and lock payroll.',
+  },
+  unmatched:
+    '{{amount, naira}} of tax payment for di ledger no get period, and e no match anything wey you owe. Open each one and pick im period.',
+  nilReturns: {
+    text: '{{count}} old VAT returns no get anything to pay, but you never mark say you file dem.',
+    ask: 'You don file all dis {{count}} nil returns?',
+    mark: 'Mark say I don file dem',
+  },
+  amount: 'Amount',
+  paid: 'You don pay',
+  outstanding: 'Wetin remain',
+  record: 'Record payment',
+  openReturn: 'Open di return',
+  payments: 'Payments',
+  unnamed: 'Payment wey no get period',
+  unnamedHint: 'Dem dey settle di oldest amount first.',
+  form: {
+    amount: 'Amount wey you pay',
+    hint: 'E go enter ledger as money wey comot; e no be cost.',
+    date: 'Date wey you pay',
+    description: 'Description',
+  },
+  filing: {
+    title: 'Filing',
+    hint: 'When you don file, mark am. Di app go ask you before any edit change dis figures.',
+    filedOn: 'You mark say you file am for {{date, day}}.',
+    mark: 'Mark say I don file',
+    unmark: 'Mark say I never file',
+    changed: 'E don change since you file am',
+    difference:
+      '{{name}}: you file {{before, naira}}, now na {{after, naira}}; difference na {{difference, naira}}.',
+    again: 'I don file di new figures',
   },
 };

@@ -1,16 +1,20 @@
 import { groupOfEntry } from '../../domain/ledger/totals';
+import { findLine, lineOf, signedAmountOf } from '../../domain/tax/lines';
 import { LedgerIndex, MEASURES } from '../../domain/tax/measures';
+import type { Counterparty } from '../../types/counterparty';
+import { Refusal } from '../../types/message';
 import type { Transaction } from '../../types/transaction';
-import type { EntrySlice } from '../../types/yearFigures';
-import { amountOfKobo } from '../../utils/money';
+import type { EntrySlice, Line } from '../../types/yearFigures';
+import { amountOfKobo, money } from '../../utils/money';
 import type { Repository } from '../database/repository';
-import { counterpartyNames, entriesInGroups, type EntryCursor } from '../database/totalsQueries';
+import { counterpartiesOf, entriesInGroups, type EntryCursor } from '../database/totalsQueries';
 import type { Books } from './books';
 import { entryGroupsIn, profileIn } from './profile';
+import { loadTaxPosition } from './taxes';
 
 export interface LineRecord {
   entry: Transaction;
-  counterparty: string | null;
+  party: Counterparty | undefined;
   /** What this entry adds to the line. */
   amount: string;
 }
@@ -37,11 +41,11 @@ export async function recordsIn(
     limit,
     withWhtOnly: slice.measure.startsWith('wht'),
   });
-  const names = await counterpartyNames(repo, entries);
+  const parties = await counterpartiesOf(repo, entries);
   return {
     records: entries.map((entry) => ({
       entry,
-      counterparty: names.get(entry.counterpartyId ?? '') ?? null,
+      party: parties.get(entry.counterpartyId),
       amount: amountOfKobo(kobo(groupOfEntry(entry, categories))),
     })),
     next: entries.length === limit ? entries.at(-1) : undefined,
@@ -54,3 +58,32 @@ export const loadLineRecords = (
   after?: EntryCursor,
   limit = 100,
 ): Promise<RecordPage> => books.read((repo) => recordsIn(repo, slice, after, limit));
+
+export interface ExplainedLine {
+  line: Line;
+  yearLabel: string;
+  ruleVersion: string;
+  /** The lines that it adds up, signed and without the nil ones, or those that it was worked out from. */
+  terms: { line: Line; amount: string; otherYear: string | undefined }[];
+}
+
+export async function loadExplainedLine(books: Books, id: string): Promise<ExplainedLine> {
+  const { facts, years } = await loadTaxPosition(books);
+  const locate = (wanted: string): Omit<ExplainedLine, 'terms'> => {
+    const index = years.findIndex((year) => findLine([year], wanted));
+    const [figures, year] = [years[index], facts.years[index]];
+    if (!figures || !year) throw new Refusal('tax.explain.gone');
+    return { line: lineOf(figures, wanted), yearLabel: year.label, ruleVersion: figures.ruleVersion };
+  };
+  const found = locate(id);
+  const { sum, uses = [] } = found.line;
+  const terms = (sum ?? uses).map((term) => {
+    const { line, yearLabel } = locate(term);
+    return {
+      line,
+      amount: signedAmountOf(line, term),
+      otherYear: yearLabel === found.yearLabel ? undefined : yearLabel,
+    };
+  });
+  return { ...found, terms: terms.filter(({ amount }) => !sum || !money(amount).isZero()) };
+}

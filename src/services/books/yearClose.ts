@@ -5,6 +5,7 @@ import type { FiscalYear } from '../../types/year';
 import type { YearFigures } from '../../types/yearFigures';
 import type { Month } from '../../utils/dates';
 import { atLeastNil, toAmount } from '../../utils/money';
+import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { profileIn } from './profile';
 import { writeYearAfter, yearWithFigures } from './years';
@@ -31,6 +32,15 @@ export type TurnoverChoice = 'ledger' | 'estimate';
 export const needsTurnoverChoice = ({ notes }: YearFigures): boolean =>
   notes.some(({ kind }) => kind === 'estimateDecides');
 
+async function writeLedgerTurnover(repo: Repository, yearId: string): Promise<void> {
+  const { amount } = lineOf((await yearWithFigures(repo, yearId)).figures, `profit/${yearId}/turnover`);
+  await repo.years.update(yearId, { turnoverEstimate: toAmount(atLeastNil(amount)) });
+}
+
+/** Replaces the year's turnover estimate with the ledger's figure. */
+export const adoptLedgerTurnover = (books: Books, yearId: string): Promise<void> =>
+  books.write((repo) => writeLedgerTurnover(repo, yearId));
+
 /**
  * Freezes the year's figures, which also locks its records. Nothing is copied into the next year, which reads what it
  * brings forward from this snapshot, so closing again after a reopen cannot carry anything twice.
@@ -48,10 +58,7 @@ export const closeYear = (
 
     if (needsTurnoverChoice(before.figures)) {
       if (turnover === null) throw new Refusal('years.faults.chooseTurnover');
-      if (turnover === 'ledger') {
-        const { amount } = lineOf(before.figures, `profit/${yearId}/turnover`);
-        await repo.years.update(yearId, { turnoverEstimate: toAmount(atLeastNil(amount)) });
-      }
+      if (turnover === 'ledger') await writeLedgerTurnover(repo, yearId);
     }
 
     const { figures } = await yearWithFigures(repo, yearId);

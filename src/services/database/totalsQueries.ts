@@ -1,4 +1,5 @@
 import type { StoredGroup } from '../../domain/ledger/totals';
+import type { Counterparty } from '../../types/counterparty';
 import type { Transaction } from '../../types/transaction';
 import type { SqlValue } from './driver';
 import type { Repository } from './repository';
@@ -76,6 +77,9 @@ export const groupsWhere = (
   params?: readonly SqlValue[],
 ): Promise<StoredGroup[]> => readGroups(repo, `(${grouped(where)})`, params);
 
+export const groupsAwaitingWhtNotes = (repo: Repository): Promise<StoredGroup[]> =>
+  groupsWhere(repo, "WHERE type IN ('income', 'disposal') AND whtAmount <> '0.00' AND NOT whtNoteReceived");
+
 export type EntryCursor = Pick<Transaction, 'date' | 'id'>;
 
 /** The entries in some groups, oldest first, a page at a time. */
@@ -95,14 +99,14 @@ export async function entriesInGroups(
   );
 }
 
-/** The names of some entries' counterparties, by id. */
-export async function counterpartyNames(
+/** Some entries' counterparties, by id. */
+export async function counterpartiesOf(
   repo: Repository,
   entries: readonly Transaction[],
-): Promise<Map<string, string>> {
+): Promise<Map<string | null, Counterparty>> {
   const ids = JSON.stringify([...new Set(entries.map((entry) => entry.counterpartyId))]);
   const parties = await repo.counterparties.select('WHERE id IN (SELECT value FROM json_each(?))', [ids]);
-  return new Map(parties.map(({ id, name }) => [id, name]));
+  return new Map(parties.map((party) => [party.id, party]));
 }
 
 /**

@@ -110,7 +110,11 @@ function addTable(
       case 'heading':
         return { boxes: across(row.texts[0] ?? '', room, lettering, inset), padding };
       case 'detail':
-        return { boxes: inInnerColumn(boxesOf(row.texts, { size, ink: 'dimgray' }, size)), padding, ruleBelow: 'lightgray' };
+        return {
+          boxes: inInnerColumn(boxesOf(row.texts, { size, ink: 'dimgray' }, size)),
+          padding,
+          ruleBelow: 'lightgray',
+        };
       case 'subtotal':
         return {
           boxes: boxesOf(row.texts, lettering),

@@ -1,0 +1,158 @@
+import { type ReactElement, useState } from 'react';
+import {
+  Button,
+  Card,
+  EstimateNote,
+  FigureRow,
+  HeadlineCard,
+  ListRow,
+  Notice,
+  Pill,
+  QueryView,
+  Row,
+  Screen,
+  type ScreenProps,
+  Section,
+  Text,
+  useNav,
+} from '../../../components';
+import { useBooks, useBooksQuery } from '../../../contexts';
+import { lineLabel } from '../../../domain/tax/lines';
+import { useT } from '../../../i18n/useT';
+import { markFiled, unmarkFiled } from '../../../services/books/filings';
+import { type DueDetail, loadDueDetail } from '../../../services/books/taxPayments';
+import { dayText } from '../../../utils/dates';
+import { money, sumOf } from '../../../utils/money';
+import { duePills } from './DueRow';
+import { PaymentDialog } from './PaymentDialog';
+
+function Filed({ detail: { item, differences } }: { detail: DueDetail }): ReactElement {
+  const t = useT();
+  const books = useBooks();
+  const mark = (): Promise<void> => markFiled(books, [item.id]);
+  return (
+    <Card title={t('due.filing.title')} gap="md">
+      <Text variant="small">
+        {item.filing ? t('due.filing.filedOn', { date: item.filing.filedOn }) : t('due.filing.hint')}
+      </Text>
+      {differences.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('due.filing.changed')}
+          action={{ label: t('due.filing.again'), onPress: mark }}
+        >
+          {differences.map(({ line, before, after }) => (
+            <Text key={line?.id ?? item.id} variant="small" tone="warning">
+              {t('due.filing.difference', {
+                name: line ? lineLabel(line, t) : t('tax.short.paye'),
+                before,
+                after,
+                difference: money(after).minus(before).toFixed(),
+              })}
+            </Text>
+          ))}
+        </Notice>
+      )}
+      {item.filing ? (
+        <Button kind="secondary" label={t('due.filing.unmark')} onPress={() => unmarkFiled(books, item.id)} />
+      ) : (
+        <Button kind="secondary" icon="check" label={t('due.filing.mark')} onPress={mark} />
+      )}
+    </Card>
+  );
+}
+
+function Payments({ detail: { item, payments } }: { detail: DueDetail }): ReactElement | null {
+  const t = useT();
+  const nav = useNav();
+  const unnamed = money(item.paid).minus(sumOf(payments.map(({ amount }) => amount)));
+  if (money(item.paid).isZero()) return null;
+  return (
+    <Section title={t('due.payments')}>
+      <Card list>
+        {payments.map(({ id, paidOn, date, description, amount }) => (
+          <ListRow
+            key={id}
+            title={dayText(paidOn ?? date)}
+            subtitle={description}
+            amount={amount}
+            onPress={() => nav.navigate('Entry', { id })}
+          />
+        ))}
+        {!unnamed.isZero() && (
+          <ListRow title={t('due.unnamed')} subtitle={t('due.unnamedHint')} amount={unnamed} />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function Detail({ detail }: { detail: DueDetail }): ReactElement {
+  const t = useT();
+  const nav = useNav();
+  const [isPaying, setPaying] = useState(false);
+  const { item } = detail;
+  const { lineId } = item;
+  const due = t('due.by', { date: item.dueOn });
+  return (
+    <>
+      {lineId === null ? (
+        <HeadlineCard label={t('due.returnOnly')} text={dayText(item.dueOn)} />
+      ) : (
+        <HeadlineCard
+          label={t('due.outstanding')}
+          amount={item.outstanding}
+          caption={due}
+          testID="outstanding"
+        />
+      )}
+      <Row wrap gap="xs">
+        {duePills(item, t).map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
+      </Row>
+      <Text>{t(`due.about.${item.kind}`)}</Text>
+      {lineId === null ? (
+        <Button
+          icon="download"
+          label={t('due.openReturn')}
+          onPress={() => nav.navigate('Report', { report: 'paye-annual-return', period: item.period })}
+        />
+      ) : (
+        <>
+          <Card gap="none">
+            <FigureRow
+              label={t('due.amount')}
+              amount={item.amount}
+              onPress={() => nav.push('Explain', { line: lineId })}
+            />
+            <FigureRow label={t('due.paid')} amount={money(item.paid).neg()} />
+            <FigureRow kind="total" label={t('due.outstanding')} amount={item.outstanding} />
+          </Card>
+          <Button
+            kind={money(item.outstanding).gt(0) ? 'primary' : 'secondary'}
+            icon="credit-card"
+            label={t('due.record')}
+            onPress={() => setPaying(true)}
+          />
+        </>
+      )}
+      <Payments detail={detail} />
+      <Filed detail={detail} />
+      <EstimateNote />
+      {isPaying && <PaymentDialog item={item} onClose={() => setPaying(false)} />}
+    </>
+  );
+}
+
+export function DueItemScreen({ route }: ScreenProps<'DueItem'>): ReactElement {
+  const t = useT();
+  const { id } = route.params;
+  const query = useBooksQuery([id], (books) => loadDueDetail(books, id));
+  const title = query.data?.item.title;
+  return (
+    <Screen width="form" title={title && t(title.key, title.values)}>
+      <QueryView query={query}>{(detail) => <Detail detail={detail} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import {
+  Card,
+  Columns,
+  EmptyState,
+  EstimateNote,
+  HeadlineCard,
+  Section,
+  StatCard,
+  StatRow,
+  useNav,
+} from '../../../components';
+import { cgtLayout, movementLayouts } from '../../../domain/tax/layouts';
+import { lineOf, notesOn } from '../../../domain/tax/lines';
+import { useT } from '../../../i18n/useT';
+import type { YearFigures } from '../../../types/yearFigures';
+import { Basis } from '../parts/Basis';
+import { LineCard, Movements } from '../parts/LineCard';
+import { Notes } from '../parts/Notes';
+import { TaxScreen } from '../parts/TaxScreen';
+
+function Computation({ figures }: { figures: YearFigures }): ReactElement {
+  const t = useT();
+  const nav = useNav();
+  const { yearId, incomeTax } = figures;
+  const { disposals, summary } = cgtLayout(figures);
+  return (
+    <>
+      <StatRow>
+        <HeadlineCard
+          icon="trending-up"
+          label={t('lines.cgt.tax.label')}
+          amount={lineOf(figures, `cgt/${yearId}/tax`).amount}
+          caption={t(`tax.cgt.partOf.${incomeTax}`)}
+          testID="headline"
+        />
+        <StatCard
+          label={t('lines.cgt.chargeableGains.label')}
+          amount={lineOf(figures, `cgt/${yearId}/chargeableGains`).amount}
+          caption={t('tax.tapAnyLine')}
+        />
+      </StatRow>
+      <EstimateNote />
+      <Notes yearId={yearId} notes={notesOn(figures, 'cgt')} />
+      <Section title={t('tax.cgt.disposals')}>
+        {disposals.length === 0 ? (
+          <Card>
+            <EmptyState
+              icon="truck"
+              title={t('tax.cgt.none')}
+              text={t('tax.cgt.noneText')}
+              action={{ label: t('tax.remedies.capexNotRegistered'), onPress: () => nav.navigate('Assets') }}
+            />
+          </Card>
+        ) : (
+          <Columns min={400}>
+            {disposals.map((section) => (
+              <LineCard key={section.rows[0]?.line.id} section={section} />
+            ))}
+          </Columns>
+        )}
+      </Section>
+      <Columns min={400}>
+        {summary.map((section) => (
+          <LineCard key={section.title} section={section} />
+        ))}
+      </Columns>
+      <Movements sections={[movementLayouts(figures).capitalLosses]} />
+      <Basis figures={figures} report={{ report: 'capital-gains' }} />
+    </>
+  );
+}
+
+export function CgtScreen(): ReactElement {
+  return <TaxScreen>{(figures) => <Computation figures={figures} />}</TaxScreen>;
+}
