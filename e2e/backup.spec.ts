@@ -204,7 +204,8 @@ test.describe('a restore that is cut off', () => {
   async function watchWrites(page: Page, stopAt = Infinity) {
     const [worker] = page.workers();
     await worker!.evaluate(`{
-      const { write } = FileSystemSyncAccessHandle.prototype;
+      // Wrapping an earlier wrapper would count each write twice.
+      const write = (self.plainWrite ??= FileSystemSyncAccessHandle.prototype.write);
       self.writes = 0;
       FileSystemSyncAccessHandle.prototype.write = function (...parts) {
         if (++self.writes === ${stopAt}) {
