@@ -30,7 +30,7 @@ export const due = {
     cit: 'File the company’s return with the Nigeria Revenue Service and pay it. A small company files too (NTAA s.11).',
     pit: 'File your own return with the state where you live and pay it (NTAA s.13).',
   },
-  owed: 'Still to pay',
+  owed: 'Payable now',
   overdueCount_one: '{{count}} item is overdue',
   overdueCount_other: '{{count}} items are overdue',
   noneOverdue: 'Nothing is overdue',

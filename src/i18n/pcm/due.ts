@@ -32,7 +32,7 @@ export const due: typeof english = {
     cit: 'File di company return give Nigeria Revenue Service and pay am. Small company too must file (NTAA s.11).',
     pit: 'File your own return give di state wey you dey live and pay am (NTAA s.13).',
   },
-  owed: 'Wetin remain to pay',
+  owed: 'Wetin you go pay now',
   overdueCount_one: '{{count}} item don pass im date',
   overdueCount_other: '{{count}} items don pass dia date',
   noneOverdue: 'Nothing don pass im date',
