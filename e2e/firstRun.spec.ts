@@ -93,7 +93,10 @@ test('the browser’s Back and reload follow the screens, and a changed form ask
   await page.goto('/profile');
   await expect(field(page, 'Business name')).toHaveValue('Ọjà Foods Ltd');
   await button(page, 'Back').click();
-  await expect(heading(page, 'Ledger')).toBeVisible();
+  await expect(heading(page, 'Settings')).toBeVisible();
+
+  await page.goto('/tax/vat');
+  await expect(page.getByRole('tab', { name: 'Tax' })).toHaveAttribute('aria-selected', 'true');
 });
 
 for (const computer of [

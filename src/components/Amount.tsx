@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
-import { textScale, useViewport, type TextVariant } from '../theme';
+import { browserFontScale, textScale, useViewport, type TextVariant } from '../theme';
 import { naira, type MoneyLike } from '../utils/money';
 import { Text, type Ink } from './Text';
 
@@ -54,7 +54,10 @@ export function Amount({
       variant={variant}
       tone={tone}
       {...onOneLine}
-      style={[styles.figure, scale < 1 && { fontSize: textScale[variant].fontSize * scale }]}
+      style={[
+        styles.figure,
+        scale < 1 && { fontSize: textScale[variant].fontSize * scale * browserFontScale },
+      ]}
     >
       {text}
     </Text>

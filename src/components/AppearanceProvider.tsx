@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { darkPalette, lightPalette } from '../theme';
+import { browserFontScale, darkPalette, lightPalette } from '../theme';
 import { PaletteContext, ViewportContext } from '../theme/appearance';
 import { paperThemeFor } from '../theme/libraryThemes';
 import { Icon, type IconName } from './Icon';
@@ -24,7 +24,7 @@ const paperSettings = {
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
   const { width, fontScale } = useWindowDimensions();
-  const viewport = useMemo(() => ({ width, fontScale }), [width, fontScale]);
+  const viewport = useMemo(() => ({ width, fontScale: fontScale * browserFontScale }), [width, fontScale]);
   const paperTheme = useMemo(() => paperThemeFor(palette), [palette]);
   return (
     <PaletteContext value={palette}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { corner, space, themedStyles, typeface, usePalette } from '../theme';
+import { browserFontScale, corner, space, themedStyles, typeface, usePalette } from '../theme';
 
 export interface InputBoxProps extends TextInputProps {
   before?: ReactNode;
@@ -63,7 +63,7 @@ export const useBoxStyles = themedStyles((palette) => ({
     paddingHorizontal: 0,
     fontFamily: typeface.regular,
     // Below 16 px, Safari zooms the page in on focus.
-    fontSize: 16,
+    fontSize: 16 * browserFontScale,
     color: palette.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,7 +1,7 @@
 import { useId, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, type View } from 'react-native';
 import { useT } from '../i18n/useT';
-import { space } from '../theme';
+import { browserFontScale, space } from '../theme';
 import { Icon } from './Icon';
 import { useBoxStyles } from './InputBox';
 import { OptionPicker, type Option } from './OptionPicker';
@@ -83,5 +83,5 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
 
 const styles = StyleSheet.create({
   box: { paddingRight: space.md + 2, paddingVertical: space.sm },
-  value: { flex: 1, fontSize: 16 },
+  value: { flex: 1, fontSize: 16 * browserFontScale },
 });

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { textScale, usePalette, type Palette, type TextVariant, type Tone } from '../theme';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { browserFontScale, textScale, usePalette, type Palette, type TextVariant, type Tone } from '../theme';
 
 export type Ink = Tone | 'ink' | 'muted' | 'primary' | 'onPrimary' | 'onHeadline' | 'onHeadlineMuted';
 
@@ -17,17 +22,35 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-const variants = StyleSheet.create(textScale);
+const sizeOf = (variant: TextVariant, scale: number): TextStyle => ({
+  fontSize: textScale[variant].fontSize * scale,
+  lineHeight: textScale[variant].lineHeight * scale,
+});
+
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(textScale).map(([name, style]) => [
+      name,
+      { ...style, ...sizeOf(name as TextVariant, browserFontScale) },
+    ]),
+  ),
+);
 
 /** All text. `small` and `overline` are muted unless given a tone. */
 export function Text({ variant = 'body', tone, align, level, style, ...rest }: TextProps): ReactElement {
   const quiet = variant === 'small' || variant === 'overline';
   const color = inkColor(usePalette(), tone ?? (quiet ? 'muted' : 'ink'));
+  const most = rest.maxFontSizeMultiplier ?? Infinity;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[variants[variant], { color, textAlign: align }, style]}
+      style={[
+        variants[variant],
+        { color, textAlign: align },
+        most < browserFontScale && sizeOf(variant, most),
+        style,
+      ]}
     />
   );
 }

@@ -62,7 +62,6 @@ function Tabs(): ReactElement {
   const wide = useIsWide();
   return (
     <Scene>
-      {' '}
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) =>

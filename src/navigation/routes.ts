@@ -1,7 +1,12 @@
 import type { IconName, RouteEntry } from '../components';
 import type { TabParams } from '../components/routing';
 import { importRoutes, type ImportParams } from '../screens/ledger/import/routes';
-import { registerRoutes, type RegisterParams } from '../screens/ledger/registers/routes';
+import {
+  registerRoutes,
+  yearRoutes,
+  type RegisterParams,
+  type YearParams,
+} from '../screens/ledger/registers/routes';
 import { ledgerRoutes, ledgerTab, type LedgerParams, type LedgerTabParams } from '../screens/ledger/routes';
 import {
   payrollRoutes,
@@ -32,6 +37,7 @@ declare module '../components/routing' {
       LedgerParams,
       ImportParams,
       RegisterParams,
+      YearParams,
       PayrollParams,
       TaxParams,
       ReportParams,
@@ -63,18 +69,19 @@ export const TABS: readonly TabRoute[] = [
   { name: 'Settings', icon: 'settings', ...settingsTab },
 ];
 
+const ROUTES_OF_TAB: Record<TabRoute['name'], Record<string, RouteEntry>> = {
+  Ledger: { ...ledgerRoutes, ...importRoutes, ...registerRoutes },
+  Payroll: payrollRoutes,
+  Tax: taxRoutes,
+  Reports: reportRoutes,
+  Settings: { ...dataRoutes, ...ruleRoutes, ...settingsRoutes, ...yearRoutes },
+};
+
 /** The screens that open over the tabs. */
-export const BOOK_ROUTES = [
-  ledgerRoutes,
-  importRoutes,
-  registerRoutes,
-  payrollRoutes,
-  taxRoutes,
-  reportRoutes,
-  dataRoutes,
-  ruleRoutes,
-  settingsRoutes,
-].flatMap(named);
+export const BOOK_ROUTES = Object.values(ROUTES_OF_TAB).flatMap(named);
+
+export const tabHolding = (routeName: string): TabRoute['name'] | undefined =>
+  TABS.find(({ name }) => routeName in ROUTES_OF_TAB[name])?.name;
 
 export const FIRST_RUN_ROUTES = [...named(setupRoutes), ...BOOK_ROUTES.filter((route) => route.inFirstRun)];
 

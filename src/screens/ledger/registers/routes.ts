@@ -11,6 +11,9 @@ export type RegisterParams = {
   Asset: { id?: string; sourceTransactionId?: string } | undefined;
   Inventory: undefined;
   CashFlow: undefined;
+};
+
+export type YearParams = {
   Years: undefined;
   CloseYear: { yearId: string };
 };
@@ -20,6 +23,9 @@ export const registerRoutes: RouteTable<RegisterParams> = {
   Asset: { title: 'assets.form.edit', path: 'asset', screen: () => AssetScreen },
   Inventory: { title: 'assets.stock.title', path: 'inventory', screen: () => InventoryScreen },
   CashFlow: { title: 'cash.title', path: 'cash-flow', screen: () => CashFlowScreen },
+};
+
+export const yearRoutes: RouteTable<YearParams> = {
   Years: { title: 'years.title', path: 'years', screen: () => YearsScreen },
   CloseYear: { title: 'years.close.title', path: 'years/:yearId/close', screen: () => CloseYearScreen },
 };
