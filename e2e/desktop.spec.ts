@@ -151,17 +151,17 @@ test('a full disk gives "Could not save file", and the books come back whole', a
   }).toPass({ timeout: 60_000 });
   await press(page, 'OK');
 
-  // The form asks before the page restarts. Staying keeps what was typed in view.
-  await Promise.all([
-    page.waitForEvent('dialog').then((question) => question.dismiss()),
-    addSale(page, '100', 'Salt'),
-  ]);
+  // The failed save restarts the page, and the form comes back as it was typed.
+  await Promise.all([page.waitForEvent('load'), addSale(page, '100', 'Salt')]);
   await expect(complaint).toBeVisible();
+  await press(page, 'OK');
   await expect(page.getByLabel('Description', { exact: true })).toHaveValue('Salt');
+  await expect(page.getByTestId('figure-cash')).toHaveText('Cash in₦100.00');
+  expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
 
-  page.once('dialog', (question) => question.accept());
-  await Promise.all([page.waitForEvent('load'), press(page, 'Save')]);
-  await expect(complaint).toBeVisible();
+  // It is still unsaved, so leaving it asks first.
+  await press(page, 'Back');
+  await press(page, 'Discard');
 
   await setQuota(undefined);
   page = await desktop.restart();

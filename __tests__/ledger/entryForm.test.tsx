@@ -261,7 +261,7 @@ it('sells an asset with selling costs and an exemption', async () => {
     seed: (books) => add(books, { type: 'capex', description: 'Plot', assetClass: 'land' }),
   });
   await pick('Disposal');
-  await choose('Asset sold', 'Plot');
+  await choose('Asset', 'Plot');
   await fill({ Amount: '9000', 'Selling costs': '500' });
   await choose('Exemption', 'A gift');
   expect(figures()).toEqual(['₦9,000.00', '₦0.00', '₦0.00', '₦8,500.00']);

@@ -4,6 +4,8 @@ import { Desktop, type DesktopOptions } from './desktop';
 export { expect };
 export * from './actions';
 export * from './inspect';
+export * from './layout';
+export * from './routes';
 
 /**
  * Each test gets a computer of its own with the app open in `page`, and fails if the app logs an error or asks

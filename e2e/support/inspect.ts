@@ -9,16 +9,19 @@ const SCREEN_SIZES = [
   { width: 1280, height: 800 },
 ];
 
-/** Fails on anything that axe rates serious or critical. */
+/** What axe rates serious or critical. */
+export async function accessFaults(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, help, nodes }) => nodes.map(({ html }) => `${id} (${help}): ${html.slice(0, 200)}`));
+}
+
 export async function expectAccessible(page: Page): Promise<void> {
   // Text that is still fading in has too little contrast.
   await page.waitForTimeout(SETTLE_MS);
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, help, nodes }) => nodes.map(({ html }) => `${id} (${help}): ${html.slice(0, 200)}`));
-  expect(serious, 'accessibility faults').toEqual([]);
+  expect(await accessFaults(page), 'accessibility faults').toEqual([]);
 }
 
 /** Saves screenshots/NAME-WIDTH.png at a phone's size and a laptop's, or at the sizes given. */

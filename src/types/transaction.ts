@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NIL_AMOUNT } from '../utils/money';
 import { VAT_STATUSES } from './category';
 import * as field from './fields';
 import { fault } from './message';
@@ -35,7 +36,7 @@ export const transactionSchema = z.object({
   /** Null for capex, a disposal, and an imported row that still waits for one. */
   category: stored.id.nullable(),
   description: stored.text,
-  /** Before VAT. */
+  /** Before VAT. Nil only for an asset that was scrapped. */
   amount: stored.amount,
   vatStatus: z.enum(VAT_STATUSES),
   vatAmount: stored.amount,
@@ -67,6 +68,10 @@ export const transactionSchema = z.object({
 });
 export type Transaction = z.infer<typeof transactionSchema>;
 
+/** A disposal for nothing: the asset was scrapped, lost or given away. */
+export const isScrapped = ({ type, amount }: Pick<Transaction, 'type' | 'amount'>): boolean =>
+  type === 'disposal' && amount === NIL_AMOUNT;
+
 export const transactionForm = z
   .object({
     type: z.enum(TRANSACTION_TYPES),
@@ -76,7 +81,9 @@ export const transactionForm = z
     paidOn: field.optionalDay,
     category: field.optionalChoice,
     description: field.freeText,
-    amount: field.amountAboveNil,
+    amount: field.requiredAmount,
+    /** The asset went for nothing, which is the one case of a nil amount. */
+    scrapped: z.boolean().optional(),
     vatStatus: z.enum(VAT_STATUSES),
     includesVat: z.boolean(),
     /** For a bank line: `amount` is the cash that moved, and the value is worked back from it. */
@@ -106,6 +113,11 @@ export const transactionForm = z
       error: fault('faults.choose'),
     }),
   })
+  .refine((form) => form.amount !== NIL_AMOUNT || (form.type === 'disposal' && form.scrapped), {
+    path: ['amount'],
+    error: fault('faults.amount.nil'),
+    when: () => true,
+  })
   .refine((form) => (form.type !== 'income' && form.type !== 'expense') || Boolean(form.category), {
     path: ['category'],
     error: fault('faults.entry.category'),
@@ -127,6 +139,7 @@ export const BLANK_TRANSACTION: TransactionInput = {
   category: '',
   description: '',
   amount: '',
+  scrapped: false,
   vatStatus: 'none',
   includesVat: false,
   amountIsCash: false,

@@ -6,6 +6,7 @@ import { Dialog } from '../Dialog';
 import { SaveFailure } from './SaveFailure';
 import { FormScope } from './scope';
 import { useDiscardQuestion } from './useDiscardQuestion';
+import { usePageGuard } from './usePageGuard';
 import { useSaving, type Save } from './useSaving';
 
 interface FormDialogProps<Values extends FieldValues> {
@@ -23,6 +24,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
   const t = useT();
   const { title, form, onSave, onClose, saveLabel = t('common.save'), children } = props;
   const saving = useSaving(form);
+  usePageGuard(saving);
   const askToDiscard = useDiscardQuestion();
 
   const submit = (): void =>

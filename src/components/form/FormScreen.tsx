@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { Platform, type ScrollView, type View } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 import { useT } from '../../i18n/useT';
 import { space, useIsWide } from '../../theme';
 import { Button } from '../Button';
@@ -11,6 +11,7 @@ import { Screen, type ScreenLayout } from '../Screen';
 import { SaveFailure } from './SaveFailure';
 import { FormScope } from './scope';
 import { useDiscardQuestion } from './useDiscardQuestion';
+import { usePageGuard } from './usePageGuard';
 import { useSaving, type Save, type Saving } from './useSaving';
 
 interface FormScreenProps<Values extends FieldValues> extends Pick<
@@ -29,7 +30,7 @@ interface FormScreenProps<Values extends FieldValues> extends Pick<
   readOnly?: boolean;
 }
 
-/** Asks before a changed form is left by Back, by a tab, or by closing the browser's page. */
+/** Asks before a changed form is left by Back or by a tab. */
 function useLeaveGuard({
   isDirty,
   wouldLoseTyping,
@@ -41,15 +42,6 @@ function useLeaveGuard({
     if (!wouldLoseTyping()) return nav.dispatch(data.action);
     void askToDiscard().then((discard) => discard && nav.dispatch(data.action));
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const warn = (event: Event): void => {
-      if (wouldLoseTyping()) event.preventDefault();
-    };
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [wouldLoseTyping]);
 }
 
 /** A form with Save pinned at its foot. A failed save is shown, on its field if it names one, and what was typed stays. */
@@ -74,6 +66,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   }, []);
   const saving = useSaving(form, scrollTo);
   useLeaveGuard(saving);
+  usePageGuard(saving, form);
 
   const submit = (): void => {
     if (!readOnly) void saving.run(onSave);

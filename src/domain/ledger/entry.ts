@@ -1,5 +1,5 @@
 import { Refusal } from '../../types/message';
-import type { Transaction, TransactionValues } from '../../types/transaction';
+import { isScrapped, type Transaction, type TransactionValues } from '../../types/transaction';
 import type { Day } from '../../utils/dates';
 import { koboOf, NIL_AMOUNT } from '../../utils/money';
 import type { Profile } from '../profile';
@@ -61,7 +61,8 @@ export function buildEntry(
   if (!worked) throw new Refusal('entry.faults.noValue', undefined, { field: 'amount' });
   const { cash: _cash, ...figures } = worked;
   const amount = koboOf(figures.amount);
-  if (amount <= 0n || koboOf(figures.vatAmount) > amount) {
+  const scrapped = isScrapped(values);
+  if ((amount <= 0n && !scrapped) || koboOf(figures.vatAmount) > amount) {
     throw new Refusal('faults.entry.vatTooLarge', undefined, { field: 'vatAmount' });
   }
   if (koboOf(figures.whtAmount) > amount) {
@@ -70,6 +71,9 @@ export function buildEntry(
 
   const hasWht = figures.whtAmount !== NIL_AMOUNT;
   const gainRelief = kind === 'disposal' ? values.gainRelief : null;
+  if (scrapped && gainRelief === 'reinvested') {
+    throw new Refusal('entry.faults.nothingToReinvest', undefined, { field: 'gainRelief' });
+  }
   return {
     ...links,
     ...figures,

@@ -52,14 +52,14 @@ function usualIncomeOf(company: Company): BuiltInCategoryId {
 /** Land, buildings and securities are exempt from VAT (Nigeria Tax Act 2025, s.185). */
 const EXEMPT_ASSET_CLASSES = ['land', 'building', 'shares'];
 
-type Subject = Pick<TransactionInput, 'type' | 'category' | 'date'> & { assetClass?: string };
+type Subject = Pick<TransactionInput, 'type' | 'category' | 'date' | 'scrapped'> & { assetClass?: string };
 
 /** VAT follows the category. A business that is not registered starts with none, and adds what an invoice shows. */
 export function usualVatStatus(
-  { type, category, date, assetClass = '' }: Subject,
+  { type, category, date, scrapped, assetClass = '' }: Subject,
   profile: Profile,
 ): VatStatus {
-  if (!vatRegisteredOn(profile.company, date)) return 'none';
+  if (scrapped || !vatRegisteredOn(profile.company, date)) return 'none';
   if (type === 'capex' || type === 'disposal') {
     return EXEMPT_ASSET_CLASSES.includes(assetClass) ? 'exempt' : 'standard';
   }

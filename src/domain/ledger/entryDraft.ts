@@ -102,6 +102,18 @@ const staleTaxes = ({ whtRate }: TransactionInput): Changes => ({
   ...(whtRate.trim() !== '' && { whtAmount: '' }),
 });
 
+/** Nothing is received for a scrapped asset, so nothing is taxed, withheld or owed. */
+const SCRAPPED: Changes = {
+  ...NO_WHT,
+  amount: '0',
+  amountIsCash: false,
+  vatStatus: 'none',
+  vatAmount: '',
+  sellingCosts: '',
+  paid: true,
+  paidOn: '',
+};
+
 const NOTHING_CHOSEN = new Set<EntryField>();
 
 function afterCategory(draft: Draft, chosen: ReadonlySet<EntryField>): Changes {
@@ -118,7 +130,12 @@ export function changesAfter(field: EntryField, draft: Draft, chosen: ReadonlySe
   const { input } = draft;
   switch (field) {
     case 'type': {
-      const cleared = { category: usualCategory(input.type, draft.profile), assetId: '', sellingCosts: '' };
+      const cleared = {
+        category: usualCategory(input.type, draft.profile),
+        assetId: '',
+        sellingCosts: '',
+        ...(input.scrapped && { scrapped: false, amount: '' }),
+      };
       const retyped = draftOf({ ...input, ...cleared }, draft);
       return { ...cleared, gainRelief: '', reinvested: '', ...afterCategory(retyped, chosen) };
     }
@@ -130,6 +147,8 @@ export function changesAfter(field: EntryField, draft: Draft, chosen: ReadonlySe
       return usual(draft, chosen, 'vatStatus');
     case 'assetId':
       return { ...usual(draft, chosen, 'vatStatus'), gainRelief: '', reinvested: '' };
+    case 'scrapped':
+      return input.scrapped ? SCRAPPED : { amount: '', ...usual(draft, NOTHING_CHOSEN, 'vatStatus') };
     case 'gainRelief':
       return { reinvested: '' };
     case 'counterparty':

@@ -2,6 +2,7 @@ import type { Recategorising } from '../../types/category';
 import { Refusal } from '../../types/message';
 import {
   BLANK_TRANSACTION,
+  isScrapped,
   type Transaction,
   type TransactionInput,
   type TransactionValues,
@@ -53,6 +54,7 @@ export function inputOfEntry(entry: Transaction, counterparty: string, profile: 
     category: entry.category ?? '',
     description: entry.description,
     amount: groupedAmount(values.amount),
+    scrapped: isScrapped(entry),
     amountIsCash: values.amountIsCash,
     includesVat: false,
     vatStatus: entry.vatStatus,

@@ -13,7 +13,7 @@ export const entry = {
   },
   typeHints: {
     capex: 'Buying something that lasts, such as a vehicle, a machine or a building.',
-    disposal: 'Selling something from your asset register.',
+    disposal: 'Selling or scrapping something in your asset register.',
   },
   amount: 'Amount',
   amountBeforeVat: 'Off: VAT at {{rate, percent}} is added on top.',
@@ -164,8 +164,11 @@ export const entry = {
     linked: 'In the asset register. Its cost and date follow this transaction.',
   },
   disposal: {
-    title: 'The gain',
-    asset: 'Asset sold',
+    title: 'The gain or loss',
+    asset: 'Asset',
+    scrapped: 'Scrapped, lost or given away',
+    scrappedHint:
+      'Nothing was received. What is left of its tax value becomes a capital loss, unless it was a gift.',
     bought: 'Bought on {{date, day}} for {{cost, naira}}',
     noAssets: 'The register has no asset to sell. Add the asset first.',
     addAsset: 'Add an asset',
@@ -206,6 +209,7 @@ export const entry = {
   },
   faults: {
     gone: 'This transaction is no longer in the books.',
+    nothingToReinvest: 'Nothing was received, so nothing can have been reinvested.',
     noValue: 'No value gives this cash with that VAT and WHT. Check them both.',
   },
 };

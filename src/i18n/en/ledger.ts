@@ -27,6 +27,7 @@ export const ledger = {
     expense: 'Money out',
     capex: 'Asset bought',
     disposal: 'Asset sold',
+    scrapped: 'Asset written off',
   },
   pills: {
     cashOnly: 'Cash only',

@@ -15,7 +15,7 @@ export const entry: typeof english = {
   },
   typeHints: {
     capex: 'You buy something wey go last, like motor, machine or building.',
-    disposal: 'You sell something wey dey your asset register.',
+    disposal: 'You sell or scrap something wey dey your asset register.',
   },
   amount: 'Amount',
   amountBeforeVat: 'E off: VAT of {{rate, percent}} go add on top.',
@@ -167,8 +167,10 @@ export const entry: typeof english = {
     linked: 'E dey the asset register. The cost and date dey follow this transaction.',
   },
   disposal: {
-    title: 'The gain',
-    asset: 'Asset wey you sell',
+    title: 'The gain or loss',
+    asset: 'Asset',
+    scrapped: 'E spoil, e loss, or I dash am out',
+    scrappedHint: 'No money enter. Wetin remain for im tax value go turn capital loss, unless na gift.',
     bought: 'You buy am {{cost, naira}} on {{date, day}}',
     noAssets: 'No asset dey the register to sell. Add the asset first.',
     addAsset: 'Add asset',
@@ -209,6 +211,7 @@ export const entry: typeof english = {
   },
   faults: {
     gone: 'This transaction no dey the books again.',
+    nothingToReinvest: 'No money enter, so nothing dey to invest again.',
     noValue: 'No value fit give this cash with that VAT and WHT. Check the two.',
   },
 };

@@ -29,6 +29,7 @@ export const ledger: typeof english = {
     expense: 'Money comot',
     capex: 'Asset wey you buy',
     disposal: 'Asset wey you sell',
+    scrapped: 'Asset wey you write off',
   },
   pills: {
     cashOnly: 'Only cash',

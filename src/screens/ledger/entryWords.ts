@@ -5,14 +5,14 @@ import { kindOfEntry } from '../../domain/ledger/totals';
 import type { Profile } from '../../domain/profile';
 import type { ListedEntry } from '../../services/books/ledger';
 import type { Translate } from '../../types/message';
-import type { Transaction } from '../../types/transaction';
+import { isScrapped, type Transaction } from '../../types/transaction';
 import { NIL_AMOUNT } from '../../utils/money';
 
 /** Its category, or its type where it has none. */
 export function kindNameOf(entry: Transaction, { categories }: Profile, t: Translate): string {
   const category = categories.get(entry.category ?? '');
   if (category) return categoryName(category, t);
-  return t(`ledger.withoutCategory.${entry.type}`);
+  return t(`ledger.withoutCategory.${isScrapped(entry) ? 'scrapped' : entry.type}`);
 }
 
 export const titleOf = (entry: ListedEntry, profile: Profile, t: Translate): string =>

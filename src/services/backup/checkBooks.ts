@@ -108,7 +108,11 @@ function clashingField(
   if (category && category.type !== entry.type) return 'category';
   if ((entry.type === 'disposal') !== (assetId !== null)) return 'assetId';
   if (assetId !== null && entry.date < String(fieldOf(index, 'assets', assetId, 'acquiredOn'))) return 'date';
-  if (payrollRunId === null) return entry.amount === NIL_AMOUNT ? 'amount' : undefined;
+  if (payrollRunId === null) {
+    // Only a scrapped asset has no amount, and then there were no proceeds to reinvest.
+    const mayBeNil = entry.type === 'disposal' && entry.gainRelief !== 'reinvested';
+    return entry.amount === NIL_AMOUNT && !mayBeNil ? 'amount' : undefined;
+  }
   return fieldOf(index, 'payrollRuns', payrollRunId, 'status') === 'locked' ? undefined : 'payrollRunId';
 }
 

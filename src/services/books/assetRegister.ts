@@ -2,7 +2,7 @@ import { countOf } from '../../domain/ledger/ledgerTotals';
 import { firstOpenDay } from '../../domain/rules/edits';
 import { lineOf } from '../../domain/tax/lines';
 import type { Asset } from '../../types/asset';
-import type { Transaction } from '../../types/transaction';
+import { isScrapped, type Transaction } from '../../types/transaction';
 import type { FiscalYear } from '../../types/year';
 import type { Day } from '../../utils/dates';
 import { NIL_AMOUNT, sumOf } from '../../utils/money';
@@ -32,6 +32,7 @@ async function unregisteredCapex(repo: Repository): Promise<AssetFromCapex[]> {
 
 export interface RegisterRow extends Asset {
   soldOn: Day | null;
+  scrapped: boolean;
   /** This and `taxWdv`, which is that of the year's end, are null for an asset bought after the year. */
   allowance: string | null;
   taxWdv: string | null;
@@ -49,15 +50,17 @@ export interface AssetRegister {
 export const loadAssetRegister = (books: Books, yearId: string): Promise<AssetRegister> =>
   books.read(async (repo) => {
     const { year, figures, facts } = await yearWithFigures(repo, yearId);
-    const soldOn = new Map(facts.disposals.map((sale) => [sale.assetId, sale.date]));
+    const sales = new Map(facts.disposals.map((sale) => [sale.assetId, sale]));
     const rows = facts.assets.map((asset): RegisterRow => {
       const figure = (name: string): string | null =>
         asset.acquiredOn > year.endDate
           ? null
           : (figures.lines[`asset/${yearId}/${asset.id}/${name}`]?.amount ?? NIL_AMOUNT);
+      const sale = sales.get(asset.id);
       return {
         ...asset,
-        soldOn: soldOn.get(asset.id) ?? null,
+        soldOn: sale?.date ?? null,
+        scrapped: sale !== undefined && isScrapped(sale),
         allowance: figure('allowance'),
         taxWdv: figure('taxWdv'),
       };

@@ -9,6 +9,7 @@ import { WHT_KINDS } from '../../types/rules';
 import { MOST_NAME_LENGTH, MOST_TEXT_LENGTH } from '../../types/stored';
 import {
   GAIN_RELIEFS,
+  isScrapped,
   TRANSACTION_TYPES,
   type TransactionValues,
   VAT_USES,
@@ -140,7 +141,7 @@ export function createRowReader(
       taxPeriod: /^(\d{4}(-\d\d)?)?$/.test(period) ? period || null : refuse('taxPeriod'),
       amountIsCash: false,
     };
-    if (values.amount === NIL_AMOUNT) refuse('amount');
+    if (values.amount === NIL_AMOUNT && (!isScrapped(values) || cell('amount') === '')) refuse('amount');
     return {
       values,
       vatRegistered: cell('vatRegistered') === '' ? null : isSet('vatRegistered'),

@@ -68,13 +68,15 @@ export function DisposalFields({ control, draft }: EntryFields): ReactElement {
   ];
   return (
     <Card title={t('entry.disposal.title')}>
-      <AmountField
-        control={control}
-        name="sellingCosts"
-        label={t('entry.disposal.sellingCosts')}
-        hint={t('entry.disposal.sellingCostsHint')}
-        optional
-      />
+      {!input.scrapped && (
+        <AmountField
+          control={control}
+          name="sellingCosts"
+          label={t('entry.disposal.sellingCosts')}
+          hint={t('entry.disposal.sellingCostsHint')}
+          optional
+        />
+      )}
       <SelectField
         control={control}
         name="gainRelief"

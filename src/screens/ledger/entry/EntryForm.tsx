@@ -104,8 +104,12 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
         <CapexFields {...fields} asset={before?.type === 'capex' ? start.opened?.asset : null} />
       )}
       {draft.kind === 'disposal' && <DisposalFields {...fields} />}
-      <VatFields {...fields} />
-      <WhtFields {...fields} />
+      {!draft.input.scrapped && (
+        <>
+          <VatFields {...fields} />
+          <WhtFields {...fields} />
+        </>
+      )}
       <MoreFields {...fields} />
     </FormScreen>
   );

@@ -18,7 +18,6 @@ import { takesVat } from '../../../domain/ledger/entryFigures';
 import { startYearOf, yearStartingIn } from '../../../domain/years';
 import { useT } from '../../../i18n/useT';
 import { addYearAfter } from '../../../services/books/years';
-
 import { TRANSACTION_TYPES } from '../../../types/transaction';
 import { CategoryExtras, CategoryField, SoldAssetField } from './CategoryFields';
 import type { EntryFields } from './useEntryForm';
@@ -41,6 +40,7 @@ export function MainFields(fields: EntryFields): ReactElement {
   const { input, kind } = draft;
   const t = useT();
   const asksAboutVat = takesVat(draft.context) && input.vatStatus === 'standard' && !input.amountIsCash;
+  const isPaidFor = !movesNoCash(kind) && !input.scrapped;
   const parties = [
     { value: '', label: t('entry.nobody') },
     ...choices.counterparties.map(({ name }) => ({ value: name, label: name })),
@@ -55,18 +55,28 @@ export function MainFields(fields: EntryFields): ReactElement {
         options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`entry.types.${value}`) }))}
       />
       <Columns min={240}>
-        <AmountField
-          control={control}
-          name="amount"
-          label={t('entry.amount')}
-          hint={input.amountIsCash ? t('entry.amountIsCash') : undefined}
-          autoFocus={Platform.OS === 'web' || !draft.before}
-        />
+        {!input.scrapped && (
+          <AmountField
+            control={control}
+            name="amount"
+            label={t('entry.amount')}
+            hint={input.amountIsCash ? t('entry.amountIsCash') : undefined}
+            autoFocus={Platform.OS === 'web' || !draft.before}
+          />
+        )}
         {kind === 'disposal' && <SoldAssetField {...fields} />}
         {(input.type === 'income' || input.type === 'expense') && (
           <CategoryField {...fields} type={input.type} />
         )}
       </Columns>
+      {kind === 'disposal' && (
+        <SwitchField
+          control={control}
+          name="scrapped"
+          label={t('entry.disposal.scrapped')}
+          hint={t('entry.disposal.scrappedHint')}
+        />
+      )}
       {asksAboutVat && (
         <SwitchField
           control={control}
@@ -92,7 +102,7 @@ export function MainFields(fields: EntryFields): ReactElement {
       </Columns>
       <Columns min={240}>
         <DateField control={control} name="date" label={t('entry.date')} hint={t('entry.dateHint')} />
-        {!movesNoCash(kind) && input.paid && (
+        {isPaidFor && input.paid && (
           <DateField
             control={control}
             name="paidOn"
@@ -103,7 +113,7 @@ export function MainFields(fields: EntryFields): ReactElement {
         )}
       </Columns>
       <NextYearOffer draft={draft} />
-      {!movesNoCash(kind) && (
+      {isPaidFor && (
         <SwitchField
           control={control}
           name="paid"

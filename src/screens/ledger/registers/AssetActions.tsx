@@ -5,6 +5,7 @@ import { useT } from '../../../i18n/useT';
 import { loadDisposal } from '../../../services/books/assetRegister';
 import { deleteAsset } from '../../../services/books/assets';
 import type { Asset } from '../../../types/asset';
+import { isScrapped } from '../../../types/transaction';
 
 interface AssetActionsProps {
   asset: Asset;
@@ -27,6 +28,11 @@ export function AssetActions({ asset, locked, onDeleted }: AssetActionsProps): R
       prefill: { type: 'disposal', assetId: id, description: t('assets.form.saleOf', { name }) },
     });
 
+  const scrap = (): void =>
+    nav.navigate('Entry', {
+      prefill: { type: 'disposal', assetId: id, description: name, scrapped: true, amount: '0' },
+    });
+
   const remove = async (): Promise<void> => {
     const agreed = await confirm({
       title: t('assets.form.deleteTitle', { name }),
@@ -46,7 +52,7 @@ export function AssetActions({ asset, locked, onDeleted }: AssetActionsProps): R
         <Card gap="none">
           <FigureRow
             kind="strong"
-            label={t('assets.form.proceeds', { date: sale.date })}
+            label={t(isScrapped(sale) ? 'assets.scrappedOn' : 'assets.form.proceeds', { date: sale.date })}
             amount={sale.amount}
             onPress={() => nav.navigate('Entry', { id: sale.id })}
           />
@@ -54,7 +60,10 @@ export function AssetActions({ asset, locked, onDeleted }: AssetActionsProps): R
       )}
       <Row wrap>
         {sale === null && (
-          <Button grow kind="secondary" icon="tag" label={t('assets.form.dispose')} onPress={dispose} />
+          <>
+            <Button grow kind="secondary" icon="tag" label={t('assets.form.dispose')} onPress={dispose} />
+            <Button grow kind="secondary" icon="slash" label={t('assets.form.scrap')} onPress={scrap} />
+          </>
         )}
         {sourceTransactionId && (
           <Button

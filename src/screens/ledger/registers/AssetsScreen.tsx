@@ -32,8 +32,9 @@ import { AddButton, RegisterList } from './RegisterList';
 
 const MOST_UNREGISTERED_SHOWN = 5;
 
-function statusOf({ soldOn, taxWdv }: RegisterRow, t: Translate): PillProps {
-  if (soldOn) return { label: t('assets.soldOn', { date: soldOn }), tone: 'warning' };
+function statusOf({ soldOn, scrapped, taxWdv }: RegisterRow, t: Translate): PillProps {
+  if (soldOn)
+    return { label: t(scrapped ? 'assets.scrappedOn' : 'assets.soldOn', { date: soldOn }), tone: 'warning' };
   return taxWdv === null ? { label: t('assets.boughtLater') } : { label: t('assets.held'), tone: 'success' };
 }
 
