@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { browserFontScale, textScale, useViewport, type TextVariant } from '../theme';
 import { naira, type MoneyLike } from '../utils/money';
+import { figureWidth } from './figureWidth';
 import { Text, type Ink } from './Text';
+
+export { figureWidth };
 
 /** What a page's and a card's padding leave out of the window's width. */
 const MARGINS = 72;
-
-/** The width of a figure in Inter's boldest tabular digits, so that it can be fitted before it is drawn. */
-export function figureWidth(text: string, variant: TextVariant): number {
-  const marks = text.replace(/[^.,]/g, '').length;
-  return Math.ceil(((text.length - marks) * 0.66 + marks * 0.3 + 0.2) * textScale[variant].fontSize);
-}
 
 /** How much of its size a figure keeps, with the reader's text size counted in, and the width that it then takes. */
 export function useFigureFit(
@@ -53,6 +50,7 @@ export function Amount({
     <Text
       variant={variant}
       tone={tone}
+      maxFontSizeMultiplier={0}
       {...onOneLine}
       style={[
         styles.figure,

@@ -6,6 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { browserFontScale, textScale, usePalette, type Palette, type TextVariant, type Tone } from '../theme';
+import { mostScaleFor } from './figureWidth';
 
 export type Ink = Tone | 'ink' | 'muted' | 'primary' | 'onPrimary' | 'onHeadline' | 'onHeadlineMuted';
 
@@ -36,19 +37,28 @@ const variants = StyleSheet.create(
   ),
 );
 
+/** React Native's way of saying that text may grow without limit. */
+const NO_LIMIT = 0;
+
+function mostScaleOf(words: unknown, variant: TextVariant): number {
+  const figures = typeof words === 'string' && words.includes('₦') && words.match(/₦[\d,.]*/g);
+  return figures ? mostScaleFor(figures, variant) : NO_LIMIT;
+}
+
 /** All text. `small` and `overline` are muted unless given a tone. */
 export function Text({ variant = 'body', tone, align, level, style, ...rest }: TextProps): ReactElement {
   const quiet = variant === 'small' || variant === 'overline';
   const color = inkColor(usePalette(), tone ?? (quiet ? 'muted' : 'ink'));
-  const most = rest.maxFontSizeMultiplier ?? Infinity;
+  const most = rest.maxFontSizeMultiplier ?? mostScaleOf(rest.children, variant);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
+      maxFontSizeMultiplier={most}
       style={[
         variants[variant],
         { color, textAlign: align },
-        most < browserFontScale && sizeOf(variant, most),
+        most !== NO_LIMIT && most < browserFontScale && sizeOf(variant, most),
         style,
       ]}
     />
