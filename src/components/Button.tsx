@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { corner, space, themedStyles, TOUCH_SIZE, usePalette } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { usePinnedScale } from './pinned';
 import { inkColor, Text, type Ink } from './Text';
 import { Touchable } from './Touchable';
 import { usePress } from './usePress';
@@ -36,6 +37,7 @@ export function Button(props: ButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { press, busy: running } = usePress(props.onPress);
+  const mostScale = usePinnedScale();
   const busy = running || props.busy;
   return (
     <Touchable
@@ -51,7 +53,13 @@ export function Button(props: ButtonProps): ReactElement {
       ) : (
         icon && <Icon name={icon} size={18} tone={inks[kind]} />
       )}
-      <Text variant="strong" tone={inks[kind]} align="center" style={styles.label}>
+      <Text
+        variant="strong"
+        tone={inks[kind]}
+        align="center"
+        maxFontSizeMultiplier={mostScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -63,6 +71,8 @@ interface IconButtonProps extends Pick<ButtonProps, 'onPress' | 'disabled' | 'te
   /** What a screen reader says, and what tests find it by. */
   label: string;
   tone?: Ink;
+  /** -1 keeps it from the Tab key, where the keyboard has a way of its own. */
+  tabIndex?: -1;
 }
 
 /** A 44 px button that shows only an icon. */

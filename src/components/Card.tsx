@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles, type Gap, type Tone } from '../theme';
+import { corner, space, themedStyles, useIsCramped, type Gap, type Tone } from '../theme';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Divider, Row, Stack } from './layout';
 import { Text } from './Text';
@@ -28,10 +28,11 @@ interface CardProps {
 export function Card(props: CardProps): ReactElement {
   const { title, subtitle, icon, tone, action, list, gap = 'lg', onPress, fill, testID, children } = props;
   const styles = useStyles();
+  const cramped = useIsCramped();
   const head = title !== undefined && (
-    <Row gap="md" style={list && styles.padded}>
-      {icon && <IconTile name={icon} tone={tone} />}
-      <Stack grow gap="none">
+    <Row gap="md" wrap={cramped && Boolean(action)} style={list && styles.padded}>
+      {icon && !cramped && <IconTile name={icon} tone={tone} />}
+      <Stack grow gap="none" style={cramped && styles.roomy}>
         <Text variant="heading" level={onPress ? undefined : 2}>
           {title}
         </Text>
@@ -73,5 +74,6 @@ const useStyles = themedStyles((palette) => ({
   },
   padded: { padding: space.lg },
   list: { overflow: 'hidden' },
+  roomy: { flexBasis: 200 },
   fill: { flexGrow: 1 },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { corner, space, themedStyles, TOUCH_SIZE } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { OptionPicker, type Option } from './OptionPicker';
+import { usePinnedScale } from './pinned';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,11 +19,18 @@ interface ChipProps {
 /** A small rounded button, tinted while `active`. Put chips in a wrapping Row. */
 export function Chip({ label, onPress, active, icon, endIcon, name }: ChipProps): ReactElement {
   const styles = useStyles();
+  const mostScale = usePinnedScale();
   const tone = active ? 'info' : 'neutral';
   return (
     <Touchable onPress={onPress} aria-label={name} style={[styles.chip, active && styles.active]}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={2}
+        maxFontSizeMultiplier={mostScale}
+        style={styles.label}
+      >
         {label}
       </Text>
       {endIcon && <Icon name={endIcon} size={16} tone={tone} />}

@@ -3,9 +3,10 @@ import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLock } from '../contexts/lock';
 import { useT } from '../i18n/useT';
-import { corner, PHONE_BELOW, space, themedStyles, useViewport } from '../theme';
+import { corner, LARGE_TEXT_FROM, PHONE_BELOW, space, themedStyles, useViewport } from '../theme';
 import { IconButton } from './Button';
 import { Row } from './layout';
+import { Pinned } from './pinned';
 import { useQuestionOutlet } from './questionOutlet';
 import { Text } from './Text';
 
@@ -68,22 +69,32 @@ function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogP
           style={[styles.panel, sheet ? { paddingBottom: insets.bottom + space.lg } : styles.box]}
         >
           <Row style={styles.head}>
-            <Text variant="title" level={2} style={styles.title}>
+            <Text
+              variant="title"
+              level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={LARGE_TEXT_FROM}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </Row>
-          {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+          {pinned ? (
+            <View style={styles.pinned}>
+              <Pinned value>{pinned}</Pinned>
+            </View>
+          ) : null}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={!list && styles.content}
           >
-            {children}
+            <Pinned value={false}>{children}</Pinned>
           </ScrollView>
           {actions ? (
             <Row wrap justify="flex-end" style={styles.actions}>
-              {actions}
+              <Pinned value>{actions}</Pinned>
             </Row>
           ) : null}
         </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { browserFontScale, corner, space, themedStyles, typeface, usePalette } from '../theme';
 
 export interface InputBoxProps extends TextInputProps {
@@ -9,10 +9,14 @@ export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Below 16 px, Safari zooms the page in on focus. */
+const FONT_SIZE = 16;
+
 /** The outlined text box under every typed field and the search box. */
 export function InputBox({ before, after, faulty, onFocus, onBlur, ...rest }: InputBoxProps): ReactElement {
   const styles = useBoxStyles();
   const palette = usePalette();
+  const most = rest.maxFontSizeMultiplier;
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -32,7 +36,11 @@ export function InputBox({ before, after, faulty, onFocus, onBlur, ...rest }: In
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.tall]}
+        style={[
+          styles.input,
+          rest.multiline && styles.tall,
+          most && most < browserFontScale ? { fontSize: FONT_SIZE * most } : null,
+        ]}
       />
       {after}
     </View>
@@ -62,11 +70,11 @@ export const useBoxStyles = themedStyles((palette) => ({
     paddingVertical: space.sm,
     paddingHorizontal: 0,
     fontFamily: typeface.regular,
-    // Below 16 px, Safari zooms the page in on focus.
-    fontSize: 16 * browserFontScale,
+    fontSize: FONT_SIZE * browserFontScale,
     color: palette.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } as TextStyle }),
   },
   tall: { minHeight: 88, textAlignVertical: 'top' },
 }));

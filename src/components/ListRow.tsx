@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles, useViewport, type Tone } from '../theme';
+import { corner, space, themedStyles, useIsCramped, useViewport, type Tone } from '../theme';
 import type { MoneyLike } from '../utils/money';
 import { Amount } from './Amount';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -33,9 +33,10 @@ const WORDS_WIDTH = 110;
 
 /** A row of a list. An amount that does not fit beside the title moves under it. */
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, icon, tone, amount, detail, pills, onPress, trailing, card, testID } = props;
+  const { title, subtitle, tone, amount, detail, pills, onPress, trailing, card, testID } = props;
   const { chevron = onPress !== undefined && amount === undefined && !trailing } = props;
   const styles = useStyles();
+  const icon = useIsCramped() ? undefined : props.icon;
   const flexBasis = WORDS_WIDTH * useViewport().fontScale;
   const beside = (icon ? 48 : 0) + (chevron ? 30 : 0) + (trailing ? 36 : 0);
   const content = (

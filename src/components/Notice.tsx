@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { corner, space, usePalette } from '../theme';
+import { corner, space, useIsCramped, usePalette } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
+import { usePinnedScale } from './pinned';
 import { Text } from './Text';
 
 const icons = {
@@ -27,6 +28,8 @@ interface NoticeProps {
 export function Notice(props: NoticeProps): ReactElement {
   const { tone = 'info', title, text, icon, action, testID, children } = props;
   const { tint, border } = usePalette()[tone];
+  const words = { tone, maxFontSizeMultiplier: usePinnedScale() };
+  const cramped = useIsCramped();
   return (
     <Row
       gap="md"
@@ -35,15 +38,15 @@ export function Notice(props: NoticeProps): ReactElement {
       testID={testID}
       style={[styles.notice, { backgroundColor: tint, borderColor: border }]}
     >
-      <Icon name={icon ?? icons[tone]} tone={tone} size={18} />
+      {!cramped && <Icon name={icon ?? icons[tone]} tone={tone} size={18} />}
       <Stack grow gap="xs">
         {title ? (
-          <Text variant="label" tone={tone}>
+          <Text variant="label" {...words}>
             {title}
           </Text>
         ) : null}
         {text ? (
-          <Text variant="small" tone={tone}>
+          <Text variant="small" {...words}>
             {text}
           </Text>
         ) : null}

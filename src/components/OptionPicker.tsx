@@ -27,6 +27,7 @@ interface OptionPickerProps<Value> {
   /** Offers to add the typed text where no option has that label. */
   onAdd?: (text: string) => void;
   onClose: () => void;
+  startSearch?: string;
   /** The id of the list, for the control that opened it. */
   id?: string;
 }
@@ -43,11 +44,11 @@ const plain = (text: string): string =>
 
 /** The dialog behind SelectField and FilterChip. Typing narrows it, Enter takes the first match, arrows move. */
 export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactElement {
-  const { title, options, value, onPick, onAdd, onClose } = props;
+  const { title, options, value, onPick, onAdd, onClose, startSearch = '' } = props;
   const t = useT();
   const styles = useStyles();
   const firstOption = useRef<View>(null);
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState(startSearch);
   const typed = search.trim();
   const sought = plain(typed);
   const matches = options.filter(({ label, group = '' }) => plain(`${label} ${group}`).includes(sought));
@@ -61,7 +62,7 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactEleme
     else onAdd?.(typed);
   };
 
-  const searchBox = (options.length >= SEARCH_FROM || onAdd) && (
+  const searchBox = (options.length >= SEARCH_FROM || onAdd || startSearch !== '') && (
     <SearchBox
       label={t(onAdd ? 'common.searchOrAdd' : 'common.search')}
       value={search}

@@ -2,10 +2,11 @@ import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/useT';
-import { pageWidth, space, themedStyles, useIsWide } from '../theme';
+import { LARGE_TEXT_FROM, pageWidth, space, themedStyles, useIsWide, useViewport } from '../theme';
 import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
 import { Row } from './layout';
+import { Pinned } from './pinned';
 import { PlaceContext } from './routing';
 import { Text } from './Text';
 
@@ -30,6 +31,9 @@ export interface ScreenLayout {
   children?: ReactNode;
 }
 
+/** The least room for a title, before the actions move under it. */
+const TITLE_WIDTH = 110;
+
 /** The page's margins, for the content of a FlashList in `<Screen scroll={false}>`. */
 export function useListPadding(): ViewStyle {
   const styles = useStyles();
@@ -44,13 +48,14 @@ export function Screen(props: ScreenLayout): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const { fontScale } = useViewport();
   const column = [styles.column, { maxWidth: pageWidth[width] }];
   const margins = { paddingHorizontal: wide ? space.xxl : space.lg };
-  // On a phone the tab bar already clears the home bar.
+  // On a phone the tab bar already clears the home bar, and the side rail a notch at the left.
   const paddingBottom = place.isTab && !wide ? 0 : insets.bottom;
   const safe = {
     paddingTop: insets.top,
-    paddingLeft: insets.left,
+    paddingLeft: wide ? 0 : insets.left,
     paddingRight: insets.right,
     paddingBottom,
   };
@@ -58,7 +63,7 @@ export function Screen(props: ScreenLayout): ReactElement {
   return (
     <View style={[styles.screen, safe]} testID={props.testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {place.banner}
+        <Pinned value>{place.banner}</Pinned>
         {title !== undefined && !props.untitled && (
           <Row wrap style={[column, margins, styles.head, wide && styles.headWide]}>
             {place.goBack && (
@@ -66,24 +71,28 @@ export function Screen(props: ScreenLayout): ReactElement {
                 <IconButton icon="arrow-left" tone="ink" label={t('common.back')} onPress={place.goBack} />
               </View>
             )}
-            <View style={styles.titles}>
+            <View style={[styles.titles, { flexBasis: TITLE_WIDTH * Math.min(fontScale, LARGE_TEXT_FROM) }]}>
               <Text
                 variant={place.isTab || wide ? 'display' : 'title'}
                 level={1}
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={LARGE_TEXT_FROM}
               >
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" numberOfLines={1}>
+                <Text
+                  variant="small"
+                  numberOfLines={place.isTab ? 1 : 2}
+                  maxFontSizeMultiplier={LARGE_TEXT_FROM}
+                >
                   {subtitle}
                 </Text>
               ) : null}
             </View>
             {actions ? (
               <Row wrap style={styles.actions}>
-                {actions}
+                <Pinned value>{actions}</Pinned>
               </Row>
             ) : null}
           </Row>
@@ -105,7 +114,9 @@ export function Screen(props: ScreenLayout): ReactElement {
         </FadeIn>
         {footer ? (
           <View style={styles.footer}>
-            <View style={[column, margins, styles.footerContent]}>{footer}</View>
+            <View style={[column, margins, styles.footerContent]}>
+              <Pinned value>{footer}</Pinned>
+            </View>
           </View>
         ) : null}
       </KeyboardAvoidingView>
@@ -120,7 +131,7 @@ const useStyles = themedStyles((palette) => ({
   head: { minHeight: 64, paddingTop: space.md, paddingBottom: space.sm, alignContent: 'center' },
   headWide: { paddingTop: space.xl, paddingBottom: space.md },
   back: { marginLeft: -space.md, marginRight: -space.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
+  titles: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   actions: { maxWidth: '100%' },
   content: { gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   untitled: { paddingTop: space.lg },

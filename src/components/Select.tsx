@@ -1,4 +1,4 @@
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useId, useState, type KeyboardEvent, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, type View } from 'react-native';
 import { useT } from '../i18n/useT';
 import { browserFontScale, space } from '../theme';
@@ -35,11 +35,23 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
   } = props;
   const box = useBoxStyles();
   const [open, setOpen] = useState(false);
+  const [firstKey, setFirstKey] = useState('');
+  const openWith = (key: string): void => {
+    setFirstKey(key);
+    setOpen(true);
+  };
   const listId = useId();
   const forBrowsers = {
     'aria-haspopup': 'dialog',
     'aria-controls': open ? listId : undefined,
     'aria-invalid': faulty,
+    // Typing on the closed box starts a search, as on a browser's own.
+    onKeyDownCapture: (event: KeyboardEvent) => {
+      if (disabled || !/^[\p{L}\d]$/u.test(event.key) || event.ctrlKey || event.metaKey || event.altKey)
+        return;
+      event.preventDefault();
+      openWith(event.key);
+    },
   };
   const added = onAdd && typeof value === 'string' && value !== '' ? value : undefined;
   const shown = options.find((option) => option.value === value)?.label ?? added;
@@ -58,10 +70,10 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
         aria-expanded={open}
         {...(Platform.OS === 'web' ? forBrowsers : { accessibilityValue: { text: shown } })}
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={() => openWith('')}
         style={[box.box, styles.box, faulty && box.faulty, disabled && box.off]}
       >
-        <Text tone={shown === undefined ? 'muted' : 'ink'} style={styles.value}>
+        <Text tone={shown === undefined ? 'muted' : 'ink'} numberOfLines={3} style={styles.value}>
           {shown ?? placeholder}
         </Text>
         <Icon name="chevron-down" />
@@ -70,6 +82,7 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
         <OptionPicker
           id={listId}
           title={label}
+          startSearch={firstKey}
           options={options}
           value={value}
           onPick={thenClose(onChange)}

@@ -23,6 +23,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// Pidgin's own rule counts nil as "one", which would print "1 transaction" for none.
+const plurals = i18n.services.pluralResolver as { getRule: (language: string) => unknown };
+const englishRule = plurals.getRule('en');
+plurals.getRule = () => englishRule;
+
 // Strings ask for these by name: `{{amount, naira}}`.
 const formats = { naira, percent: percentText, day: dayText, month: monthText };
 for (const [name, write] of Object.entries(formats)) i18n.services.formatter?.add(name, write);

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { EmptyState, Screen } from '../components';
 import { LockContext } from '../contexts/lock';
 import type { Session } from '../contexts/session';
@@ -12,6 +12,17 @@ export function LockGate({ session, children }: { session: Session; children: Re
   const { lock, unlock } = useLockKeeper(session);
   const [opened, setOpened] = useState(!lock.locked);
   if (!lock.locked && !opened) setOpened(true);
+
+  // Android's Back would otherwise go on closing the screens under the cover.
+  useEffect(() => {
+    if (!lock.locked) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => listener.remove();
+  }, [lock.locked]);
+
   return (
     <>
       <View aria-hidden={lock.locked} style={[styles.app, lock.locked && styles.covered]}>

@@ -7,6 +7,10 @@ import { useT } from '../i18n/useT';
 import { corner, space, themedStyles, TOUCH_SIZE } from '../theme';
 import { TABS, type TabRoute } from './routes';
 
+const RAIL_WIDTH = 216;
+/** Five labels share a phone's width, and the rail does not widen. */
+const MOST_SCALE = 1.25;
+
 interface TabBarProps {
   current: string | undefined;
   onOpen: (name: TabRoute['name']) => void;
@@ -32,7 +36,7 @@ function TabButtons({ current, onOpen, rail }: TabBarProps & { rail?: boolean })
             <View style={!rail && [styles.barIcon, selected && styles.selected]}>
               <Icon name={icon} tone={tone} />
             </View>
-            <Text variant={rail ? 'strong' : 'tag'} tone={tone} maxFontSizeMultiplier={1.25}>
+            <Text variant={rail ? 'strong' : 'tag'} tone={tone} maxFontSizeMultiplier={MOST_SCALE}>
               {t(title)}
             </Text>
           </Touchable>
@@ -57,13 +61,17 @@ export function SideRail(props: TabBarProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { company } = useProfile();
+  const { top, left } = useSafeAreaInsets();
+  const safe = { width: RAIL_WIDTH + left, paddingLeft: left + space.md, paddingTop: top + space.xl };
   return (
-    <View role="navigation" style={[styles.rail, { paddingTop: useSafeAreaInsets().top + space.xl }]}>
+    <View role="navigation" style={[styles.rail, safe]}>
       <Row gap="md" style={styles.inset}>
         <IconTile name="book-open" size={40} />
         <Stack grow gap="none">
-          <Text variant="heading">{t('common.appName')}</Text>
-          <Text variant="small" numberOfLines={2}>
+          <Text variant="heading" maxFontSizeMultiplier={MOST_SCALE}>
+            {t('common.appName')}
+          </Text>
+          <Text variant="small" numberOfLines={2} maxFontSizeMultiplier={MOST_SCALE}>
             {company.name}
           </Text>
         </Stack>
@@ -86,7 +94,6 @@ const useStyles = themedStyles((palette) => ({
   barIcon: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: corner.round },
   selected: { backgroundColor: palette.info.tint },
   rail: {
-    width: 216,
     gap: space.xl,
     padding: space.md,
     paddingBottom: space.xl,

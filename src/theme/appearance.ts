@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { lightPalette, WIDE_FROM, type Palette } from './tokens';
+import { LARGE_TEXT_FROM, lightPalette, PHONE_BELOW, WIDE_FROM, type Palette } from './tokens';
 
 export interface Viewport {
   width: number;
@@ -13,7 +13,18 @@ export const ViewportContext = createContext<Viewport>({ width: 390, fontScale: 
 
 export const usePalette = (): Palette => useContext(PaletteContext);
 export const useViewport = (): Viewport => useContext(ViewportContext);
-export const useIsWide = (): boolean => useViewport().width >= WIDE_FROM;
+
+/** Large text needs a wider window for the same layout. */
+export function useIsWide(): boolean {
+  const { width, fontScale } = useViewport();
+  return width >= WIDE_FROM * Math.max(1, fontScale);
+}
+
+/** Large text on a phone, where decoration gives its room to the words. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useViewport();
+  return width < PHONE_BELOW && fontScale >= LARGE_TEXT_FROM;
+}
 
 /** `const useStyles = themedStyles((palette) => ({ … }))`. Each sheet is built once for each palette. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(

@@ -1,3 +1,3 @@
-export { themedStyles, useIsWide, usePalette, useViewport } from './appearance';
+export { themedStyles, useIsCramped, useIsWide, usePalette, useViewport } from './appearance';
 export { browserFontScale } from './textSize';
 export * from './tokens';

@@ -74,6 +74,8 @@ export const TOUCH_SIZE = 44;
 export const WIDE_FROM = 900;
 /** Under this width a dialog is a sheet, and figures share a line more tightly. */
 export const PHONE_BELOW = 600;
+/** From this font scale text counts as large. What is pinned to the window grows no further, to leave room to scroll. */
+export const LARGE_TEXT_FROM = 1.4;
 export const pageWidth = { form: 680, page: 1120 } as const;
 
 export const typeface = { regular: 'Inter-Regular', medium: 'Inter-SemiBold', heavy: 'Inter-Bold' } as const;

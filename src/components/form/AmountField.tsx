@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useDevice, useToast } from '../../contexts';
 import { useT } from '../../i18n/useT';
 import { IconButton } from '../Button';
+import { mostScaleFor } from '../figureWidth';
 import { Text } from '../Text';
 import { textOf, TypedField } from './TextField';
 import { useField, type FieldProps } from './useField';
@@ -13,6 +15,12 @@ interface AmountFieldProps<Values extends FieldValues> extends FieldProps<Values
   autoFocus?: boolean;
   placeholder?: string;
 }
+
+/** The margins, the ₦ sign and the paste button. */
+const AROUND_DIGITS = 165;
+
+/** Large text shrinks as an amount grows, so that all of it stays in its box. */
+export const mostScaleWhileTyping = (text: string): number => mostScaleFor([text], 'heading', AROUND_DIGITS);
 
 /** Naira. The form holds exactly what was typed or pasted; the schema reads it. */
 export function AmountField<Values extends FieldValues>(props: AmountFieldProps<Values>): ReactElement {
@@ -36,6 +44,7 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
       disabled={disabled}
       autoFocus={autoFocus}
       placeholder={placeholder}
+      maxFontSizeMultiplier={mostScaleWhileTyping(text)}
       autoCorrect={false}
       keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
       before={
@@ -52,6 +61,7 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
             tone="muted"
             label={t('common.pasteInto', { label })}
             onPress={paste}
+            tabIndex={Platform.OS === 'web' ? -1 : undefined}
           />
         )
       }

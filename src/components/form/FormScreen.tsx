@@ -1,10 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { ScrollView, View } from 'react-native';
+import { type ScrollView, useWindowDimensions, type View } from 'react-native';
 import { useT } from '../../i18n/useT';
-import { space, useIsWide } from '../../theme';
+import { space, useIsCramped, useIsWide } from '../../theme';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { Row } from '../layout';
 import { useNav } from '../routing';
 import { Screen, type ScreenLayout } from '../Screen';
@@ -29,6 +30,9 @@ interface FormScreenProps<Values extends FieldValues> extends Pick<
   /** Leaves Save out, for a record that cannot be changed. */
   readOnly?: boolean;
 }
+
+/** A phone on its side, or a browser zoomed to 200%. */
+const SHORT_BELOW = 500;
 
 /** Asks before a changed form is left by Back or by a tab. */
 function useLeaveGuard({
@@ -58,6 +62,10 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
     ...screen
   } = props;
   const wide = useIsWide();
+  // Where pinning them would leave no room for the fields, the summary and the second button follow the fields.
+  const cramped = useIsCramped();
+  const short = useWindowDimensions().height < SHORT_BELOW;
+  const pinsAll = !cramped && !short;
   const scroller = useRef<ScrollView>(null);
   const scrollTo = useCallback((box: View) => {
     const content = (scroller.current as { getInnerViewRef?: () => View | null } | null)?.getInnerViewRef?.();
@@ -71,19 +79,20 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const submit = (): void => {
     if (!readOnly) void saving.run(onSave);
   };
+  const otherButton = otherSave && (
+    <Button
+      kind="secondary"
+      grow={!wide}
+      label={otherSave.label}
+      onPress={() => void saving.run(otherSave.onSave)}
+    />
+  );
   const footer = !readOnly && (
     <>
       <SaveFailure failure={saving.failure} />
-      {summary}
+      {pinsAll && summary}
       <Row wrap justify="flex-end">
-        {otherSave && (
-          <Button
-            kind="secondary"
-            grow={!wide}
-            label={otherSave.label}
-            onPress={() => void saving.run(otherSave.onSave)}
-          />
-        )}
+        {!cramped && otherButton}
         <Button grow={!wide} icon="check" label={saveLabel} busy={saving.busy} onPress={submit} />
       </Row>
     </>
@@ -91,6 +100,8 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   return (
     <Screen width="form" {...screen} scrollRef={scroller} footer={footer}>
       <FormScope value={{ fields: saving.fields, submit }}>{children}</FormScope>
+      {!pinsAll && summary && <Card>{summary}</Card>}
+      {cramped && otherButton}
     </Screen>
   );
 }

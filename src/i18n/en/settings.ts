@@ -25,7 +25,6 @@ export const settings = {
     rulesHint: 'Rates and limits, version {{version}}',
     assets: 'Asset register',
     inventory: 'Inventory',
-    counterparties: 'Customers and suppliers',
     categories: 'Categories',
     backup: 'Backup',
     backupHint: 'Put everything in one file',

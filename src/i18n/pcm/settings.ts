@@ -27,7 +27,6 @@ export const settings: typeof english = {
     rulesHint: 'Rates and limits, version {{version}}',
     assets: 'Asset register',
     inventory: 'Stock',
-    counterparties: 'Customers and suppliers',
     categories: 'Categories',
     backup: 'Backup',
     backupHint: 'Put everything inside one file',

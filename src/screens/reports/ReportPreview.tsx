@@ -20,7 +20,7 @@ import {
   shownTable,
   type Table,
 } from '../../services/reports/model';
-import { space } from '../../theme';
+import { space, useViewport } from '../../theme';
 
 /** Rough widths in px, for sizing a column to its longest cell. */
 const LETTER = 8.5;
@@ -56,6 +56,7 @@ function Statement({ rows }: { rows: readonly ShownRow[] }): ReactElement {
 
 function TablePreview({ table }: { table: Table }): ReactElement {
   const t = useT();
+  const { fontScale } = useViewport();
   const [room, setRoom] = useState(Infinity);
   const { columns, rows } = useMemo(() => {
     const shown = shownTable(table);
@@ -78,7 +79,7 @@ function TablePreview({ table }: { table: Table }): ReactElement {
   if (rows.length === 0) return <Notice text={t('reports.page.noRows')} />;
   if (table.statement) return <Statement rows={rows} />;
   const [shown, all] = [table.rows.length, rowCountOf(table)];
-  const overflows = columns.reduce((sum, { width = 0 }) => sum + width, 0) > room;
+  const overflows = columns.reduce((sum, { width = 0 }) => sum + width, 0) * fontScale > room;
   return (
     <Stack gap="sm" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
       {overflows && <Text variant="small">{t('reports.screen.scrollHint')}</Text>}

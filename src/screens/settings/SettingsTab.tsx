@@ -56,7 +56,7 @@ function BusinessSection(): ReactElement {
 const RECORD_LINKS = [
   { route: 'Assets', icon: 'truck', title: 'settings.links.assets' },
   { route: 'Inventory', icon: 'package', title: 'settings.links.inventory' },
-  { route: 'Counterparties', icon: 'users', title: 'settings.links.counterparties' },
+  { route: 'Counterparties', icon: 'users', title: 'lists.parties.title' },
   { route: 'Categories', icon: 'tag', title: 'settings.links.categories' },
 ] as const;
 

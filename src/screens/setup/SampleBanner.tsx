@@ -3,7 +3,7 @@ import { Button, Icon, Row, Text } from '../../components';
 import { useBooks, useConfirm, useDevice, useProfileIfSetUp } from '../../contexts';
 import { useT } from '../../i18n/useT';
 import { eraseBooks } from '../../services/backup/restore';
-import { space, themedStyles } from '../../theme';
+import { LARGE_TEXT_FROM, space, themedStyles } from '../../theme';
 
 /** Heads every screen of the sample books, so that nobody takes them for their own. */
 export function SampleBanner(): ReactElement | null {
@@ -27,7 +27,7 @@ export function SampleBanner(): ReactElement | null {
   return (
     <Row wrap justify="flex-end" style={styles.banner}>
       <Icon name="eye" tone="accent" size={16} />
-      <Text variant="tag" tone="accent" maxFontSizeMultiplier={1.4} style={styles.words}>
+      <Text variant="tag" tone="accent" maxFontSizeMultiplier={LARGE_TEXT_FROM} style={styles.words}>
         {t('setup.sample.banner')}
       </Text>
       <Button kind="text" label={t('setup.sample.leave')} onPress={leave} />
@@ -43,5 +43,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.accent.border,
     backgroundColor: palette.accent.tint,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 }));

@@ -170,7 +170,8 @@ async function settleTaxes(repo: Repository, books: Books): Promise<void> {
   const payments = overdue.flatMap(({ kind, period, dueOn, outstanding }): SampleEntry[] => {
     const entry = PAID_BY[kind];
     if (!entry || outstanding === NIL_AMOUNT) return [];
-    const description = `Paid for ${kind === 'cit' ? period : monthText(period)}`;
+    const name = kind === 'pension' ? 'Pension' : kind.replace(/Federal|State/, '').toUpperCase();
+    const description = `${name} for ${kind === 'cit' ? period : monthText(period)}`;
     return [{ ...entry, date: dueOn, amount: outstanding, taxPeriod: period, description }];
   });
   await addEntries(repo, books, payments);

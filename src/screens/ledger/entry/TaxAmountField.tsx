@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Text } from '../../../components';
+import { mostScaleWhileTyping } from '../../../components/form/AmountField';
 import { textOf, TypedField } from '../../../components/form/TextField';
 import { type FieldProps, useField } from '../../../components/form/useField';
 import type { TransactionInput } from '../../../types/transaction';
@@ -12,10 +13,12 @@ export function TaxAmountField(
   const field = useField(props);
   const [emptied, setEmptied] = useState(false);
   const worked = props.worked === undefined ? '' : groupedAmount(props.worked);
+  const shown = textOf(field.value) || (emptied ? '' : worked);
   return (
     <TypedField
       field={field}
-      value={textOf(field.value) || (emptied ? '' : worked)}
+      value={shown}
+      maxFontSizeMultiplier={mostScaleWhileTyping(shown)}
       placeholder={worked || '0.00'}
       keyboardType="decimal-pad"
       autoCorrect={false}

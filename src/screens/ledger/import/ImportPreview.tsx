@@ -84,7 +84,7 @@ export function ImportPreview({ file, onClose }: ImportPreviewProps): ReactEleme
   const footer = isSaving ? (
     <JobProgress label={t('importing.saving')} job={saving} onCancel={saving.cancel} />
   ) : (
-    <Row justify="flex-end">
+    <Row wrap justify="flex-end">
       <Button kind="secondary" label={t('common.cancel')} onPress={putAside} />
       {plan && added + matched > 0 && (
         <Button

@@ -19,7 +19,7 @@ import {
 import { useActiveYear, useBooksQuery } from '../../../contexts';
 import { useT } from '../../../i18n/useT';
 import { type Inventory, loadInventory, type StockRow } from '../../../services/books/inventory';
-import { space } from '../../../theme';
+import { space, useIsWide } from '../../../theme';
 import type { Translate } from '../../../types/message';
 import { money } from '../../../utils/money';
 import { ItemDialog } from './ItemDialog';
@@ -36,6 +36,12 @@ function warningOn(row: StockRow, t: Translate): ReactNode {
 
 function Summary({ inventory: { year, rows, totals } }: { inventory: Inventory }): ReactElement {
   const t = useT();
+  const wide = useIsWide();
+  const steps = STEPS.map((step) => ({
+    label: t(`assets.stock.${step}`),
+    amount: totals[step],
+    testID: `stock-${step}`,
+  }));
   const uncounted = rows.filter((row) => row.needsCount).length;
   return (
     <>
@@ -47,15 +53,15 @@ function Summary({ inventory: { year, rows, totals } }: { inventory: Inventory }
           caption={t('assets.stock.formula')}
           testID="cogs"
         />
-        {STEPS.map((step) => (
-          <StatCard
-            key={step}
-            label={t(`assets.stock.${step}`)}
-            amount={totals[step]}
-            testID={`stock-${step}`}
-          />
-        ))}
+        {wide && steps.map((step) => <StatCard key={step.testID} {...step} />)}
       </StatRow>
+      {!wide && (
+        <Card gap="none">
+          {steps.map((step) => (
+            <FigureRow key={step.testID} {...step} />
+          ))}
+        </Card>
+      )}
       {year.status === 'closed' ? (
         <Notice icon="lock" text={t('assets.stock.closed', { year: year.label })} />
       ) : (

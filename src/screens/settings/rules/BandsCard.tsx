@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountField, Button, Card, IconButton, RateField, Row, Stack } from '../../../components';
 import type { TypedBand } from '../../../domain/rules/valueKinds';
 import { useT } from '../../../i18n/useT';
-import { space } from '../../../theme';
+import { space, useViewport } from '../../../theme';
 import { MOST_BANDS } from '../../../types/rules';
 import { EditedMark, type SettingProps, SourceMark } from './marks';
 
@@ -16,6 +16,7 @@ export function BandsCard(props: SettingProps): ReactElement {
   const control = props.control as unknown as Control<BandsForm>;
   const name = `values.${setting.id}` as const;
   const { fields: bands, insert, remove } = useFieldArray({ control, name });
+  const { fontScale } = useViewport();
   const last = bands.length - 1;
   return (
     <Card title={setting.label(t)}>
@@ -25,14 +26,18 @@ export function BandsCard(props: SettingProps): ReactElement {
         if (index === last) return <RateField key={id} {...rate} label={t('rules.bands.last')} />;
         return (
           <Row key={id} wrap align="flex-start">
-            <View style={styles.width}>
+            <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 176 * fontScale }}>
               <AmountField
                 control={control}
                 name={`${name}.${index}.width`}
                 label={t('rules.bands.width', { number })}
               />
             </View>
-            <Row gap="none" align="flex-start" style={styles.rate}>
+            <Row
+              gap="none"
+              align="flex-start"
+              style={{ flexGrow: 1, flexShrink: 1, flexBasis: 136 * fontScale }}
+            >
               <Stack grow>
                 <RateField {...rate} label={t('rules.bands.rate', { number })} />
               </Stack>
@@ -64,8 +69,6 @@ export function BandsCard(props: SettingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  width: { flexGrow: 3, flexBasis: 176 },
-  rate: { flexGrow: 1, flexBasis: 136 },
   // Level with the box, under its label.
   remove: { marginTop: space.xl + space.xs, marginRight: -space.md },
 });
