@@ -7,7 +7,10 @@ import { TRANSACTION_TYPES } from '../../src/types/transaction';
 import { PERSONAL_FIELDS } from '../../src/types/year';
 import { caseEmployeeSchema, caseRunSchema } from './casePayroll';
 
-const typed = z.string().default('');
+const typed = z
+  .string()
+  .nullish()
+  .transform((text) => text ?? '');
 const yearId = z.string().regex(/^\d{4}$/);
 
 const caseTransaction = z.strictObject({

@@ -1,9 +1,9 @@
 import type { YearFigures } from '../../types/yearFigures';
-import { atLeastNil, lesserOf, money } from '../../utils/money';
+import { atLeastNil, lesserOf } from '../../utils/money';
 import type { HeldAsset } from './allowances';
 import { broughtForward, type YearContext } from './context';
 import { exemptionOf, type Sale } from './gainReliefs';
-import { type Figure, less } from './worksheet';
+import { type Figure, figureOf, less } from './worksheet';
 
 export interface Gains {
   chargeable: Figure;
@@ -20,15 +20,23 @@ function earlierSales({ facts }: YearContext, earlierYears: readonly YearFigures
   );
   return earlierYears.flatMap(({ yearId, lines }) =>
     facts.disposals.flatMap((entry) => {
-      const gain = lines[`asset/${yearId}/${entry.assetId}/gain`];
-      return gain ? [{ entry, isShares: shares.has(entry.assetId ?? ''), gain: money(gain.amount) }] : [];
+      const id = `asset/${yearId}/${entry.assetId}`;
+      const [proceeds, gain] = [lines[`${id}/proceeds`], lines[`${id}/gain`]];
+      const isShares = shares.has(entry.assetId ?? '');
+      return proceeds && gain
+        ? [{ entry, isShares, proceeds: figureOf(proceeds), gain: figureOf(gain) }]
+        : [];
     }),
   );
 }
 
 /** Ties go to the larger gain, so that the order of entry never decides an exemption. */
 const oldestFirst = (a: Sale, b: Sale): number =>
-  a.entry.date === b.entry.date ? b.gain.comparedTo(a.gain) : a.entry.date < b.entry.date ? -1 : 1;
+  a.entry.date === b.entry.date
+    ? b.gain.value.comparedTo(a.gain.value)
+    : a.entry.date < b.entry.date
+      ? -1
+      : 1;
 
 function taxedGains(
   context: YearContext,
@@ -45,24 +53,32 @@ function taxedGains(
     const id = `asset/${year.id}/${asset.id}`;
     const values = { name: asset.name, date: entry.date };
     const record = { type: 'transaction', id: entry.id } as const;
-    const figure = sheet.sum(
+    const proceeds = sheet.entered(`${id}/proceeds`, 'gain.proceeds', entry.amount, record, values);
+    const gain = sheet.sum(
       `${id}/gain`,
       'gain.gain',
       [
-        sheet.entered(`${id}/proceeds`, 'gain.proceeds', entry.amount, record, values),
+        proceeds,
         less(sheet.entered(`${id}/sellingCosts`, 'gain.sellingCosts', entry.sellingCosts, record, values)),
         less(taxCost),
       ],
       values,
     );
-    return [{ entry, isShares: asset.assetClass === 'shares', gain: figure.value, id, figure, values }];
+    return [{ entry, isShares: asset.assetClass === 'shares', proceeds, gain, id, values, record }];
   });
 
   const sales = [...earlierSales(context, earlierYears), ...sold].sort(oldestFirst);
   return sold.sort(oldestFirst).map((sale) => {
-    const { kind, amount, values } = exemptionOf(context, sale, sales);
-    const exempt = sheet.worked(`${sale.id}/exempt`, kind, amount, [sale.figure], values);
-    return sheet.sum(`${sale.id}/taxedGain`, 'gain.taxed', [sale.figure, less(exempt)], sale.values);
+    const { kind, amount, values, tested = [] } = exemptionOf(context, sale, sales);
+    const exempt = sheet.worked(
+      `${sale.id}/exempt`,
+      kind,
+      amount,
+      [sale.gain, ...tested],
+      values,
+      sale.record,
+    );
+    return sheet.sum(`${sale.id}/taxedGain`, 'gain.taxed', [sale.gain, less(exempt)], sale.values);
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Asset } from '../../types/asset';
 import type { OpeningBalances } from '../../types/company';
+import type { Employee } from '../../types/employee';
 import type { InventoryItem, StockCount } from '../../types/inventory';
 import type { PayrollRun } from '../../types/payrollRun';
 import type { Rules } from '../../types/rules';
@@ -14,6 +15,13 @@ import type { LineKind } from './lineKinds';
 import type { LedgerIndex } from './measures';
 import { type Figure, figureOf, type Worksheet } from './worksheet';
 
+/** A locked slip that names no state of residence, with the state that the roster gives now. */
+export interface StatelessSlip {
+  employeeId: string;
+  paye: string;
+  state: Employee['state'];
+}
+
 /** Everything that the taxes are worked out from. */
 export interface TaxFacts extends Profile {
   groups: readonly EntryGroup[];
@@ -23,6 +31,8 @@ export interface TaxFacts extends Profile {
   stockCounts: readonly StockCount[];
   adjustments: readonly Adjustment[];
   lockedRuns: readonly PayrollRun[];
+  /** By month, for the runs in which someone has been given a state since the run was locked. */
+  laterStates: ReadonlyMap<Month, readonly StatelessSlip[]>;
 }
 
 /** One open year being worked out. */

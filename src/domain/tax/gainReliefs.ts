@@ -1,14 +1,16 @@
 import type { Transaction } from '../../types/transaction';
-import { calendarYearOf, monthOf, shiftMonth } from '../../utils/dates';
+import { calendarYearOf, type Month, monthOf, shiftMonth } from '../../utils/dates';
 import { atLeastNil, lesserOf, type Money, NIL, sumOf } from '../../utils/money';
 import type { YearContext } from './context';
 import type { LineKind } from './lineKinds';
+import { type Figure, figureOf } from './worksheet';
 
 /** A disposal with its gain, which is negative for a loss. */
 export interface Sale {
   entry: Transaction;
   isShares: boolean;
-  gain: Money;
+  proceeds: Figure;
+  gain: Figure;
 }
 
 /** How much of a gain or loss is left out of tax, and why. */
@@ -16,35 +18,57 @@ export interface Exemption {
   kind: LineKind & `exemption.${string}`;
   amount: Money;
   values?: Record<string, string>;
+  /** The totals that a threshold was tested on. */
+  tested?: Figure[];
 }
 
-function shareExemption({ rules }: YearContext, sale: Sale, sales: readonly Sale[]): Exemption {
-  const to = monthOf(sale.entry.date);
-  const from = shiftMonth(to, -11);
-  const recent = sales.filter(
-    ({ isShares, entry }) => isShares && from <= monthOf(entry.date) && monthOf(entry.date) <= to,
+/** Twelve months' sales of Nigerian shares. Those marked as taxable are not such shares, and stay out. */
+function recentShareSales(
+  { sheet }: YearContext,
+  window: Record<'from' | 'to', Month>,
+  sales: readonly Sale[],
+  part: 'proceeds' | 'gain',
+): Figure {
+  const name = part === 'gain' ? 'shareGains' : 'shareProceeds';
+  const id = `cgt/${window.to}/${name}`;
+  const written = sheet.lines[id];
+  if (written) return figureOf(written);
+  const recent = sales.filter(({ isShares, entry }) => {
+    const month = monthOf(entry.date);
+    return isShares && entry.gainRelief !== 'taxable' && window.from <= month && month <= window.to;
+  });
+  return sheet.sum(
+    id,
+    `cgt.${name}`,
+    recent.map((sale) => sale[part]),
+    window,
   );
-  const proceeds = sumOf(recent.map(({ entry }) => entry.amount));
-  const gains = sumOf(recent.map(({ gain }) => gain));
-  const { shareProceedsLimit, shareGainsLimit } = rules.gains;
+}
+
+function shareExemption(context: YearContext, { entry, gain }: Sale, sales: readonly Sale[]): Exemption {
+  const to = monthOf(entry.date);
+  const window = { from: shiftMonth(to, -11), to };
+  const proceeds = recentShareSales(context, window, sales, 'proceeds');
+  const gains = recentShareSales(context, window, sales, 'gain');
+  const tested = [proceeds, gains];
+  const { shareProceedsLimit, shareGainsLimit } = context.rules.gains;
   const values = {
-    from,
-    to,
-    proceeds: proceeds.toFixed(),
-    gains: gains.toFixed(),
+    ...window,
+    proceeds: proceeds.value.toFixed(),
+    gains: gains.value.toFixed(),
     shareProceedsLimit,
     shareGainsLimit,
   };
 
-  if (proceeds.lt(shareProceedsLimit) && gains.lte(shareGainsLimit))
-    return { kind: 'exemption.shares', amount: sale.gain, values };
-  if (sale.entry.gainRelief !== 'reinvested') return { kind: 'exemption.sharesOver', amount: NIL, values };
-  const reinvested = lesserOf(sale.entry.reinvested, sale.entry.amount);
-  const amount = sale.gain.times(reinvested).div(sale.entry.amount);
+  if (proceeds.value.lt(shareProceedsLimit) && gains.value.lte(shareGainsLimit))
+    return { kind: 'exemption.shares', amount: gain.value, values, tested };
+  const reinvested = lesserOf(entry.reinvested, entry.amount);
+  if (reinvested.isZero()) return { kind: 'exemption.sharesOver', amount: NIL, values, tested };
   return {
     kind: 'exemption.reinvested',
-    amount,
-    values: { reinvested: reinvested.toFixed(), proceeds: sale.entry.amount },
+    amount: gain.value.times(reinvested).div(entry.amount),
+    values: { reinvested: reinvested.toFixed(), proceeds: entry.amount },
+    tested,
   };
 }
 
@@ -52,8 +76,9 @@ function shareExemption({ rules }: YearContext, sale: Sale, sales: readonly Sale
 export function exemptionOf(context: YearContext, sale: Sale, sales: readonly Sale[]): Exemption {
   const { entityType } = context.facts.company;
   const { gains: limits } = context.rules;
-  const { entry, gain } = sale;
-  const alike = sales.filter((other) => other.entry.gainRelief === entry.gainRelief);
+  const { entry } = sale;
+  const gain = sale.gain.value;
+  const alike = (): Sale[] => sales.filter((other) => other.entry.gainRelief === entry.gainRelief);
   const whole = (
     reason: 'home' | 'movables' | 'vehicle' | 'charity',
     holds: boolean,
@@ -70,10 +95,10 @@ export function exemptionOf(context: YearContext, sale: Sale, sales: readonly Sa
     case 'taxable':
       return { kind: 'exemption.none', amount: NIL };
     case 'home':
-      return whole('home', entityType === 'individual' && alike[0] === sale);
+      return whole('home', entityType === 'individual' && alike()[0] === sale);
     case 'movables': {
       const proceeds = sumOf(
-        alike
+        alike()
           .filter((other) => other.entry.fiscalYearId === entry.fiscalYearId)
           .map((other) => other.entry.amount),
       );
@@ -83,7 +108,7 @@ export function exemptionOf(context: YearContext, sale: Sale, sales: readonly Sa
       });
     }
     case 'vehicle': {
-      const place = alike
+      const place = alike()
         .filter((other) => calendarYearOf(other.entry.date) === calendarYearOf(entry.date))
         .indexOf(sale);
       return whole('vehicle', entityType !== 'individual' || place < limits.vehiclesEachYear, {

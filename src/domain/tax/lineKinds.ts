@@ -64,6 +64,8 @@ export const SECTIONS = {
   'exemption.gift': 'NTA s.54',
   'exemption.charity': 'NTA s.55',
   'exemption.charityRefused': 'NTA s.55',
+  'cgt.shareProceeds': 'NTA s.34(1)(a)',
+  'cgt.shareGains': 'NTA s.34(1)(a)',
   'cgt.netGains': 'NTA s.34, s.39',
   'cgt.lossBroughtForward': 'NTA s.28(3)',
   'cgt.lossArising': 'NTA s.28(3)',

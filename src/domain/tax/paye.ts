@@ -1,7 +1,40 @@
+import type { StateTotals } from '../../types/payrollRun';
+import type { Payslip } from '../../types/payslip';
+import type { Line } from '../../types/yearFigures';
 import { sumOf } from '../../utils/money';
-import { listsBy, type YearContext } from './context';
+import { sumOfAmounts } from '../payroll/amounts';
+import { listsBy, type StatelessSlip, type YearContext } from './context';
 
 const NO_STATE = 'none';
+
+interface Share extends Pick<StateTotals, 'state' | 'paye'> {
+  /** The employees in this share whose slips name no state. Their line keeps them, since the roster can change again. */
+  placed?: string;
+}
+
+/** A run's PAYE by state. A state that was supplied after the run was locked counts, as it does in the PAYE schedule. */
+function sharesOf(
+  totals: readonly StateTotals[],
+  stateless: readonly StatelessSlip[] | undefined,
+): readonly Share[] {
+  if (!stateless) return totals;
+  const parts: (Share & { employeeId?: string })[] = [
+    ...totals.filter(({ state }) => state !== null),
+    ...stateless,
+  ];
+  return [...listsBy(parts, ({ state }) => state ?? NO_STATE).values()].map((list) => ({
+    state: list[0]?.state ?? null,
+    paye: sumOfAmounts(list.map(({ paye }) => paye)),
+    placed: list.flatMap(({ employeeId }) => employeeId ?? []).join(' '),
+  }));
+}
+
+/** Tests whether a slip of the run is in one state's line. */
+export function inShare({ values: { state, placed } = {} }: Line): (slip: Payslip) => boolean {
+  const ids = placed === undefined ? undefined : new Set(placed.split(' '));
+  return ({ employee, employeeId }) =>
+    employee.state === null && ids ? ids.has(employeeId) : (employee.state ?? '') === state;
+}
 
 /** What the year's locked runs owe: PAYE by month and by state, and the contributions by month. */
 export function payeForYear({ sheet, facts, year, span }: YearContext): void {
@@ -17,7 +50,7 @@ export function payeForYear({ sheet, facts, year, span }: YearContext): void {
         { month },
       );
     }
-    return totals.map(({ state, paye }) => ({
+    return sharesOf(totals, facts.laterStates.get(month)).map(({ state, paye, placed }: Share) => ({
       month,
       state: state ?? NO_STATE,
       figure: sheet.entered(
@@ -25,7 +58,7 @@ export function payeForYear({ sheet, facts, year, span }: YearContext): void {
         state ? 'paye.share' : 'paye.shareNoState',
         paye,
         run,
-        { month, state: state ?? '' },
+        { month, state: state ?? '', ...(placed !== undefined && { placed }) },
       ),
     }));
   });

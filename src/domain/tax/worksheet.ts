@@ -44,8 +44,15 @@ export class Worksheet {
     });
   }
 
-  worked(id: string, kind: LineKind, value: Money, uses: readonly Figure[], values?: Values): Figure {
-    return this.write(id, kind, value, { uses: uses.map((figure) => figure.id), values });
+  worked(
+    id: string,
+    kind: LineKind,
+    value: Money,
+    uses: readonly Figure[],
+    values?: Values,
+    record?: Line['record'],
+  ): Figure {
+    return this.write(id, kind, value, { uses: uses.map((figure) => figure.id), values, record });
   }
 
   entered(id: string, kind: LineKind, value: MoneyLike, record: Line['record'], values?: Values): Figure {

@@ -254,6 +254,14 @@ export const lines = {
     },
   },
   cgt: {
+    shareProceeds: {
+      label: 'Share proceeds, twelve months',
+      how: 'All sales of shares in Nigerian companies from {{from, month}} to {{to, month}}.',
+    },
+    shareGains: {
+      label: 'Net share gains, twelve months',
+      how: 'Gains less losses on shares in Nigerian companies from {{from, month}} to {{to, month}}.',
+    },
     netGains: {
       label: 'Gains less losses',
       how: 'The year’s gains on disposals, less its losses on disposals.',
@@ -514,7 +522,7 @@ export const lines = {
     },
     shareNoState: {
       label: 'No state given, {{month, month}}',
-      how: 'The PAYE on this run’s slips for staff who had no state of residence.',
+      how: 'The PAYE on this run’s slips for staff who have no state of residence on the roster.',
     },
     month: {
       label: '{{month, month}}',
@@ -526,7 +534,7 @@ export const lines = {
     },
     noState: {
       label: 'No state given',
-      how: 'The year’s PAYE for staff who had no state of residence when their run was locked.',
+      how: 'The year’s PAYE for staff who have no state of residence. Add each one’s state on the roster, and their PAYE moves to it.',
     },
     year: {
       label: 'PAYE deducted from staff',
@@ -758,6 +766,6 @@ export const lines = {
     vatProfessional:
       'A professional-services firm never has the small-business exemption, and should register for VAT whatever its size.',
     stateMissing:
-      '{{amount, naira}} of PAYE is for staff with no state of residence. Add their states before the next run.',
+      '{{amount, naira}} of PAYE is for staff with no state of residence. Add their states on the roster.',
   },
 };

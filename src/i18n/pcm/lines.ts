@@ -256,6 +256,14 @@ export const lines: typeof english = {
     },
   },
   cgt: {
+    shareProceeds: {
+      label: 'Money from shares, twelve months',
+      how: 'All di Nigerian company shares wey you sell from {{from, month}} reach {{to, month}}.',
+    },
+    shareGains: {
+      label: 'Net gain on shares, twelve months',
+      how: 'Gain minus loss on Nigerian company shares from {{from, month}} reach {{to, month}}.',
+    },
     netGains: {
       label: 'Gain minus loss',
       how: 'Di year gain from wetin you sell, minus di year loss from wetin you sell.',
@@ -528,7 +536,7 @@ export const lines: typeof english = {
     },
     noState: {
       label: 'State no dey',
-      how: 'Di year PAYE for staff wey no get state of residence when payroll lock.',
+      how: 'Di year PAYE for staff wey no get state of residence. Add each person state for di staff list, and dia PAYE go move go dat state.',
     },
     year: {
       label: 'PAYE wey you comot from staff',
@@ -758,6 +766,6 @@ export const lines: typeof english = {
     vatProfessional:
       'Professional-services firm no get small-business exemption at all, so e suppose register for VAT no matter im size.',
     stateMissing:
-      '{{amount, naira}} of PAYE na for staff wey no get state of residence. Add dia state before next payroll.',
+      '{{amount, naira}} of PAYE na for staff wey no get state of residence. Add dia state for di staff list.',
   },
 };

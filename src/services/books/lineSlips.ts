@@ -1,4 +1,5 @@
 import { owedFrom } from '../../domain/payroll/totals';
+import { inShare } from '../../domain/tax/paye';
 import type { Payslip } from '../../types/payslip';
 import type { Line } from '../../types/yearFigures';
 import { NIL_AMOUNT } from '../../utils/money';
@@ -12,7 +13,7 @@ export async function loadLineSlips(books: Books, line: Line): Promise<{ slip: P
   const slips = (await loadRunSlips(books, line.record?.id ?? ''))?.slips ?? [];
   const scheme = SCHEMES[line.kind as keyof typeof SCHEMES] as keyof ReturnType<typeof owedFrom> | undefined;
   return slips
-    .filter((slip) => scheme !== undefined || (slip.employee.state ?? '') === line.values?.state)
+    .filter(scheme === undefined ? inShare(line) : () => true)
     .map((slip) => ({ slip, amount: owedFrom(slip)[scheme ?? 'paye'] }))
     .filter(({ amount }) => amount !== NIL_AMOUNT);
 }

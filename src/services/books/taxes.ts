@@ -6,6 +6,7 @@ import type { Day } from '../../utils/dates';
 import { allDisposals } from '../database/assetQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
+import { laterStatesIn } from './laterStates';
 import { entryGroupsIn, profileIn } from './profile';
 import { remembered } from './remember';
 
@@ -17,6 +18,7 @@ export interface TaxPosition {
 }
 
 export const taxPositionIn = remembered(async (repo): Promise<TaxPosition> => {
+  const lockedRuns = (await repo.payrollRuns.all()).filter((run) => run.status === 'locked');
   const facts: TaxFacts = {
     ...(await profileIn(repo)),
     groups: await entryGroupsIn(repo),
@@ -25,7 +27,8 @@ export const taxPositionIn = remembered(async (repo): Promise<TaxPosition> => {
     items: await repo.inventoryItems.all(),
     stockCounts: await repo.stockCounts.all(),
     adjustments: await repo.adjustments.all(),
-    lockedRuns: (await repo.payrollRuns.all()).filter((run) => run.status === 'locked'),
+    lockedRuns,
+    laterStates: await laterStatesIn(repo, lockedRuns),
   };
   return { facts, years: workOutYears(facts) };
 });
