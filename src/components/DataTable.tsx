@@ -24,31 +24,38 @@ export interface Column<Item> {
 
 export type SizedColumn<Item> = Column<Item> & { box: ViewStyle & { width: number } };
 
+function widthFor<Item>(column: Column<Item>, rows: readonly Item[]): number {
+  const { amount, total, width = amount ? 104 : 128 } = column;
+  const figures = amount ? [total, ...rows.map(amount)] : [];
+  return figures.reduce(
+    (most: number, figure) =>
+      figure ? Math.max(most, figureWidth(naira(figure), 'label') + 2 * space.sm) : most,
+    width,
+  );
+}
+
 /** Sizes columns for these rows, once, so that TableHead, TableRow and TableTotals line up in a FlashList. */
 export function useSizedColumns<Item>(
   columns: readonly Column<Item>[],
   rows: readonly Item[],
 ): SizedColumn<Item>[] {
   const { fontScale } = useViewport();
+  // As text, so that new rows that need the same widths leave the columns as they were.
+  const widths = useMemo(() => columns.map((column) => widthFor(column, rows)).join(), [columns, rows]);
   return useMemo(
     () =>
-      columns.map((column) => {
-        const { amount, total, width = amount ? 104 : 128, grow = 1 } = column;
-        const figures = amount ? [total, ...rows.map(amount)] : [];
-        const widest = figures.reduce(
-          (most: number, figure) => (figure ? Math.max(most, figureWidth(naira(figure), 'label')) : most),
-          0,
-        );
+      columns.map((column, index) => {
+        const { amount, grow = 1 } = column;
         const toRight = (column.align ?? (amount ? 'right' : 'left')) === 'right';
         const box = {
-          width: Math.max(width, widest + 2 * space.sm) * fontScale,
+          width: Number(widths.split(',')[index]) * fontScale,
           flexGrow: grow,
           flexShrink: amount || grow === 0 ? 0 : 1,
           alignItems: toRight ? 'flex-end' : 'flex-start',
         } as const;
         return { ...column, align: toRight ? 'right' : 'left', box };
       }),
-    [columns, rows, fontScale],
+    [columns, widths, fontScale],
   );
 }
 

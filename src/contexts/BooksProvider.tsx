@@ -43,7 +43,7 @@ export function BooksProvider({
       const otherBusiness = latest?.company.id !== shown?.company.id;
       if (otherBusiness) store.dispatch(booksReplaced());
       // Most changes leave the profile alone, and then nothing that reads it is drawn again.
-      if (fingerprint(latest) !== fingerprint(shown)) setProfile(latest);
+      if (latest !== shown && fingerprint(latest) !== fingerprint(shown)) setProfile(latest);
       shown = latest;
       // A screen that comes back into view must not show the last business's figures, even for a moment.
       if (otherBusiness) await queryClient.resetQueries({ type: 'inactive' });

@@ -1,17 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type Query,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useId, useMemo } from 'react';
+import { useEffect, useId, useMemo } from 'react';
 import type { Books } from '../services/books/books';
 import { useBooks } from './services';
+
+// By default an answer waits for a timer, and a frame of the old figures is drawn meanwhile.
+notifyManager.setScheduler(queueMicrotask);
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
@@ -35,6 +40,25 @@ export async function refreshQueries(client: QueryClient): Promise<void> {
   await client.invalidateQueries(live);
 }
 
+/**
+ * A private key, and whether the screen is in view. That is asked when needed rather than kept as state, so
+ * that coming and going does not draw the screen again.
+ */
+function useScreenScope(): { id: string; inView: () => boolean } {
+  const id = useId();
+  const client = useQueryClient();
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        const predicate = ({ state }: Query): boolean => state.isInvalidated || state.data === undefined;
+        void client.refetchQueries({ queryKey: [id], type: 'active', predicate }, { cancelRefetch: false });
+      }),
+    [navigation, client, id],
+  );
+  return { id, inView: () => navigation.isFocused() };
+}
+
 interface QueryOptions {
   enabled?: boolean;
   /** For the values that a form starts from: read once for each key, and never show another key's. */
@@ -51,11 +75,11 @@ export function useBooksQuery<Data>(
   { enabled = true, once = false }: QueryOptions = {},
 ): UseQueryResult<Data> {
   const books = useBooks();
-  const focused = useIsFocused();
+  const { id, inView } = useScreenScope();
   return useQuery({
-    queryKey: [useId(), ...key],
+    queryKey: [id, ...key],
     queryFn: () => read(books),
-    enabled: enabled && focused,
+    enabled: enabled && inView,
     meta: { once },
     ...(!once && { placeholderData: keepPreviousData }),
   });
@@ -84,12 +108,13 @@ export function useBooksPages<Item, Cursor>(
 ): Pages<Item> {
   type Read = Page<Item, Cursor>;
   const books = useBooks();
+  const { id, inView } = useScreenScope();
   const query = useInfiniteQuery<Read, Error, InfiniteData<Read>, QueryKey, Cursor | null>({
-    queryKey: [useId(), ...key],
+    queryKey: [id, ...key],
     queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
-    enabled: useIsFocused(),
+    enabled: inView,
     placeholderData: keepPreviousData,
   });
   const { error, hasNextPage, refetch, fetchNextPage } = query;

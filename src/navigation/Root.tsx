@@ -7,6 +7,7 @@ import { FeedbackProvider } from '../components/FeedbackProvider';
 import { GestureRoot } from '../components/GestureRoot';
 import { BooksProvider } from '../contexts/BooksProvider';
 import type { Session } from '../contexts/session';
+import { LanguageProvider } from '../i18n/LanguageProvider';
 import { StartFailedScreen } from '../screens/setup/StartFailedScreen';
 import { AppNavigation } from './AppNavigation';
 import { LockGate } from './LockGate';
@@ -46,11 +47,14 @@ export function Root({ starting }: RootProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppearanceProvider>
           <StatusBar />
-          <FeedbackProvider>
-            <CrashGuard>
-              <Startup starting={starting} />
-            </CrashGuard>
-          </FeedbackProvider>
+          <LanguageProvider>
+            {' '}
+            <FeedbackProvider>
+              <CrashGuard>
+                <Startup starting={starting} />
+              </CrashGuard>
+            </FeedbackProvider>
+          </LanguageProvider>
         </AppearanceProvider>
       </SafeAreaProvider>
     </GestureRoot>

@@ -22,8 +22,11 @@ export const percentOf = (value: MoneyLike, rate: MoneyLike): Money => money(val
 /** Division leaves dust in the last of the 40 digits, which must not decide an exact half kobo. */
 const DUST_PLACES = 18;
 
+const STORED_FORM = /^(0|-?[1-9]\d{0,30})\.\d\d$/;
+
 /** Rounds half-up to kobo. This is the stored and exported form: `1250000.50`, never `-0.00`. */
 export function toAmount(value: MoneyLike): string {
+  if (typeof value === 'string' && STORED_FORM.test(value)) return value;
   const exact = money(value);
   const fixed = (exact.dp() > DUST_PLACES ? exact.toDP(DUST_PLACES) : exact).toFixed(2);
   return fixed === '-0.00' ? NIL_AMOUNT : fixed;

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { type RowAction, useNav } from '../../components';
 import { useProfile } from '../../contexts';
 import { lockOf } from '../../domain/ledger/entry';
@@ -11,45 +12,46 @@ export interface RowActions {
   open: (entry: Transaction) => void;
   markPaid: (entry: Transaction) => void;
   actionsFor: (entry: Transaction) => RowAction[];
-  /** To be drawn once, outside the list. */
-  dialog: ReactNode;
 }
 
-/** What can be done to an entry from a list. */
-export function useRowActions(): RowActions {
+/** What can be done to an entry from a list, and a dialog to draw once, outside that list. */
+export function useRowActions(): [actions: RowActions, dialog: ReactNode] {
   const t = useT();
   const nav = useNav();
   const { years } = useProfile();
-  const remove = useDeleteEntries();
+  const remove = useLatestCallback(useDeleteEntries());
   const [paying, setPaying] = useState<Transaction | null>(null);
 
-  function actionsFor(entry: Transaction): RowAction[] {
-    const lock = lockOf(entry, years);
-    const actions: (RowAction | false)[] = [
-      entry.paidOn === null && {
-        label: t('ledger.markPaid'),
-        icon: 'check-circle',
-        onPress: () => setPaying(entry),
-      },
-      lock !== 'payroll' && {
-        label: t('ledger.duplicate'),
-        icon: 'copy',
-        onPress: () => nav.navigate('Entry', { copyOf: entry.id }),
-      },
-      !lock && {
-        label: t('common.delete'),
-        icon: 'trash-2',
-        danger: true,
-        onPress: () => remove([entry.id]),
-      },
-    ];
-    return actions.filter((action) => action !== false);
-  }
+  const rowActions = useMemo((): RowActions => {
+    function actionsFor(entry: Transaction): RowAction[] {
+      const lock = lockOf(entry, years);
+      const actions: (RowAction | false)[] = [
+        entry.paidOn === null && {
+          label: t('ledger.markPaid'),
+          icon: 'check-circle',
+          onPress: () => setPaying(entry),
+        },
+        lock !== 'payroll' && {
+          label: t('ledger.duplicate'),
+          icon: 'copy',
+          onPress: () => nav.navigate('Entry', { copyOf: entry.id }),
+        },
+        !lock && {
+          label: t('common.delete'),
+          icon: 'trash-2',
+          danger: true,
+          onPress: () => remove([entry.id]),
+        },
+      ];
+      return actions.filter((action) => action !== false);
+    }
 
-  return {
-    open: ({ id }) => nav.navigate('Entry', { id }),
-    markPaid: setPaying,
-    actionsFor,
-    dialog: paying && <MarkPaidDialog entry={paying} onClose={() => setPaying(null)} />,
-  };
+    return {
+      open: ({ id }) => nav.navigate('Entry', { id }),
+      markPaid: setPaying,
+      actionsFor,
+    };
+  }, [t, nav, years, remove]);
+
+  return [rowActions, paying && <MarkPaidDialog entry={paying} onClose={() => setPaying(null)} />];
 }

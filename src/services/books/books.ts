@@ -7,7 +7,7 @@ import { openRepository, type Repository } from '../database/repository';
 import { GUARD_PREFIX } from '../database/schema/guards';
 import { type FiledChange, watchFilings } from './filedChanges';
 import { createIdMaker } from './ids';
-import { forgetRemembered } from './remember';
+import { forgetChangedBy, forgetRemembered } from './remember';
 
 /** The user was asked and said no. Nothing was stored, and there is nothing to report. */
 export class Declined extends Error {}
@@ -67,7 +67,7 @@ export async function createBooks({
     all: (sql, params) => live.all(sql, params),
     close: () => live.close(),
     async run(sql, params) {
-      forgetRemembered(repo);
+      forgetChangedBy(repo, sql);
       const count = await live.run(sql, params);
       changedRows += count;
       return count;

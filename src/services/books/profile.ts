@@ -7,7 +7,7 @@ import { storedGroups } from '../database/totalsQueries';
 import type { Books } from './books';
 import { remembered } from './remember';
 
-const findProfile = remembered(async (repo): Promise<Profile | null> => {
+async function readProfile(repo: Repository): Promise<Profile | null> {
   const [company] = await repo.company.all();
   if (!company) return null;
   return {
@@ -16,7 +16,9 @@ const findProfile = remembered(async (repo): Promise<Profile | null> => {
     ruleVersions: (await repo.ruleSets.all()).map(ruleVersionOf),
     categories: new Map((await repo.categories.all()).map((category) => [category.id, category])),
   };
-});
+}
+
+const findProfile = remembered(readProfile, { readsLedger: false });
 
 /** Null before first run. */
 export const loadProfile = (books: Books): Promise<Profile | null> => books.read(findProfile);

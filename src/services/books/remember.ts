@@ -2,18 +2,37 @@ import type { Repository } from '../database/repository';
 
 type Load<Result> = (repo: Repository) => Promise<Result>;
 
-const memory = new WeakMap<Repository, Map<Load<unknown>, unknown>>();
+interface Memory {
+  result: unknown;
+  readsLedger: boolean;
+}
 
-/** Keeps a query's result until the next write, since several screens ask for the same. Callers must not alter it. */
-export function remembered<Result>(load: Load<Result>): Load<Result> {
+const memories = new WeakMap<Repository, Map<Load<unknown>, Memory>>();
+
+/** A statement that changes entries or counterparties. Their triggers write only to the ledger's totals. */
+const LEDGER_WRITE = /^(INSERT INTO|UPDATE|DELETE FROM) (transactions|counterparties) /;
+
+/**
+ * Keeps a query's result until the next write, since several screens ask for the same. Callers must not alter it.
+ * One that reads no entry, total or counterparty can say so, and is then kept through the commonest writes.
+ */
+export function remembered<Result>(load: Load<Result>, { readsLedger = true } = {}): Load<Result> {
   return async (repo) => {
-    const results = memory.get(repo) ?? new Map<Load<unknown>, unknown>();
-    memory.set(repo, results);
-    if (!results.has(load)) results.set(load, await load(repo));
-    return results.get(load) as Result;
+    const kept = memories.get(repo) ?? new Map<Load<unknown>, Memory>();
+    memories.set(repo, kept);
+    const memory = kept.get(load) ?? { result: await load(repo), readsLedger };
+    kept.set(load, memory);
+    return memory.result as Result;
   };
 }
 
 export function forgetRemembered(repo: Repository): void {
-  memory.delete(repo);
+  memories.delete(repo);
+}
+
+/** Forgets whatever this one statement could change. */
+export function forgetChangedBy(repo: Repository, statement: string): void {
+  if (!LEDGER_WRITE.test(statement)) return forgetRemembered(repo);
+  const kept = memories.get(repo);
+  kept?.forEach(({ readsLedger }, load) => readsLedger && kept.delete(load));
 }

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { ActionMenu, Icon, type SizedColumn, TableRow, Touchable } from '../../../components';
 import { useProfile } from '../../../contexts';
-
 import { lockOf } from '../../../domain/ledger/entry';
 import { settlementOf } from '../../../domain/ledger/totals';
 import { useT } from '../../../i18n/useT';
@@ -22,7 +22,7 @@ interface EntryRowProps {
   rowActions: RowActions;
 }
 
-export function EntryRow({ entry, columns, ticked, onToggle, rowActions }: EntryRowProps): ReactElement {
+function EntryRowOrCard({ entry, columns, ticked, onToggle, rowActions }: EntryRowProps): ReactElement {
   const t = useT();
   const profile = useProfile();
   const title = titleOf(entry, profile, t);
@@ -67,6 +67,13 @@ export function EntryRow({ entry, columns, ticked, onToggle, rowActions }: Entry
     />
   );
 }
+
+/** Each read of the books makes new objects, and only the rows that really changed should be drawn again. */
+export const EntryRow = memo(
+  EntryRowOrCard,
+  ({ entry: before, ...restBefore }, { entry, ...rest }) =>
+    shallowEqual(before, entry) && shallowEqual(restBefore, rest),
+);
 
 const styles = StyleSheet.create({
   tick: {

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {
   Button,
   IconButton,
@@ -33,6 +34,8 @@ import { useEntryColumns } from './useEntryColumns';
 import { useLedgerFilters } from './useLedgerFilters';
 
 const NO_ENTRIES: ListedEntry[] = [];
+/** A phone's default. A browser's is twice as far, and every row drawn out of sight delays those in it. */
+const ROWS_AHEAD_PX = 250;
 const NOTHING_TICKED: Selection = new Map();
 
 export function LedgerScreen(): ReactElement {
@@ -49,17 +52,17 @@ export function LedgerScreen(): ReactElement {
   const summary = useBooksQuery([view], (books) => loadLedgerSummary(books, year, filters));
   const entries = pages.error ? NO_ENTRIES : (pages.data ?? NO_ENTRIES);
   const columns = useEntryColumns(entries);
-  const rowActions = useRowActions();
+  const [rowActions, rowDialog] = useRowActions();
 
   // Ticks belong to the view that they were made in, so nothing out of sight is ever changed or deleted.
   const [ticks, setTicks] = useState<{ view: string; selection: Selection } | null>(null);
   const selection = ticks && (ticks.view === view ? ticks.selection : NOTHING_TICKED);
   const select = (next: Selection | null): void => setTicks(next && { view, selection: next });
-  const toggle = (entry: EntryMark): void => {
+  const toggle = useLatestCallback((entry: EntryMark): void => {
     const next = new Map(selection);
     if (!next.delete(entry.id)) next.set(entry.id, entry);
     select(next);
-  };
+  });
 
   const add = (): void => nav.navigate('Entry');
   const hasEntries = (summary.data?.entriesByYear[year.id] ?? 0) > 0;
@@ -119,13 +122,14 @@ export function LedgerScreen(): ReactElement {
             {() => summary.data && <LedgerEmpty summary={summary.data} onChange={changeFilters} />}
           </QueryView>
         }
+        drawDistance={ROWS_AHEAD_PX}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useListPadding()}
       />
-      {rowActions.dialog}
+      {rowDialog}
     </Screen>
   );
 }

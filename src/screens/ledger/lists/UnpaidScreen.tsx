@@ -94,7 +94,7 @@ export function UnpaidScreen(): ReactElement {
   const t = useT();
   const profile = useProfile();
   const today = dateOfDay(useBooks().today());
-  const { open, markPaid, dialog } = useRowActions();
+  const [{ open, markPaid }, dialog] = useRowActions();
   const debts = useBooksQuery([], loadDebts);
   const [picked, setPicked] = useState<Direction | null>(null);
   const [pickedParty, setPickedParty] = useState<string | null>(null);
