@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { browserFontScale, textScale, useViewport, type TextVariant } from '../theme';
 import { naira, type MoneyLike } from '../utils/money';
 import { figureWidth } from './figureWidth';
@@ -32,6 +32,7 @@ export interface AmountProps {
   beside?: number;
   /** Sets it smaller than its variant. */
   scale?: number;
+  style?: StyleProp<TextStyle>;
 }
 
 /** A naira figure. It is never cut short or broken: where the window is too narrow, it is set smaller. */
@@ -42,6 +43,7 @@ export function Amount({
   signed,
   beside,
   scale: most = 1,
+  style,
 }: AmountProps): ReactElement {
   const written = naira(value);
   const text = signed && /^₦.*[1-9]/.test(written) ? `+${written}` : written;
@@ -55,6 +57,7 @@ export function Amount({
       style={[
         styles.figure,
         scale < 1 && { fontSize: textScale[variant].fontSize * scale * browserFontScale },
+        style,
       ]}
     >
       {text}

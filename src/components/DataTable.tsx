@@ -119,15 +119,16 @@ export function TableRow<Item>({
   const styles = useStyles();
   const variant = strong ? 'label' : 'cell';
   const cells = columns.map(({ box, text, amount, render, align }, index) => {
+    // Words and figures are their own cells, since a box around each would add half again to a row's cost.
+    const style = [styles.cell, box];
     const figure = amount?.(item);
-    return (
-      <View key={index} style={[styles.cell, box]}>
-        {figure ? <Amount value={figure} variant={variant} /> : null}
-        {text && (
-          <Text variant={variant} align={align} style={styles.words}>
-            {text(item)}
-          </Text>
-        )}
+    if (figure) return <Amount key={index} value={figure} variant={variant} style={[style, styles.figure]} />;
+    return text ? (
+      <Text key={index} variant={variant} align={align} style={style}>
+        {text(item)}
+      </Text>
+    ) : (
+      <View key={index} style={style}>
         {render?.(item)}
       </View>
     );
@@ -208,6 +209,6 @@ const useStyles = themedStyles((palette) => ({
   rest: { flex: 1 },
   band: { backgroundColor: palette.sunken },
   cell: { padding: space.sm },
-  words: { maxWidth: '100%' },
+  figure: { textAlign: 'right' },
   trailing: { width: TOUCH_SIZE + space.xs },
 }));

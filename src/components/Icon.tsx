@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { corner, usePalette, type Tone } from '../theme';
 import { inkColor, type Ink } from './Text';
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** A line icon, hidden from screen readers. Its font is loaded at start-up, so it is drawn as plain text. */
-export function Icon({ name, size = 20, tone = 'muted', color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'muted', color }: IconProps): ReactElement {
   const palette = usePalette();
   return (
     <NativeText
@@ -26,7 +26,7 @@ export function Icon({ name, size = 20, tone = 'muted', color }: IconProps): Rea
       {String.fromCodePoint(Number(Feather.glyphMap[name]))}
     </NativeText>
   );
-}
+});
 
 /** An icon on a tinted tile, to lead a row, a card or an empty state. */
 export function IconTile(props: { name: IconName; tone?: Tone; size?: number }): ReactElement {

@@ -4,7 +4,10 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { InputBox, type InputBoxProps } from './InputBox';
 
-interface SearchBoxProps extends Pick<InputBoxProps, 'autoFocus' | 'onSubmitEditing' | 'onKeyPress'> {
+interface SearchBoxProps extends Pick<
+  InputBoxProps,
+  'autoFocus' | 'onSubmitEditing' | 'onKeyPress' | 'onFocus'
+> {
   /** Both the placeholder and the accessible name. */
   label: string;
   value: string;

@@ -5,15 +5,34 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { browserFontScale, textScale, usePalette, type Palette, type TextVariant, type Tone } from '../theme';
+import {
+  browserFontScale,
+  textScale,
+  themedStyles,
+  type Palette,
+  type TextVariant,
+  type Tone,
+} from '../theme';
 import { mostScaleFor } from './figureWidth';
 
-export type Ink = Tone | 'ink' | 'muted' | 'primary' | 'onPrimary' | 'onHeadline' | 'onHeadlineMuted';
+const TONES = ['neutral', 'info', 'success', 'warning', 'danger', 'accent'] as const satisfies Tone[];
+const INKS = [...TONES, 'ink', 'muted', 'primary', 'onPrimary', 'onHeadline', 'onHeadlineMuted'] as const;
+export type Ink = (typeof INKS)[number];
 
 export function inkColor(palette: Palette, ink: Ink): string {
   const entry = palette[ink];
   return typeof entry === 'string' ? entry : entry.text;
 }
+
+// Sheets rather than inline styles, which the web build would have to translate each time any text is drawn.
+const useInks = themedStyles((palette) =>
+  Object.fromEntries(INKS.map((ink) => [ink, { color: inkColor(palette, ink) }])),
+);
+const aligned = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -48,7 +67,7 @@ function mostScaleOf(words: unknown, variant: TextVariant): number {
 /** All text. `small` and `overline` are muted unless given a tone. */
 export function Text({ variant = 'body', tone, align, level, style, ...rest }: TextProps): ReactElement {
   const quiet = variant === 'small' || variant === 'overline';
-  const color = inkColor(usePalette(), tone ?? (quiet ? 'muted' : 'ink'));
+  const inks = useInks();
   const most = rest.maxFontSizeMultiplier ?? mostScaleOf(rest.children, variant);
   return (
     <NativeText
@@ -57,7 +76,8 @@ export function Text({ variant = 'body', tone, align, level, style, ...rest }: T
       maxFontSizeMultiplier={most}
       style={[
         variants[variant],
-        { color, textAlign: align },
+        inks[tone ?? (quiet ? 'muted' : 'ink')],
+        align && aligned[align],
         most !== NO_LIMIT && most < browserFontScale && sizeOf(variant, most),
         style,
       ]}

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { space, usePalette, useViewport, type Gap } from '../theme';
 
 interface BoxProps extends ViewProps {
@@ -9,11 +9,20 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-const growing = { flex: 1, minWidth: 0 } as const;
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  growing: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});
 
 /** Children one under another. */
 export function Stack({ gap = 'md', align, grow, style, ...rest }: BoxProps): ReactElement {
-  return <View {...rest} style={[{ gap: space[gap], alignItems: align }, grow && growing, style]} />;
+  return (
+    <View {...rest} style={[gaps[gap], align && { alignItems: align }, grow && styles.growing, style]} />
+  );
 }
 
 interface RowProps extends BoxProps {
@@ -23,9 +32,14 @@ interface RowProps extends BoxProps {
 
 /** Children side by side. */
 export function Row(props: RowProps): ReactElement {
-  const { gap = 'sm', align = 'center', justify, wrap, style, ...rest } = props;
-  const row = { flexDirection: 'row', justifyContent: justify, flexWrap: wrap ? 'wrap' : 'nowrap' } as const;
-  return <Stack {...rest} gap={gap} align={align} style={[row, style]} />;
+  const { gap = 'sm', align, justify, wrap, style, ...rest } = props;
+  const row = [
+    styles.row,
+    wrap && styles.wrapping,
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+  ];
+  return <Stack {...rest} gap={gap} style={[row, style]} />;
 }
 
 interface ColumnsProps {

@@ -8,7 +8,7 @@ import { booksReplaced, createStore } from '../store';
 import { Refusal } from '../types/message';
 import { useFeedback } from './feedback';
 import { ProfileContext } from './profile';
-import { createQueryClient, refreshQueries } from './queries';
+import { createQueryClient, forgetHiddenAnswers, noteRefresh, refreshQueries } from './queries';
 import { ServicesContext } from './services';
 import type { Session } from './session';
 
@@ -46,10 +46,10 @@ export function BooksProvider({
       if (latest !== shown && fingerprint(latest) !== fingerprint(shown)) setProfile(latest);
       shown = latest;
       // A screen that comes back into view must not show the last business's figures, even for a moment.
-      if (otherBusiness) await queryClient.resetQueries({ type: 'inactive' });
+      if (otherBusiness) await forgetHiddenAnswers(queryClient);
       if (latest) await refreshQueries(queryClient);
     };
-    return books.subscribe(() => void refresh().catch(showFailure));
+    return books.subscribe(() => noteRefresh(queryClient, refresh().catch(showFailure)));
   }, [session, store, queryClient, showFailure]);
 
   const isSetUp = profile !== null;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import {
   keepPreviousData,
   notifyManager,
@@ -27,7 +27,6 @@ export const createQueryClient = (): QueryClient =>
         // An answer stands until the books change, and is dropped with the screen that asked.
         staleTime: Infinity,
         gcTime: 0,
-        structuralSharing: false,
       },
     },
   });
@@ -40,14 +39,19 @@ export async function refreshQueries(client: QueryClient): Promise<void> {
   await client.invalidateQueries(live);
 }
 
+/** Drops the answers of every screen that is out of view. */
+export const forgetHiddenAnswers = (client: QueryClient): Promise<void> =>
+  client.resetQueries({ predicate: (query) => !query.isActive() || query.meta?.ahead === true });
+
 /**
  * A private key, and whether the screen is in view. That is asked when needed rather than kept as state, so
  * that coming and going does not draw the screen again.
  */
-function useScreenScope(): { id: string; inView: () => boolean } {
+function useScreenScope(ahead = false): { id: string; inView: () => boolean } {
   const id = useId();
   const client = useQueryClient();
   const navigation = useNavigation();
+  const { key } = useRoute();
   useEffect(
     () =>
       navigation.addListener('focus', () => {
@@ -56,7 +60,22 @@ function useScreenScope(): { id: string; inView: () => boolean } {
       }),
     [navigation, client, id],
   );
-  return { id, inView: () => navigation.isFocused() };
+  const isChosenTab = (): boolean => {
+    const state = navigation.getState();
+    return state?.routes[state.index]?.key === key;
+  };
+  return { id, inView: ahead ? isChosenTab : () => navigation.isFocused() };
+}
+
+const refreshes = new WeakMap<QueryClient, Promise<void>>();
+
+export const noteRefresh = (client: QueryClient, refresh: Promise<void>): void =>
+  void refreshes.set(client, refresh);
+
+/** Call after a change, to wait until the screens have read it. */
+export function useCatchUp(): () => Promise<void> {
+  const client = useQueryClient();
+  return async () => refreshes.get(client);
 }
 
 interface QueryOptions {
@@ -91,9 +110,11 @@ export interface Page<Item, Cursor> {
   next: Cursor | null;
 }
 
-export interface Pages<Item> {
+export interface Pages<Item, First = unknown> {
   /** Every row read so far. */
   data: Item[] | undefined;
+  /** The first page, with whatever else its reader put in it. */
+  first: First | undefined;
   error: unknown;
   /** For a list's `onEndReached`. */
   loadMore: () => void;
@@ -101,26 +122,32 @@ export interface Pages<Item> {
   refetch: () => unknown;
 }
 
-/** `useBooksQuery` for a long list. The first page is read with a null cursor. */
-export function useBooksPages<Item, Cursor>(
+/**
+ * `useBooksQuery` for a long list. The first page is read with a null cursor. A tab that reads `ahead` does so
+ * beneath other screens too, so that it is right from the moment that they close.
+ */
+export function useBooksPages<Item, Cursor, Read extends Page<Item, Cursor> = Page<Item, Cursor>>(
   key: QueryKey,
-  read: (books: Books, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
-): Pages<Item> {
-  type Read = Page<Item, Cursor>;
+  read: (books: Books, cursor: Cursor | null) => Promise<Read>,
+  { ahead = false } = {},
+): Pages<Item, Read> {
   const books = useBooks();
-  const { id, inView } = useScreenScope();
+  const { id, inView } = useScreenScope(ahead);
   const query = useInfiniteQuery<Read, Error, InfiniteData<Read>, QueryKey, Cursor | null>({
     queryKey: [id, ...key],
     queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     enabled: inView,
+    meta: { ahead },
+    structuralSharing: false,
     placeholderData: keepPreviousData,
   });
   const { error, hasNextPage, refetch, fetchNextPage } = query;
   const pages = query.data?.pages;
   return {
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    first: pages?.[0],
     error,
     refetch,
     hasMore: hasNextPage,

@@ -15,14 +15,11 @@ const inView: CSSProperties = {
   minHeight: 0,
   outline: 'none',
 };
-// `visibility` is inherited, so changing it restyles the whole screen. It serves where the other is unknown.
-const outOfView: CSSProperties = CSS.supports('content-visibility', 'hidden')
-  ? { ...inView, contentVisibility: 'hidden' }
-  : { ...inView, visibility: 'hidden' };
+const outOfView: CSSProperties = { ...inView, visibility: 'hidden' };
 
 function focusIsLost(): boolean {
   const held = document.activeElement;
-  return !held || held === document.body || held.closest('[data-out-of-view]') !== null;
+  return !held || held === document.body || getComputedStyle(held).visibility === 'hidden';
 }
 
 /** Keeps a screen that is out of view from the eye and the Tab key, and gives the focus back when it returns. */
@@ -42,7 +39,6 @@ export function Scene({ children }: { children: ReactNode }): ReactElement {
     <div
       ref={frame}
       tabIndex={-1}
-      data-out-of-view={focused ? undefined : ''}
       style={focused ? inView : outOfView}
       onFocus={({ target }) => {
         // A dialog's events bubble here too, though it is drawn elsewhere.

@@ -34,7 +34,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
       return outcome;
     });
   const leave = async (): Promise<void> => {
-    if (saving.busy) return;
+    if (saving.isRunning()) return;
     if (!saving.wouldLoseTyping() || (await askToDiscard())) onClose();
   };
 

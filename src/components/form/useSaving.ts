@@ -11,19 +11,24 @@ import type { View } from 'react-native';
 import { Declined } from '../../services/books/books';
 import { fault, readFault, reasonFor, Refusal, type Message } from '../../types/message';
 import type { FieldHandle } from './scope';
+import { passesSchema } from './useSchemaForm';
 
 export type Save<Values> = (values: Values) => unknown;
 
 export interface Saving<Values> {
   fields: Map<string, FieldHandle>;
   run: (save: Save<Values>) => Promise<void>;
+  /** True once a save has taken long enough to need a spinner. */
   busy: boolean;
+  isRunning: () => boolean;
   /** Why the last save failed, where no field on screen can say so. */
   failure: Message | null;
   isDirty: boolean;
   /** False while saving, and from a save until the next change. */
   wouldLoseTyping: () => boolean;
 }
+
+const SPINNER_AFTER_MS = 150;
 
 /** The first message in a tree of react-hook-form errors. */
 function firstFault(errors: unknown): string | undefined {
@@ -43,6 +48,7 @@ export function useSaving<Values extends FieldValues>(
   const [faulty, setFaulty] = useState<{ field: FieldHandle } | null>(null);
   const running = useRef(false);
   const saved = useRef(false);
+  const submitted = useRef(false);
   const { isDirty } = useFormState({ control: form.control });
 
   useEffect(
@@ -81,19 +87,29 @@ export function useSaving<Values extends FieldValues>(
     leadTo([handle]);
   };
 
+  // This draws every field twice, so a form that is right the first time is saved without it.
+  // From then on, the form checks each field again as it is corrected.
+  const submit = (onValid: Save<Values>): Promise<unknown> => {
+    submitted.current = true;
+    return form.handleSubmit(onValid, showFaults)();
+  };
+
   const run = async (save: Save<Values>): Promise<void> => {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const spinner = setTimeout(() => setBusy(true), SPINNER_AFTER_MS);
     setFailure(null);
+    const store = async (values: Values): Promise<void> => {
+      saved.current = (await save(values)) !== false;
+    };
     try {
-      await form.handleSubmit(async (values) => {
-        saved.current = (await save(values)) !== false;
-      }, showFaults)();
+      await (!submitted.current && passesSchema(form) ? store(form.getValues()) : submit(store));
     } catch (error) {
+      if (!submitted.current) await submit(() => undefined);
       showRefusal(error);
     } finally {
       running.current = false;
+      clearTimeout(spinner);
       setBusy(false);
     }
   };
@@ -102,6 +118,7 @@ export function useSaving<Values extends FieldValues>(
     fields,
     run,
     busy,
+    isRunning: () => running.current,
     failure,
     isDirty,
     wouldLoseTyping: () => isDirty && !running.current && !saved.current,

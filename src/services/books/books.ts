@@ -74,6 +74,8 @@ export async function createBooks({
     },
   });
 
+  const deviceRepo = openRepository(live);
+
   const listeners = new Set<() => void>();
   const notify = (): void => listeners.forEach((listener) => listener());
 
@@ -120,7 +122,7 @@ export async function createBooks({
         return command(work, true);
       }
     },
-    writeQuietly: (work) => change(() => inTransaction(live, () => work(openRepository(live)))),
+    writeQuietly: (work) => change(() => inTransaction(live, () => work(deviceRepo))),
     async replace(work) {
       const result = await change(() => work(live, storage).finally(() => forgetRemembered(repo)));
       notify();

@@ -4,7 +4,7 @@ import type { Message } from '../../types/message';
 import type { Line } from '../../types/yearFigures';
 import type { Day } from '../../utils/dates';
 import type { Repository } from '../database/repository';
-import { duesIn, taxPositionIn } from './taxes';
+import { duesIn, filingsIn, taxPositionIn } from './taxes';
 
 export interface FiledChange {
   /** Names the return and its period. */
@@ -23,7 +23,7 @@ export async function watchFilings(
   repo: Repository,
   today: Day,
 ): Promise<(() => Promise<FiledChange[]>) | undefined> {
-  if ((await repo.filings.count()) === 0) return undefined;
+  if ((await filingsIn(repo)).length === 0) return undefined;
   const filed = (await duesIn(repo, today)).items.filter((item) => item.filing);
   return async () => {
     const now = new Map((await duesIn(repo, today)).items.map((item) => [item.id, item]));

@@ -8,6 +8,7 @@ import { firstDayOf, lastDayOf } from '../../utils/dates';
 import { amountOfKobo } from '../../utils/money';
 import { counterpartiesWithIds } from '../database/counterpartyQueries';
 import {
+  cacheEntries,
   editableSelected,
   entriesSelected,
   type EntryMark,
@@ -34,7 +35,7 @@ export interface EntryPage {
 }
 
 /** The first page only has to fill a screen; later ones have to stay ahead of a fast scroll. */
-const pageSizeAfter = (cursor: EntryCursor | null): number => (cursor ? 300 : 60);
+const pageSizeAfter = (cursor: EntryCursor | null): number => (cursor ? 300 : 50);
 
 async function pageOf(repo: Repository, entries: Transaction[], limit: number): Promise<EntryPage> {
   const ids = entries.flatMap((entry) => entry.counterpartyId ?? []);
@@ -88,6 +89,9 @@ async function foundIn(repo: Repository, year: FiscalYear, filters: LedgerFilter
   last.set(key, found);
   return found;
 }
+
+/** For the moment between choosing the search box and typing in it. */
+export const prepareSearch = (books: Books): Promise<void> => books.read(cacheEntries);
 
 /** A page of the year's entries, newest first. */
 export const loadLedgerPage = (
@@ -158,6 +162,24 @@ export const loadLedgerSummary = (
       ),
     };
   });
+
+export interface LedgerPage extends EntryPage {
+  /** With the first page only. They are read together so that the rows and the totals change in one frame. */
+  summary?: LedgerSummary;
+}
+
+export async function loadLedgerView(
+  books: Books,
+  year: FiscalYear,
+  filters: LedgerFilters,
+  after: EntryCursor | null,
+): Promise<LedgerPage> {
+  const [page, summary] = await Promise.all([
+    loadLedgerPage(books, year, filters, after),
+    after ? undefined : loadLedgerSummary(books, year, filters),
+  ]);
+  return { ...page, summary };
+}
 
 /** For "select all": every entry that passes the filters and can be changed. */
 export const loadEditable = (books: Books, year: FiscalYear, filters: LedgerFilters): Promise<EntryMark[]> =>

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { FormScreen, IconButton, Screen, useNav } from '../../../components';
-import { useActiveYear, useBooks, useChooseYear, useDevice, useToast } from '../../../contexts';
+import { useActiveYear, useBooks, useCatchUp, useChooseYear, useDevice, useToast } from '../../../contexts';
 import { useT } from '../../../i18n/useT';
 import { saveEntry } from '../../../services/books/entries';
 import type { EntryChoices } from '../../../services/books/entryForm';
@@ -31,6 +31,7 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
   const nav = useNav();
   const books = useBooks();
   const device = useDevice();
+  const catchUp = useCatchUp();
   const toast = useToast();
   const dispatch = useDispatch();
   const activeYear = useActiveYear();
@@ -45,6 +46,7 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
   async function store(input: TransactionInput): Promise<string | null> {
     const { entry, newAssetId } = await saveEntry(books, id, input);
     const { date, fiscalYearId } = entry;
+    await catchUp();
     if (!staysInYear && fiscalYearId !== before?.fiscalYearId) {
       if (fiscalYearId !== activeYear.id) chooseYear(fiscalYearId);
       dispatch(entryAdded({ id, date, fiscalYearId }));

@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { memo, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Chip, Columns, FilterChip, Row, SearchBox, Segmented, Stack } from '../../../components';
-import { useActiveYear, useProfile } from '../../../contexts';
+import { useAction, useActiveYear, useBooks, useProfile } from '../../../contexts';
 import { categoryName } from '../../../domain/ledger/categories';
 import { ENTRY_STATUSES, isFiltered, type LedgerFilters, NO_FILTERS } from '../../../domain/ledger/filters';
 import { monthsOfYear } from '../../../domain/years';
 import { useT } from '../../../i18n/useT';
-import type { LedgerSummary } from '../../../services/books/ledger';
+import { type LedgerSummary, prepareSearch } from '../../../services/books/ledger';
 import { TRANSACTION_TYPES } from '../../../types/transaction';
 import { monthText } from '../../../utils/dates';
 import type { ChangeFilters } from './useLedgerFilters';
@@ -14,17 +14,19 @@ import type { ChangeFilters } from './useLedgerFilters';
 const TYPING_MS = 200;
 
 /** The first key, or a paste, searches at once. A run of keys must not queue a search of the whole ledger for each. */
-function LedgerSearch({
+const LedgerSearch = memo(function LedgerSearch({
   search,
-  onSearch,
+  onChange,
 }: {
   search: string;
-  onSearch: (text: string) => void;
+  onChange: ChangeFilters;
 }): ReactElement {
   const t = useT();
+  const books = useBooks();
+  const prepare = useAction(() => prepareSearch(books));
   const [typing, setTyping] = useState<{ text: string } | null>(null);
   const finish = useEffectEvent((text: string) => {
-    if (text !== search) onSearch(text);
+    if (text !== search) onChange({ search: text });
     setTyping(null);
   });
   useEffect(() => {
@@ -35,14 +37,65 @@ function LedgerSearch({
   return (
     <SearchBox
       label={t('ledger.filters.search')}
+      onFocus={() => void prepare()}
       value={typing?.text ?? search}
       onChange={(text) => {
-        if (!typing) onSearch(text);
+        if (!typing) onChange({ search: text });
         setTyping({ text });
       }}
     />
   );
+});
+
+interface FilterChipsProps extends Pick<LedgerFilters, 'month' | 'category' | 'status'> {
+  filtered: boolean;
+  onChange: ChangeFilters;
 }
+
+const FilterChips = memo(function FilterChips({
+  filtered,
+  onChange,
+  ...filters
+}: FilterChipsProps): ReactElement {
+  const t = useT();
+  const year = useActiveYear();
+  const { categories } = useProfile();
+  const categoryChoices = (['income', 'expense'] as const).flatMap((type) =>
+    [...categories.values()]
+      .filter((category) => category.type === type)
+      .map((category) => ({
+        value: category.id,
+        label: categoryName(category, t),
+        group: t(`entry.types.${type}`),
+      })),
+  );
+  return (
+    <Row wrap>
+      <FilterChip
+        label={t('ledger.filters.month')}
+        allLabel={t('ledger.filters.allMonths')}
+        options={monthsOfYear(year).map((value) => ({ value, label: monthText(value) }))}
+        value={filters.month}
+        onChange={(month) => onChange({ month })}
+      />
+      <FilterChip
+        label={t('entry.category')}
+        allLabel={t('ledger.filters.allCategories')}
+        options={categoryChoices}
+        value={filters.category}
+        onChange={(category) => onChange({ category })}
+      />
+      <FilterChip
+        label={t('ledger.filters.status')}
+        allLabel={t('ledger.filters.anyStatus')}
+        options={ENTRY_STATUSES.map((value) => ({ value, label: t(`ledger.statuses.${value}`) }))}
+        value={filters.status}
+        onChange={(status) => onChange({ status })}
+      />
+      {filtered && <Chip icon="x" label={t('ledger.filters.clear')} onPress={() => onChange(NO_FILTERS)} />}
+    </Row>
+  );
+});
 
 interface FilterBarProps {
   filters: LedgerFilters;
@@ -61,7 +114,6 @@ export function FilterBar({
 }: FilterBarProps): ReactElement {
   const t = useT();
   const year = useActiveYear();
-  const { categories } = useProfile();
   const types = [
     { value: null, label: t('common.all'), count: counts?.all },
     ...TRANSACTION_TYPES.map((value) => ({
@@ -70,21 +122,12 @@ export function FilterBar({
       count: counts?.[value],
     })),
   ];
-  const categoryChoices = (['income', 'expense'] as const).flatMap((type) =>
-    [...categories.values()]
-      .filter((category) => category.type === type)
-      .map((category) => ({
-        value: category.id,
-        label: categoryName(category, t),
-        group: t(`entry.types.${type}`),
-      })),
-  );
   return (
     <Stack gap="sm">
       <Columns min={340} gap="sm">
         <Row>
           <Stack grow>
-            <LedgerSearch search={filters.search} onSearch={(search) => onChange({ search })} />
+            <LedgerSearch search={filters.search} onChange={onChange} />
           </Stack>
           {year.status === 'open' && (
             <Chip
@@ -102,32 +145,13 @@ export function FilterBar({
           onChange={(type) => onChange({ type })}
         />
       </Columns>
-      <Row wrap>
-        <FilterChip
-          label={t('ledger.filters.month')}
-          allLabel={t('ledger.filters.allMonths')}
-          options={monthsOfYear(year).map((value) => ({ value, label: monthText(value) }))}
-          value={filters.month}
-          onChange={(month) => onChange({ month })}
-        />
-        <FilterChip
-          label={t('entry.category')}
-          allLabel={t('ledger.filters.allCategories')}
-          options={categoryChoices}
-          value={filters.category}
-          onChange={(category) => onChange({ category })}
-        />
-        <FilterChip
-          label={t('ledger.filters.status')}
-          allLabel={t('ledger.filters.anyStatus')}
-          options={ENTRY_STATUSES.map((value) => ({ value, label: t(`ledger.statuses.${value}`) }))}
-          value={filters.status}
-          onChange={(status) => onChange({ status })}
-        />
-        {isFiltered(filters) && (
-          <Chip icon="x" label={t('ledger.filters.clear')} onPress={() => onChange(NO_FILTERS)} />
-        )}
-      </Row>
+      <FilterChips
+        month={filters.month}
+        category={filters.category}
+        status={filters.status}
+        filtered={isFiltered(filters)}
+        onChange={onChange}
+      />
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, type Shortcut, Shortcuts, Stack, Text, Touchable, useNav } from '../../../components';
 import { useActiveYear } from '../../../contexts';
@@ -11,7 +11,7 @@ import { TotalCards } from './TotalCards';
 /** From this window width all eight shortcuts fit in one row of tiles. */
 const ALL_TILES_FROM = 1160;
 
-function LedgerShortcuts(): ReactElement {
+const LedgerShortcuts = memo(function LedgerShortcuts(): ReactElement {
   const t = useT();
   const nav = useNav();
   const allFit = useViewport().width >= ALL_TILES_FROM;
@@ -43,7 +43,7 @@ function LedgerShortcuts(): ReactElement {
       </Row>
     </Stack>
   );
-}
+});
 
 export function LedgerHead({
   summary,

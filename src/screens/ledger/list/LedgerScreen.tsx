@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {
   Button,
@@ -12,14 +12,14 @@ import {
   useNav,
   YearSwitcher,
 } from '../../../components';
-import { useActiveYear, useBooksPages, useBooksQuery, useProfile } from '../../../contexts';
+import { useActiveYear, useBooksPages, useProfile } from '../../../contexts';
 import { useT } from '../../../i18n/useT';
 import {
   type EntryCursor,
   type EntryMark,
   type ListedEntry,
-  loadLedgerPage,
-  loadLedgerSummary,
+  type LedgerPage,
+  loadLedgerView,
 } from '../../../services/books/ledger';
 import { space, useIsWide } from '../../../theme';
 import { BackupReminder } from '../../settings/data/BackupReminder';
@@ -34,25 +34,43 @@ import { useEntryColumns } from './useEntryColumns';
 import { useLedgerFilters } from './useLedgerFilters';
 
 const NO_ENTRIES: ListedEntry[] = [];
-/** A phone's default. A browser's is twice as far, and every row drawn out of sight delays those in it. */
-const ROWS_AHEAD_PX = 250;
+/** Until it has moved this far, the list already holds a heading's height of rows beyond the window. */
+const NEAR_TOP_PX = 40;
 const NOTHING_TICKED: Selection = new Map();
 
-export function LedgerScreen(): ReactElement {
+function LedgerActions(): ReactElement {
   const t = useT();
   const nav = useNav();
+  const add = { label: t('ledger.addTransaction'), onPress: () => nav.navigate('Entry') };
+  return (
+    <>
+      <YearSwitcher />
+      {useIsWide() ? <Button icon="plus" {...add} /> : <IconButton icon="plus-circle" tone="info" {...add} />}
+    </>
+  );
+}
+
+// Made once, so that React passes over them each time the rows change.
+const actions = <LedgerActions />;
+const reminder = <BackupReminder />;
+
+export function LedgerScreen(): ReactElement {
   const wide = useIsWide();
   const year = useActiveYear();
   const { company } = useProfile();
   const [filters, changeFilters] = useLedgerFilters();
   const view = JSON.stringify([year.startDate, filters]);
-  const pages = useBooksPages<ListedEntry, EntryCursor>([view], (books, after) =>
-    loadLedgerPage(books, year, filters, after),
+  const pages = useBooksPages<ListedEntry, EntryCursor, LedgerPage>(
+    [view],
+    (books, after) => loadLedgerView(books, year, filters, after),
+    { ahead: true },
   );
-  const summary = useBooksQuery([view], (books) => loadLedgerSummary(books, year, filters));
+  const summary = { ...pages, data: pages.first?.summary };
   const entries = pages.error ? NO_ENTRIES : (pages.data ?? NO_ENTRIES);
   const columns = useEntryColumns(entries);
   const [rowActions, rowDialog] = useRowActions();
+
+  const [nearTop, setNearTop] = useState(true);
 
   // Ticks belong to the view that they were made in, so nothing out of sight is ever changed or deleted.
   const [ticks, setTicks] = useState<{ view: string; selection: Selection } | null>(null);
@@ -64,7 +82,7 @@ export function LedgerScreen(): ReactElement {
     select(next);
   });
 
-  const add = (): void => nav.navigate('Entry');
+  const tableHead = useMemo(() => <TableHead columns={columns} trailing />, [columns]);
   const hasEntries = (summary.data?.entriesByYear[year.id] ?? 0) > 0;
   const head = (
     <Stack style={{ paddingBottom: wide ? space.none : space.md }}>
@@ -72,8 +90,8 @@ export function LedgerScreen(): ReactElement {
       {summary.data && (
         <UncategorisedNotice summary={summary.data} filters={filters} onChange={changeFilters} />
       )}
-      <AddedNotice entries={summary.isFetching ? undefined : pages.data} />
-      <BackupReminder />
+      <AddedNotice entries={pages.data} />
+      {reminder}
       {hasEntries && (
         <FilterBar
           filters={filters}
@@ -83,7 +101,7 @@ export function LedgerScreen(): ReactElement {
           onSelecting={(on) => select(on ? NOTHING_TICKED : null)}
         />
       )}
-      {wide && entries.length > 0 && <TableHead columns={columns} trailing />}
+      {wide && entries.length > 0 && tableHead}
     </Stack>
   );
 
@@ -91,16 +109,7 @@ export function LedgerScreen(): ReactElement {
     <Screen
       scroll={false}
       subtitle={company.name}
-      actions={
-        <>
-          <YearSwitcher />
-          {wide ? (
-            <Button icon="plus" label={t('ledger.addTransaction')} onPress={add} />
-          ) : (
-            <IconButton icon="plus-circle" tone="info" label={t('ledger.addTransaction')} onPress={add} />
-          )}
-        </>
-      }
+      actions={actions}
       footer={selection && <SelectionBar selection={selection} filters={filters} onChange={select} />}
     >
       <FlashList
@@ -118,11 +127,13 @@ export function LedgerScreen(): ReactElement {
         )}
         ListHeaderComponent={head}
         ListEmptyComponent={
-          <QueryView query={pages}>
-            {() => summary.data && <LedgerEmpty summary={summary.data} onChange={changeFilters} />}
-          </QueryView>
+          summary.data && !pages.error ? (
+            <LedgerEmpty summary={summary.data} onChange={changeFilters} />
+          ) : null
         }
-        drawDistance={ROWS_AHEAD_PX}
+        // Each row drawn out of sight delays those in it, when a filter changes them all.
+        drawDistance={nearTop ? 0 : undefined}
+        onScroll={({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y < NEAR_TOP_PX)}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Amount, HeadlineCard, Row, StatCard, StatRow, Text } from '../../../components';
 import { figureWidth } from '../../../components/Amount';
@@ -10,7 +10,7 @@ import { naira } from '../../../utils/money';
 const AROUND_FIGURES = 2 * space.lg + space.sm + 4 * space.md + 2;
 
 /** Income beside expenses. On a phone the figures are set smaller sooner than stacked, to leave room for the rows. */
-export function TotalCards({
+export const TotalCards = memo(function TotalCards({
   income,
   expense,
   caption,
@@ -59,7 +59,7 @@ export function TotalCards({
       })}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   card: { flexGrow: 1, gap: 2, padding: space.md, borderRadius: corner.lg, boxShadow: palette.softShadow },

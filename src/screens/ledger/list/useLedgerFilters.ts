@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { useActiveYear, useProfile } from '../../../contexts';
 import { holdsMonth, type LedgerFilters } from '../../../domain/ledger/filters';
@@ -18,6 +19,6 @@ export function useLedgerFilters(): [LedgerFilters, ChangeFilters] {
       month: month !== null && holdsMonth(year, month) ? month : null,
       category: category !== null && categories.has(category) ? category : null,
     },
-    (changes) => dispatch(filtersChanged(changes)),
+    useCallback<ChangeFilters>((changes) => dispatch(filtersChanged(changes)), [dispatch]),
   ];
 }
