@@ -118,6 +118,8 @@ export interface Pages<Item, First = unknown> {
   error: unknown;
   /** For a list's `onEndReached`. */
   loadMore: () => void;
+  /** For a list that is back at its top, since every page that is kept is read again after each change. */
+  dropLaterPages: () => void;
   hasMore: boolean;
   refetch: () => unknown;
 }
@@ -133,8 +135,10 @@ export function useBooksPages<Item, Cursor, Read extends Page<Item, Cursor> = Pa
 ): Pages<Item, Read> {
   const books = useBooks();
   const { id, inView } = useScreenScope(ahead);
+  const client = useQueryClient();
+  const queryKey = [id, ...key];
   const query = useInfiniteQuery<Read, Error, InfiniteData<Read>, QueryKey, Cursor | null>({
-    queryKey: [id, ...key],
+    queryKey,
     queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
@@ -151,6 +155,15 @@ export function useBooksPages<Item, Cursor, Read extends Page<Item, Cursor> = Pa
     error,
     refetch,
     hasMore: hasNextPage,
+    dropLaterPages: () => {
+      const { data, isInvalidated } = client.getQueryState<InfiniteData<Read>>(queryKey) ?? {};
+      // Setting an answer marks it as fresh.
+      if (!data || isInvalidated) return;
+      client.setQueryData(queryKey, {
+        pages: data.pages.slice(0, 1),
+        pageParams: data.pageParams.slice(0, 1),
+      });
+    },
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },

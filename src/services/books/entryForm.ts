@@ -8,9 +8,9 @@ import type { Month } from '../../utils/dates';
 import { sumOf, toAmount } from '../../utils/money';
 import { allDisposals, assetBoughtBy } from '../database/assetQueries';
 import { lastEntryWith, spendingWith } from '../database/counterpartyQueries';
-import { monthsWithLockedRun } from '../database/ledgerQueries';
 import type { Books } from './books';
-import { profileIn } from './profile';
+import { profileIn, registersIn } from './profile';
+import { remembered } from './remember';
 
 /** What the transaction form reads. */
 
@@ -39,18 +39,19 @@ export interface EntryChoices {
   lockedRunMonths: Month[];
 }
 
+const counterpartiesIn = remembered((repo) => repo.counterparties.all(), { readsLedger: false });
+
 export const loadEntryChoices = (books: Books, entryId: string | undefined): Promise<EntryChoices> =>
   books.read(async (repo) => {
     const sold = new Set(
       (await allDisposals(repo)).filter(({ id }) => id !== entryId).map((sale) => sale.assetId),
     );
+    const { assets, items, lockedRuns } = await registersIn(repo);
     return {
-      counterparties: await repo.counterparties.all(),
-      assetsForSale: (await repo.assets.all()).filter(
-        (asset) => !sold.has(asset.id) && asset.sourceTransactionId !== entryId,
-      ),
-      stockItems: await repo.inventoryItems.all(),
-      lockedRunMonths: await monthsWithLockedRun(repo),
+      counterparties: await counterpartiesIn(repo),
+      assetsForSale: assets.filter((asset) => !sold.has(asset.id) && asset.sourceTransactionId !== entryId),
+      stockItems: items,
+      lockedRunMonths: lockedRuns.map((run) => run.month),
     };
   });
 

@@ -34,3 +34,15 @@ export const entryGroupsIn = remembered(async (repo): Promise<EntryGroup[]> => {
   const { categories } = await profileIn(repo);
   return (await storedGroups(repo)).map((group) => classify(group, categories));
 });
+
+/** The records beside the ledger that the taxes and the entry form read. */
+export const registersIn = remembered(
+  async (repo) => ({
+    assets: await repo.assets.all(),
+    items: await repo.inventoryItems.all(),
+    stockCounts: await repo.stockCounts.all(),
+    adjustments: await repo.adjustments.all(),
+    lockedRuns: (await repo.payrollRuns.all()).filter((run) => run.status === 'locked'),
+  }),
+  { readsLedger: false },
+);

@@ -9,12 +9,12 @@ interface Memory {
 
 const memories = new WeakMap<Repository, Map<Load<unknown>, Memory>>();
 
-/** A statement that changes entries or counterparties. Their triggers write only to the ledger's totals. */
-const LEDGER_WRITE = /^(INSERT INTO|UPDATE|DELETE FROM) (transactions|counterparties) /;
+/** A statement that changes entries. Their triggers write only to the ledger's totals. */
+const LEDGER_WRITE = /^(INSERT INTO|UPDATE|DELETE FROM) transactions /;
 
 /**
  * Keeps a query's result until the next write, since several screens ask for the same. Callers must not alter it.
- * One that reads no entry, total or counterparty can say so, and is then kept through the commonest writes.
+ * One that reads no entry or total can say so, and is then kept through the commonest writes.
  */
 export function remembered<Result>(load: Load<Result>, { readsLedger = true } = {}): Load<Result> {
   return async (repo) => {

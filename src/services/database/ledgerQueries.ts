@@ -1,7 +1,7 @@
 import type { LedgerFilters } from '../../domain/ledger/filters';
 import { type SearchTerm, searchTermsOf } from '../../domain/ledger/searchText';
 import type { Transaction, TransactionType } from '../../types/transaction';
-import type { Day, Month } from '../../utils/dates';
+import type { Day } from '../../utils/dates';
 import type { SqlValue } from './driver';
 import type { Repository } from './repository';
 import { SPLIT } from './schema/totals';
@@ -154,6 +154,3 @@ export const entriesWithIds = (repo: Repository, ids: readonly string[]): Promis
 
 export const editableInCategory = (repo: Repository, category: string): Promise<Transaction[]> =>
   repo.transactions.select(`WHERE category = ? AND ${EDITABLE}`, [category]);
-
-export const monthsWithLockedRun = async (repo: Repository): Promise<Month[]> =>
-  (await repo.payrollRuns.select("WHERE status = 'locked'")).map((run) => run.month);

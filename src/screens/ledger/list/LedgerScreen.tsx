@@ -36,6 +36,7 @@ import { useLedgerFilters } from './useLedgerFilters';
 const NO_ENTRIES: ListedEntry[] = [];
 /** Until it has moved this far, the list already holds a heading's height of rows beyond the window. */
 const NEAR_TOP_PX = 40;
+const ROWS_AHEAD_PX = 400;
 const NOTHING_TICKED: Selection = new Map();
 
 function LedgerActions(): ReactElement {
@@ -71,6 +72,10 @@ export function LedgerScreen(): ReactElement {
   const [rowActions, rowDialog] = useRowActions();
 
   const [nearTop, setNearTop] = useState(true);
+  const scrolledTo = (y: number): void => {
+    if (y < NEAR_TOP_PX && !nearTop) pages.dropLaterPages();
+    setNearTop(y < NEAR_TOP_PX);
+  };
 
   // Ticks belong to the view that they were made in, so nothing out of sight is ever changed or deleted.
   const [ticks, setTicks] = useState<{ view: string; selection: Selection } | null>(null);
@@ -132,8 +137,8 @@ export function LedgerScreen(): ReactElement {
           ) : null
         }
         // Each row drawn out of sight delays those in it, when a filter changes them all.
-        drawDistance={nearTop ? 0 : undefined}
-        onScroll={({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y < NEAR_TOP_PX)}
+        drawDistance={nearTop ? 0 : ROWS_AHEAD_PX}
+        onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.y)}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
