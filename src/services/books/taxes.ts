@@ -7,7 +7,7 @@ import { allDisposals } from '../database/assetQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { laterStatesIn } from './laterStates';
-import { entryGroupsIn, profileIn } from './profile';
+import { entryGroupsIn, profileIn, registersIn } from './profile';
 import { remembered } from './remember';
 
 /** Every year's figures and the facts that they came from. */
@@ -17,18 +17,19 @@ export interface TaxPosition {
   years: YearFigures[];
 }
 
+const knownStatesIn = remembered(async (repo) => laterStatesIn(repo, (await registersIn(repo)).lockedRuns), {
+  readsLedger: false,
+});
+
+export const filingsIn = remembered((repo) => repo.filings.all(), { readsLedger: false });
+
 export const taxPositionIn = remembered(async (repo): Promise<TaxPosition> => {
-  const lockedRuns = (await repo.payrollRuns.all()).filter((run) => run.status === 'locked');
   const facts: TaxFacts = {
     ...(await profileIn(repo)),
+    ...(await registersIn(repo)),
+    laterStates: await knownStatesIn(repo),
     groups: await entryGroupsIn(repo),
-    assets: await repo.assets.all(),
     disposals: await allDisposals(repo),
-    items: await repo.inventoryItems.all(),
-    stockCounts: await repo.stockCounts.all(),
-    adjustments: await repo.adjustments.all(),
-    lockedRuns,
-    laterStates: await laterStatesIn(repo, lockedRuns),
   };
   return { facts, years: workOutYears(facts) };
 });
@@ -43,7 +44,7 @@ export function figuresOfYear({ years }: TaxPosition, yearId: string): YearFigur
 
 export async function duesIn(repo: Repository, today: Day): Promise<Dues> {
   const { facts, years } = await taxPositionIn(repo);
-  return duesOf(facts, years, await repo.filings.all(), today);
+  return duesOf(facts, years, await filingsIn(repo), today);
 }
 
 export const loadDues = (books: Books): Promise<Dues> => books.read((repo) => duesIn(repo, books.today()));
