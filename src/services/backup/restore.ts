@@ -1,7 +1,7 @@
 import type { AppMeta } from '../../types/appMeta';
 import { Refusal } from '../../types/message';
 import type { Books } from '../books/books';
-import { BOOK_TABLE_NAMES, type BookTable, countRecords, loadInBulk } from '../database/backupQueries';
+import { BOOK_TABLE_NAMES, countRecords, loadInBulk } from '../database/backupQueries';
 import type { DatabaseName, SqlDriver, Storage } from '../database/driver';
 import { readAppMeta } from '../database/metaQueries';
 import { inTransaction, prepareDatabase } from '../database/migrations';
@@ -61,9 +61,14 @@ async function importRecords(
   pace: Pace,
 ): Promise<void> {
   await loadInBulk(next, async () => {
-    for (const [index, block] of blocks.entries()) {
-      await pace(index / blocks.length);
-      await next[block.table as BookTable].insertColumns(block);
+    let done = 0;
+    for (const table of BOOK_TABLE_NAMES) {
+      const own = blocks.filter((block) => block.table === table);
+      await next[table].insertColumns(
+        own,
+        partOf(pace, done / blocks.length, (done + own.length) / blocks.length),
+      );
+      done += own.length;
     }
   });
   const counts = await countRecords(next.sql);

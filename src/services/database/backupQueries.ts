@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { SqlDriver } from './driver';
+import { alongside } from './overlap';
 import { BOOK_TABLES, type Repository } from './repository';
 import { columnAsJson, queryJson } from './table';
 import { withoutTriggers } from './totalsQueries';
@@ -81,13 +82,6 @@ export async function forEachColumnPage(
     held = await alongside(readPages(sql, spans.slice(start, start + pagesEachCall)), visitAll(held));
   }
   await visitAll(held);
-}
-
-/** Waits for both even if one fails, so that no call is still running when the connection is handed on. */
-async function alongside<Result>(call: Promise<Result>, other: Promise<void>): Promise<Result> {
-  await Promise.allSettled([call, other]);
-  await other;
-  return call;
 }
 
 export async function countRecords(sql: SqlDriver): Promise<Record<BookTable, number>> {

@@ -12,7 +12,7 @@ export type Guard = <Result>(call: () => Promise<Result>) => Promise<Result>;
 
 // Compiling a statement with its triggers costs more than running it, so the latest are kept.
 const STATEMENTS_KEPT = 100;
-// A kept statement holds on to its parameters, so one given a bulk load is let go.
+// A kept statement holds on to its parameters, so one given a bulk load is let go when any other runs.
 const LONGEST_KEPT_PARAMETER = 10_000;
 
 export const fileNameOf = (name: DatabaseName): string => `${name}.db`;
@@ -20,12 +20,18 @@ export const fileNameOf = (name: DatabaseName): string => `${name}.db`;
 function driverFor(database: SQLiteDatabase, guard: Guard): SqlDriver {
   // In order of last use. A statement is taken out while it runs.
   const kept = new Map<string, SQLiteStatement>();
+  let bulk: string | undefined;
+
+  async function letGo(sql: string): Promise<void> {
+    const statement = kept.get(sql);
+    kept.delete(sql);
+    await statement?.finalizeAsync();
+  }
 
   async function trimTo(size: number): Promise<void> {
-    for (const [sql, statement] of kept) {
+    for (const sql of kept.keys()) {
       if (kept.size <= size) return;
-      kept.delete(sql);
-      await statement.finalizeAsync();
+      await letGo(sql);
     }
   }
 
@@ -34,6 +40,7 @@ function driverFor(database: SQLiteDatabase, guard: Guard): SqlDriver {
     sql: string,
     params: readonly SqlValue[] = [],
   ): Promise<{ rows: Row[]; changes: number }> {
+    if (bulk !== undefined && bulk !== sql) await letGo(bulk);
     const waiting = kept.get(sql);
     kept.delete(sql);
     const statement = waiting ?? (await guard(() => database.prepareAsync(sql)));
@@ -49,8 +56,8 @@ function driverFor(database: SQLiteDatabase, guard: Guard): SqlDriver {
       throw error;
     }
     const isBulk = params.some((value) => typeof value === 'string' && value.length > LONGEST_KEPT_PARAMETER);
-    if (isBulk) await statement.finalizeAsync();
-    else kept.set(sql, statement);
+    bulk = isBulk ? sql : undefined;
+    kept.set(sql, statement);
     await trimTo(STATEMENTS_KEPT);
     return { rows, changes: result.changes };
   }

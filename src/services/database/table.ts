@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type Columns, scanRows } from './columns';
 import type { SqlDriver, SqlValue } from './driver';
+import { type Between, runEach, type Statement } from './overlap';
 
 export interface Row {
   id: string;
@@ -24,16 +25,16 @@ export interface Table<Entity extends Row> {
   count(clause?: string, params?: readonly SqlValue[]): Promise<number>;
   /** Inserts the row, or replaces the fields of the one with its id. */
   put(row: Entity): Promise<void>;
-  putMany(rows: readonly Entity[]): Promise<void>;
+  putMany(rows: readonly Entity[], between?: Between): Promise<void>;
   /** Inserts rows that are known to be new, without making an object of each. */
-  insertColumns(columns: Columns): Promise<void>;
+  insertColumns(blocks: readonly Columns[], between?: Between): Promise<void>;
   update(id: string, changes: Partial<Entity>): Promise<void>;
   remove(id: string): Promise<void>;
   removeMany(ids: readonly string[]): Promise<void>;
 }
 
 /** Each call into SQLite is costly in the browser, so rows cross in bulk, as JSON. */
-const ROWS_EACH_CALL = 5000;
+const ROWS_EACH_CALL = 2500;
 
 /** The SQL for a column as a JSON value of its field's type. */
 export function columnAsJson(column: string, schema: z.ZodType): string {
@@ -87,7 +88,7 @@ export function openTable<Entity extends Row>(
     );
 
   /** `lists` holds each column's values in order. A list of one stands for every row. */
-  async function insert(count: number, lists: readonly SqlValue[][], onConflict: string): Promise<void> {
+  function insertion(count: number, lists: readonly SqlValue[][], onConflict: string): Statement {
     // Most columns of a bulk write hold one value throughout, and those are bound once, not sent with each row.
     const constants: SqlValue[] = [];
     const varying: SqlValue[][] = [];
@@ -102,18 +103,28 @@ export function openTable<Entity extends Row>(
     );
     // OFFSET keeps the subquery whole, so each row is parsed once and not once for each column.
     const lines = 'SELECT jsonb(value) AS line FROM json_each(?) LIMIT -1 OFFSET 0';
-    await sql.run(`${into} SELECT ${sources.join()} FROM (${lines}) WHERE true ${onConflict}`, [
-      ...constants,
-      json,
-    ]);
+    return [
+      `${into} SELECT ${sources.join()} FROM (${lines}) WHERE true ${onConflict}`,
+      [...constants, json],
+    ];
   }
 
-  const putChunk = (rows: readonly Entity[]): Promise<void> =>
-    insert(
+  const upsertOf = (rows: readonly Entity[]): Statement =>
+    insertion(
       rows.length,
       columns.map(([, read]) => rows.map((row) => toSqlValue(read(row)))),
       orReplace,
     );
+
+  function insertionOf(given: Columns): Statement {
+    const own = fields.map(([column]) => (given.each[column] ?? [given.same[column]]).map(toSqlValue));
+    const workedOut = Object.values(derived).map((workOut) => {
+      const values: SqlValue[] = [];
+      scanRows<Entity>(given, (row) => values.push(workOut(row)));
+      return values;
+    });
+    return insertion(given.rows, [...own, ...workedOut], '');
+  }
 
   const table: Table<Entity> = {
     select,
@@ -121,21 +132,14 @@ export function openTable<Entity extends Row>(
     get: async (id) => (await select('WHERE id = ?', [id]))[0],
     count: (clause = '', params) =>
       queryJson(sql, `SELECT CAST(count(*) AS TEXT) AS json FROM ${name} ${clause}`, params),
-    put: (row) => putChunk([row]),
-    async putMany(rows) {
-      for (let start = 0; start < rows.length; start += ROWS_EACH_CALL) {
-        await putChunk(rows.slice(start, start + ROWS_EACH_CALL));
-      }
+    put: (row) => table.putMany([row]),
+    putMany(rows, between) {
+      const chunks = Array.from({ length: Math.ceil(rows.length / ROWS_EACH_CALL) }, (_, chunk) =>
+        rows.slice(chunk * ROWS_EACH_CALL, (chunk + 1) * ROWS_EACH_CALL),
+      );
+      return runEach(sql, chunks, upsertOf, between);
     },
-    insertColumns(given) {
-      const own = fields.map(([column]) => (given.each[column] ?? [given.same[column]]).map(toSqlValue));
-      const workedOut = Object.values(derived).map((workOut) => {
-        const values: SqlValue[] = [];
-        scanRows<Entity>(given, (row) => values.push(workOut(row)));
-        return values;
-      });
-      return insert(given.rows, [...own, ...workedOut], '');
-    },
+    insertColumns: (blocks, between) => runEach(sql, blocks, insertionOf, between),
     async update(id, changes) {
       const row = await table.get(id);
       if (!row) throw new Error(`${name} has no row ${id}.`);

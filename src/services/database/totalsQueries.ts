@@ -1,9 +1,10 @@
-import type { StoredGroup } from '../../domain/ledger/totals';
+import { type StoredGroup, SUMMED_FIELDS } from '../../domain/ledger/totals';
 import type { Counterparty } from '../../types/counterparty';
 import type { Transaction } from '../../types/transaction';
+import { NIL_AMOUNT } from '../../utils/money';
 import type { SqlValue } from './driver';
 import type { Repository } from './repository';
-import { groupKeyOf, SPLIT, SUM_COLUMNS, sumPartsOf } from './schema/totals';
+import { groupKeyOf, koboIn, SPLIT, SUM_COLUMNS } from './schema/totals';
 import { queryJson } from './table';
 
 type TotalsRow = [key: string, count: number, ...parts: string[]];
@@ -60,12 +61,16 @@ async function readGroups(
   return (await queryJson<TotalsRow[]>(repo.sql, query, params)).map(groupOfRow);
 }
 
+const koboOrNil = (field: string): string =>
+  `iif(${field} = '${NIL_AMOUNT}', 0, ${koboIn(field)}) AS ${field}`;
+const splitSums = (field: string): string =>
+  `sum(${field} / ${SPLIT}) AS ${field}High, sum(${field} % ${SPLIT}) AS ${field}Low`;
+
+// OFFSET keeps the subquery whole, so that SQLite sorts a key and four numbers rather than whole entries.
 const grouped = (where: string): string =>
-  `SELECT ${groupKeyOf('transactions')} AS key, count(*) AS count,
-   ${sumPartsOf('transactions')
-     .map((part, index) => `sum(${part}) AS ${SUM_COLUMNS[index]}`)
-     .join()}
-   FROM transactions ${where} GROUP BY key`;
+  `SELECT key, count(*) AS count, ${SUMMED_FIELDS.map(splitSums).join()}
+   FROM (SELECT ${groupKeyOf('transactions')} AS key, ${SUMMED_FIELDS.map(koboOrNil).join()}
+     FROM transactions ${where} LIMIT -1 OFFSET 0) GROUP BY key`;
 
 /** The whole ledger's totals. The cost does not grow with the count of entries. */
 export const storedGroups = (repo: Repository): Promise<StoredGroup[]> => readGroups(repo, 'entryTotals');

@@ -43,11 +43,10 @@ function paymentsIn(traces: readonly Trace[]): Map<string, Day> {
 }
 
 async function writeEntries(repo: Repository, { entries, assets }: Additions, pace: Pace): Promise<void> {
-  const pieces = piecesOf(entries.filter(({ assetId }) => assetId === null));
-  for (const [index, piece] of pieces.entries()) {
-    await pace((0.9 * index) / pieces.length);
-    await repo.transactions.putMany(piece);
-  }
+  await repo.transactions.putMany(
+    entries.filter(({ assetId }) => assetId === null),
+    partOf(pace, 0, 0.9),
+  );
   await repo.assets.putMany(assets);
   await repo.transactions.putMany(entries.filter(({ assetId }) => assetId !== null));
 }

@@ -16,7 +16,7 @@ export const koboIn = (column: string): string => `CAST(replace(${column}, '.', 
 export const SUM_COLUMNS = SUMMED_FIELDS.flatMap((field) => [`${field}High`, `${field}Low`]);
 
 /** The SQL for an entry's share of each of `SUM_COLUMNS`. */
-export const sumPartsOf = (row: string): string[] =>
+const sumPartsOf = (row: string): string[] =>
   SUMMED_FIELDS.flatMap((field) =>
     ['/', '%'].map((operator) => `${koboIn(`${row}.${field}`)} ${operator} ${SPLIT}`),
   );
