@@ -13,7 +13,7 @@ export const routePaths = (): string[] =>
 
 /** Waits until the screen has read what it needs and has stopped changing. */
 export async function untilDrawn(page: Page): Promise<void> {
-  await expect(page.locator('[role=progressbar]:not([aria-valuenow])').filter({ visible: true })).toHaveCount(
+  await expect(page.locator('[role=progressbar]:not([aria-valuenow], [aria-hidden])').filter({ visible: true })).toHaveCount(
     0,
   );
   await page.evaluate(async () => {
