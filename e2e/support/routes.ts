@@ -13,9 +13,9 @@ export const routePaths = (): string[] =>
 
 /** Waits until the screen has read what it needs and has stopped changing. */
 export async function untilDrawn(page: Page): Promise<void> {
-  await expect(page.locator('[role=progressbar]:not([aria-valuenow], [aria-hidden])').filter({ visible: true })).toHaveCount(
-    0,
-  );
+  await expect(
+    page.locator('[role=progressbar]:not([aria-valuenow], [aria-hidden])').filter({ visible: true }),
+  ).toHaveCount(0);
   await page.evaluate(async () => {
     for (let last; last !== document.body.innerHTML;) {
       last = document.body.innerHTML;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
-import { browserFontScale, textScale, useViewport, type TextVariant } from '../theme';
+import { browserFontScale, pageWidth, textScale, useViewport, type TextVariant } from '../theme';
 import { naira, type MoneyLike } from '../utils/money';
 import { figureWidth } from './figureWidth';
 import { Text, type Ink } from './Text';
@@ -18,7 +18,7 @@ export function useFigureFit(
 ): { scale: number; width: number } {
   const { width: windowWidth, fontScale } = useViewport();
   const wanted = figureWidth(text, variant) * fontScale;
-  const width = Math.min(wanted, windowWidth - MARGINS - beside);
+  const width = Math.min(wanted, Math.min(windowWidth, pageWidth.form) - MARGINS - beside);
   return { scale: width / wanted, width };
 }
 

@@ -71,13 +71,15 @@ interface IconButtonProps extends Pick<ButtonProps, 'onPress' | 'disabled' | 'te
   /** What a screen reader says, and what tests find it by. */
   label: string;
   tone?: Ink;
+  /** Filled, for a screen's main action. */
+  primary?: boolean;
   /** -1 keeps it from the Tab key, where the keyboard has a way of its own. */
   tabIndex?: -1;
 }
 
 /** A 44 px button that shows only an icon. */
 export function IconButton(props: IconButtonProps): ReactElement {
-  const { icon, label, tone = 'neutral', onPress, ...rest } = props;
+  const { icon, label, primary, tone = primary ? 'onPrimary' : 'neutral', onPress, ...rest } = props;
   const styles = useStyles();
   const { press, busy } = usePress(onPress);
   return (
@@ -86,7 +88,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
       onPress={press}
       aria-label={label}
       aria-busy={busy}
-      style={[styles.iconButton, (rest.disabled || busy) && styles.disabled]}
+      style={[styles.iconButton, primary && styles.primary, (rest.disabled || busy) && styles.disabled]}
     >
       <Icon name={icon} tone={tone} />
     </Touchable>

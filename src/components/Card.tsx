@@ -30,7 +30,11 @@ export function Card(props: CardProps): ReactElement {
   const styles = useStyles();
   const cramped = useIsCramped();
   const head = title !== undefined && (
-    <Row gap="md" wrap={cramped && Boolean(action)} style={list && styles.padded}>
+    <Row
+      gap="md"
+      wrap={cramped && Boolean(action)}
+      style={list ? styles.padded : gap === 'none' && styles.spaced}
+    >
       {icon && !cramped && <IconTile name={icon} tone={tone} />}
       <Stack grow gap="none" style={cramped && styles.roomy}>
         <Text variant="heading" level={onPress ? undefined : 2}>
@@ -74,6 +78,7 @@ const useStyles = themedStyles((palette) => ({
   },
   padded: { padding: space.lg },
   list: { overflow: 'hidden' },
+  spaced: { marginBottom: space.xs },
   roomy: { flexBasis: 200 },
   fill: { flexGrow: 1 },
 }));

@@ -21,6 +21,8 @@ export interface DialogProps {
   pinned?: ReactNode;
   /** No side padding, for ListRows. */
   list?: boolean;
+  /** Its content has no control, so the keyboard needs a stop from which to scroll it. */
+  wordsOnly?: boolean;
   children?: ReactNode;
 }
 
@@ -39,7 +41,15 @@ function useFocusReturn(): void {
   useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
 }
 
-function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogProps): ReactElement {
+function OpenDialog({
+  title,
+  onClose,
+  actions,
+  pinned,
+  list,
+  wordsOnly,
+  children,
+}: DialogProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   useFocusReturn();
@@ -87,6 +97,7 @@ function OpenDialog({ title, onClose, actions, pinned, list, children }: DialogP
           ) : null}
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            tabIndex={wordsOnly ? 0 : undefined}
             style={styles.scroller}
             contentContainerStyle={!list && styles.content}
           >

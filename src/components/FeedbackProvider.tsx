@@ -28,7 +28,7 @@ function QuestionDialog({ question, answer }: Asked): ReactElement {
     </>
   );
   return (
-    <Dialog title={title} onClose={() => answer(null)} actions={buttons}>
+    <Dialog title={title} onClose={() => answer(null)} actions={buttons} wordsOnly>
       {text ? <Text tone="neutral">{text}</Text> : null}
       {points && <Bullets points={points} />}
     </Dialog>

@@ -2,7 +2,16 @@ import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/useT';
-import { LARGE_TEXT_FROM, pageWidth, space, themedStyles, useIsWide, useViewport } from '../theme';
+import {
+  LARGE_TEXT_FROM,
+  pageWidth,
+  space,
+  textScale,
+  type TextVariant,
+  themedStyles,
+  useIsWide,
+  useViewport,
+} from '../theme';
 import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
 import { Row } from './layout';
@@ -31,8 +40,9 @@ export interface ScreenLayout {
   children?: ReactNode;
 }
 
-/** The least room for a title, before the actions move under it. */
-const TITLE_WIDTH = 110;
+/** The least room for a title, which holds its longest word. With less, the actions move under it. */
+const titleWidth = (title: string, variant: TextVariant): number =>
+  Math.max(110, ...title.split(' ').map((word) => word.length * 0.56 * textScale[variant].fontSize));
 
 /** The page's margins, for the content of a FlashList in `<Screen scroll={false}>`. */
 export function useListPadding(): ViewStyle {
@@ -49,6 +59,7 @@ export function Screen(props: ScreenLayout): ReactElement {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const { fontScale } = useViewport();
+  const variant = place.isTab || wide ? 'display' : 'title';
   const column = [styles.column, { maxWidth: pageWidth[width] }];
   const margins = { paddingHorizontal: wide ? space.xxl : space.lg };
   // On a phone the tab bar already clears the home bar, and the side rail a notch at the left.
@@ -71,13 +82,13 @@ export function Screen(props: ScreenLayout): ReactElement {
                 <IconButton icon="arrow-left" tone="ink" label={t('common.back')} onPress={place.goBack} />
               </View>
             )}
-            <View style={[styles.titles, { flexBasis: TITLE_WIDTH * Math.min(fontScale, LARGE_TEXT_FROM) }]}>
-              <Text
-                variant={place.isTab || wide ? 'display' : 'title'}
-                level={1}
-                numberOfLines={2}
-                maxFontSizeMultiplier={LARGE_TEXT_FROM}
-              >
+            <View
+              style={[
+                styles.titles,
+                { flexBasis: titleWidth(title, variant) * Math.min(fontScale, LARGE_TEXT_FROM) },
+              ]}
+            >
+              <Text variant={variant} level={1} numberOfLines={2} maxFontSizeMultiplier={LARGE_TEXT_FROM}>
                 {title}
               </Text>
               {subtitle ? (

@@ -69,7 +69,7 @@ const useStyles = themedStyles((palette) => ({
     minWidth: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs + 1,
     paddingVertical: space.xs,
     borderRadius: corner.md - 3,
   },

@@ -35,10 +35,12 @@ const PAIR_INSET = space.md + 1;
 const LEAST_PAIR_SCALE = 0.72;
 
 const COUNT_WIDTH = 96;
+/** Room for the label over a short amount. */
+const LEAST_AMOUNT_WIDTH = 132;
 
 /** The width of a card's amount or count. Words cannot be shrunk, so they have none and never share a line this way. */
 function pairWidth({ amount, text = '' }: StatProps): number | undefined {
-  if (amount !== undefined) return figureWidth(naira(amount), 'title');
+  if (amount !== undefined) return Math.max(LEAST_AMOUNT_WIDTH, figureWidth(naira(amount), 'title'));
   return /^[\d,]{1,6}$/.test(text) ? COUNT_WIDTH : undefined;
 }
 

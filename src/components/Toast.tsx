@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback, type ToastAction } from '../contexts/feedback';
 import { useT } from '../i18n/useT';
@@ -17,13 +17,25 @@ const DECIDING_MS = 9000;
 /** Above the tab bar and a pinned footer together. */
 const CLEARANCE = 144;
 
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return height;
+}
+
 /** A passing message. Presses go through it, except on its action. */
 export function Toast(props: { content: ToastContent | null; onDone: (none: null) => void }): ReactElement {
   const { content, onDone } = props;
   const t = useT();
   const styles = useStyles();
   const { showFailure } = useFeedback();
-  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + CLEARANCE;
 
   useEffect(() => {
     if (!content) return;

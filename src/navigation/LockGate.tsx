@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { EmptyState, Screen } from '../components';
+import { useAndroidBack } from '../components/useAndroidBack';
 import { LockContext } from '../contexts/lock';
 import type { Session } from '../contexts/session';
 import { useLockKeeper } from '../contexts/useLockKeeper';
@@ -14,14 +15,7 @@ export function LockGate({ session, children }: { session: Session; children: Re
   if (!lock.locked && !opened) setOpened(true);
 
   // Android's Back would otherwise go on closing the screens under the cover.
-  useEffect(() => {
-    if (!lock.locked) return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => listener.remove();
-  }, [lock.locked]);
+  useAndroidBack(lock.locked, () => BackHandler.exitApp());
 
   return (
     <>

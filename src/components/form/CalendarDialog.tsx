@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { TOUCH_SIZE } from '../../theme';
 import { dateOfDay, dayOfDate, type Day } from '../../utils/dates';
 import { Dialog } from '../Dialog';
 
 registerTranslation('en-GB', enGB);
+
+/** The calendar's month buttons are 40 px, and take no style. On a phone they have a hit slop instead. */
+const FULL_SIZE_BUTTONS = `[data-testid=calendar] :is([role=button], [data-testid$=month-container]) {
+  min-width: ${TOUCH_SIZE}px; min-height: ${TOUCH_SIZE}px }`;
 
 interface CalendarDialogProps {
   title: string;
@@ -20,7 +25,8 @@ export function CalendarDialog({ title, day, min, max, onPick, onClose }: Calend
   const dateOf = (given?: Day): Date | undefined => (given ? dateOfDay(given) : undefined);
   return (
     <Dialog title={title} onClose={onClose} list>
-      <View style={{ height: 420 }}>
+      <View testID="calendar" style={{ height: 420 }}>
+        {Platform.OS === 'web' && <style>{FULL_SIZE_BUTTONS}</style>}
         <Calendar
           locale="en-GB"
           mode="single"

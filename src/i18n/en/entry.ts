@@ -204,6 +204,7 @@ export const entry = {
   locked: {
     asset: 'Asset',
     seeYears: 'See fiscal years',
+    openRun: 'Open the payroll run',
     markUnpaid: 'Mark unpaid',
     changePayment: 'Change payment date',
   },

@@ -206,6 +206,7 @@ export const entry: typeof english = {
   locked: {
     asset: 'Asset',
     seeYears: 'See the years',
+    openRun: 'Open di payroll run',
     markUnpaid: 'Mark say e never pay',
     changePayment: 'Change the day wey e pay',
   },

@@ -38,7 +38,7 @@ export function EntryCard(props: EntryCardProps): ReactElement {
           <Text variant="strong" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <Amount value={amount} signed={moneyIn} tone={moneyIn ? 'success' : 'ink'} />
+          <Amount value={amount} beside={space.xl} signed={moneyIn} tone={moneyIn ? 'success' : 'ink'} />
         </View>
         <Text variant="small" numberOfLines={2}>
           {about.filter((part) => part && part !== title).join(' · ')}
@@ -81,7 +81,7 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
   },
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.card },
-  main: { flex: 1, gap: 2, paddingVertical: space.md - 2, paddingLeft: space.md + 2 },
+  main: { flex: 1, gap: 2, paddingVertical: space.md - 2, paddingLeft: space.md + 2, paddingRight: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 0 },
   marks: { alignItems: 'center', columnGap: space.xs, rowGap: space.xs, marginTop: 2 },

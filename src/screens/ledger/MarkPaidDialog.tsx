@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { DateField, FigureRow, FormDialog, useSchemaForm } from '../../components';
 import { useBooks, useToast } from '../../contexts';
-import { isMoneyIn } from '../../domain/ledger/categories';
 import { settlementOf } from '../../domain/ledger/totals';
 import { useT } from '../../i18n/useT';
 import { setPaymentDay } from '../../services/books/entryChanges';
 import { paymentForm, type Transaction } from '../../types/transaction';
+import { cashLabelOf } from './entryWords';
 
 export function MarkPaidDialog({
   entry,
@@ -37,7 +37,7 @@ export function MarkPaidDialog({
     >
       <FigureRow
         kind="strong"
-        label={t(isMoneyIn(entry.type) ? 'entry.figures.cashIn' : 'entry.figures.cashOut')}
+        label={cashLabelOf(entry.type, true, t)}
         note={entry.description}
         amount={settlementOf(entry)}
       />

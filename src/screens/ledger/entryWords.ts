@@ -1,5 +1,5 @@
 import type { PillProps } from '../../components';
-import { categoryName, isCashOnly } from '../../domain/ledger/categories';
+import { categoryName, isCashOnly, isMoneyIn } from '../../domain/ledger/categories';
 import { lockOf } from '../../domain/ledger/entry';
 import { kindOfEntry } from '../../domain/ledger/totals';
 import type { Profile } from '../../domain/profile';
@@ -17,6 +17,11 @@ export function kindNameOf(entry: Transaction, { categories }: Profile, t: Trans
 
 export const titleOf = (entry: ListedEntry, profile: Profile, t: Translate): string =>
   entry.description || (entry.counterparty ?? kindNameOf(entry, profile, t));
+
+export function cashLabelOf(type: Transaction['type'], isPaid: boolean, t: Translate): string {
+  if (isMoneyIn(type)) return t(isPaid ? 'entry.figures.cashIn' : 'entry.figures.toCollect');
+  return t(isPaid ? 'entry.figures.cashOut' : 'entry.figures.toPay');
+}
 
 /** What sets an entry apart from a paid, ordinary one. */
 export function statusPillsOf(entry: Transaction, profile: Profile, t: Translate): PillProps[] {

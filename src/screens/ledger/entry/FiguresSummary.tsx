@@ -2,25 +2,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Amount, Row, Stack, Text } from '../../../components';
 import { figureWidth } from '../../../components/Amount';
-import { isMoneyIn, movesNoCash } from '../../../domain/ledger/categories';
+import { movesNoCash } from '../../../domain/ledger/categories';
 import type { Draft } from '../../../domain/ledger/entryDraft';
 import { useT } from '../../../i18n/useT';
 import { pageWidth, space, useViewport } from '../../../theme';
 import { naira, NIL_AMOUNT } from '../../../utils/money';
+import { cashLabelOf } from '../entryWords';
 
 /** The value, VAT, WHT and cash that Save will store. */
 export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Draft }): ReactElement {
   const t = useT();
   const { width, fontScale } = useViewport();
   const isPaid = input.paid || movesNoCash(kind);
-  const [paid, unpaid] = isMoneyIn(input.type)
-    ? (['cashIn', 'toCollect'] as const)
-    : (['cashOut', 'toPay'] as const);
   const cells = [
     ['value', t('entry.figures.value'), figures?.amount],
     ['vat', t('entry.figures.vat'), figures?.vatAmount],
     ['wht', t('entry.figures.wht'), figures?.whtAmount],
-    ['cash', t(`entry.figures.${isPaid ? paid : unpaid}`), figures?.cash],
+    ['cash', cashLabelOf(input.type, isPaid, t), figures?.cash],
   ] as const;
   const needed = cells.reduce(
     (sum, [, , amount]) => sum + figureWidth(naira(amount ?? NIL_AMOUNT), 'small') + space.sm,

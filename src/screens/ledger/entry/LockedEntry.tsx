@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { Button, Card, FigureRow, Notice, Row, Screen, useNav } from '../../../components';
 import { useBooks, useBooksQuery, useProfile } from '../../../contexts';
-import { isMoneyIn, movesNoCash } from '../../../domain/ledger/categories';
-import { isClosedOn, lockOf } from '../../../domain/ledger/entry';
+import { movesNoCash } from '../../../domain/ledger/categories';
+import { isClosedOn } from '../../../domain/ledger/entry';
 import { kindOfEntry, settlementOf } from '../../../domain/ledger/totals';
 import { useT } from '../../../i18n/useT';
 import { setPaymentDay } from '../../../services/books/entryChanges';
 import { loadEntry, type OpenedEntry } from '../../../services/books/entryForm';
 import { dayText } from '../../../utils/dates';
 import { NIL_AMOUNT } from '../../../utils/money';
-import { kindNameOf, titleOf } from '../entryWords';
+import { cashLabelOf, kindNameOf, titleOf } from '../entryWords';
 import { MarkPaidDialog } from '../MarkPaidDialog';
 
 /** An entry of a closed year, or one that payroll posted. Only its payment can still change. */
@@ -21,7 +21,7 @@ export function LockedEntry({ opened }: { opened: OpenedEntry }): ReactElement {
   const [paying, setPaying] = useState(false);
   const { id } = opened.entry;
   const { entry, counterparty, asset } = useBooksQuery([id], () => loadEntry(books, id)).data ?? opened;
-  const byPayroll = lockOf(entry, profile.years) === 'payroll';
+  const month = entry.payrollRunId;
   const movesCash = !movesNoCash(kindOfEntry(entry, profile.categories));
   const facts = [
     [t('entry.type'), t(`entry.types.${entry.type}`)],
@@ -55,9 +55,11 @@ export function LockedEntry({ opened }: { opened: OpenedEntry }): ReactElement {
     <Screen width="form" footer={footer}>
       <Notice
         icon="lock"
-        text={t(byPayroll ? 'faults.entry.posted' : 'faults.year.locked')}
+        text={t(month ? 'faults.entry.posted' : 'faults.year.locked')}
         action={
-          byPayroll ? undefined : { label: t('entry.locked.seeYears'), onPress: () => nav.navigate('Years') }
+          month
+            ? { label: t('entry.locked.openRun'), onPress: () => nav.navigate('PayrollRun', { month }) }
+            : { label: t('entry.locked.seeYears'), onPress: () => nav.navigate('Years') }
         }
       />
       <Card title={titleOf({ ...entry, counterparty: counterparty || null }, profile, t)} gap="none">
@@ -72,7 +74,7 @@ export function LockedEntry({ opened }: { opened: OpenedEntry }): ReactElement {
         )}
         <FigureRow
           kind="total"
-          label={t(isMoneyIn(entry.type) ? 'entry.figures.cashIn' : 'entry.figures.cashOut')}
+          label={cashLabelOf(entry.type, entry.paidOn !== null, t)}
           amount={movesCash ? settlementOf(entry) : NIL_AMOUNT}
         />
       </Card>

@@ -14,7 +14,8 @@ const ALL_TILES_FROM = 1160;
 const LedgerShortcuts = memo(function LedgerShortcuts(): ReactElement {
   const t = useT();
   const nav = useNav();
-  const allFit = useViewport().width >= ALL_TILES_FROM;
+  const { width, fontScale } = useViewport();
+  const allFit = width >= ALL_TILES_FROM * fontScale;
   const daily: Shortcut[] = [
     { label: t('common.add'), icon: 'plus', onPress: () => nav.navigate('Entry') },
     { label: t('ledger.shortcuts.import'), icon: 'upload', onPress: () => nav.navigate('ImportStatement') },

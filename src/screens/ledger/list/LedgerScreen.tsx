@@ -46,7 +46,7 @@ function LedgerActions(): ReactElement {
   return (
     <>
       <YearSwitcher />
-      {useIsWide() ? <Button icon="plus" {...add} /> : <IconButton icon="plus-circle" tone="info" {...add} />}
+      {useIsWide() ? <Button icon="plus" {...add} /> : <IconButton icon="plus" primary {...add} />}
     </>
   );
 }

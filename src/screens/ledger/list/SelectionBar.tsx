@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Button, Row, Stack, Text } from '../../../components';
+import { useAndroidBack } from '../../../components/useAndroidBack';
 import { useActiveYear, useBooks } from '../../../contexts';
 import type { LedgerFilters } from '../../../domain/ledger/filters';
 import { useT } from '../../../i18n/useT';
 import { type EntryMark, loadEditable } from '../../../services/books/ledger';
+import { LARGE_TEXT_FROM } from '../../../theme';
 import { useDeleteEntries } from '../useEntryChanges';
 import { RecategoriseDialog } from './RecategoriseDialog';
 
@@ -23,6 +26,7 @@ export function SelectionBar({ selection, filters, onChange }: SelectionBarProps
   const year = useActiveYear();
   const remove = useDeleteEntries();
   const [recategorising, setRecategorising] = useState(false);
+  useAndroidBack(useIsFocused(), () => onChange(null));
   const ticked = [...selection.values()];
   const categorisable = ticked.filter(({ type }) => type === 'income' || type === 'expense');
   const select = (marks: EntryMark[]): void => onChange(new Map(marks.map((mark) => [mark.id, mark])));
@@ -35,9 +39,9 @@ export function SelectionBar({ selection, filters, onChange }: SelectionBarProps
 
   return (
     <Row wrap>
-      <Row gap="none" style={{ flexGrow: 1000, flexBasis: 280 }}>
-        <Stack grow>
-          <Text variant="strong" aria-live="polite">
+      <Row wrap gap="none" style={{ flexGrow: 1000, flexBasis: 280 }}>
+        <Stack style={{ flexGrow: 1 }}>
+          <Text variant="strong" maxFontSizeMultiplier={LARGE_TEXT_FROM} aria-live="polite">
             {t('ledger.selecting.count', { count: ticked.length })}
           </Text>
         </Stack>
@@ -48,7 +52,7 @@ export function SelectionBar({ selection, filters, onChange }: SelectionBarProps
         />
         <Button kind="text" label={t('common.done')} onPress={() => onChange(null)} />
       </Row>
-      <Row wrap style={{ flexGrow: 1 }}>
+      <Row wrap style={{ flexGrow: 1, maxWidth: '100%' }}>
         <Button
           grow
           kind="danger"

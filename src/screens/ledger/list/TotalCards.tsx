@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Amount, HeadlineCard, Row, StatCard, StatRow, Text } from '../../../components';
 import { figureWidth } from '../../../components/Amount';
 import { useT } from '../../../i18n/useT';
-import { corner, space, themedStyles, useIsWide, useViewport } from '../../../theme';
+import { corner, pageWidth, space, themedStyles, useIsWide, useViewport } from '../../../theme';
 import { naira } from '../../../utils/money';
 
 /** The page's margins, the gap, and the padding of both cards. */
@@ -22,7 +22,7 @@ export const TotalCards = memo(function TotalCards({
   const variant = (['title', 'heading', 'label'] as const).find(
     (tried) =>
       (figureWidth(naira(income), tried) + figureWidth(naira(expense), tried)) * fontScale <=
-      width - AROUND_FIGURES,
+      Math.min(width, pageWidth.page) - AROUND_FIGURES,
   );
   const first = { testID: 'total-income', label: t('ledger.totals.income'), amount: income };
   const second = { testID: 'total-expense', label: t('ledger.totals.expense'), amount: expense };

@@ -46,7 +46,7 @@ export function useEntryColumns(entries: readonly ListedEntry[]): SizedColumn<Li
                 {titleOf(entry, profile, t)}
               </Text>
               {more !== '' && (
-                <Text variant="small" numberOfLines={1} style={styles.words}>
+                <Text variant="small" numberOfLines={2} style={styles.words}>
                   {more}
                 </Text>
               )}

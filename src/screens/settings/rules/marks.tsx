@@ -6,6 +6,7 @@ import type { RuleSetting } from '../../../domain/rules/catalogue';
 import { DEFAULT_RULES } from '../../../domain/rules/defaults';
 import { isSameValue, type SectionInput, valueInWords } from '../../../domain/rules/edits';
 import { useT } from '../../../i18n/useT';
+import { useViewport } from '../../../theme';
 
 export interface SettingProps {
   control: Control<SectionInput>;
@@ -13,9 +14,9 @@ export interface SettingProps {
 }
 
 const Mark = ({ children, ...pill }: PillProps & { children: ReactNode }): ReactElement => (
-  <Row>
+  <Row wrap>
     <Pill {...pill} />
-    <Stack grow>
+    <Stack grow style={{ flexBasis: 120 * useViewport().fontScale }}>
       <Text variant="small">{children}</Text>
     </Stack>
   </Row>
