@@ -20,18 +20,15 @@ export function nilBacklogOf(items: readonly DueItem[]): DueItem[] {
   return late.length < 2 ? [] : late;
 }
 
-const MOST_TO_PAY = 3;
-const MOST_TO_FILE = 2;
+const ON_HUB = 5;
+const KEPT_FOR_RETURNS = 2;
 
 /** The few items for the hub. Money owed and returns to file each have their own places, so neither can hide the other. */
 export function pressingOf(items: readonly DueItem[]): DueItem[] {
   const backlog = new Set(nilBacklogOf(items));
   const toDo = items.filter((item) => stageOf(item) === 'toDo' && !backlog.has(item));
   const isOwed = ({ outstanding }: DueItem): boolean => koboOf(outstanding) > 0n;
-  const pressing = [
-    ...toDo.filter(isOwed).slice(0, MOST_TO_PAY),
-    ...toDo.filter((item) => !isOwed(item)).slice(0, MOST_TO_FILE),
-  ];
-  const coming = items.filter((item) => stageOf(item) === 'coming');
-  return [...pressing, ...coming.slice(0, Math.max(0, MOST_TO_PAY - pressing.length))];
+  const returns = toDo.filter((item) => !isOwed(item));
+  const owed = toDo.filter(isOwed).slice(0, ON_HUB - Math.min(KEPT_FOR_RETURNS, returns.length));
+  return [...owed, ...returns, ...items.filter((item) => stageOf(item) === 'coming')].slice(0, ON_HUB);
 }

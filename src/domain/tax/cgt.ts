@@ -75,7 +75,7 @@ function taxedGains(
       kind,
       amount,
       [sale.gain, ...tested],
-      values,
+      { ...sale.values, ...values },
       sale.record,
     );
     return sheet.sum(`${sale.id}/taxedGain`, 'gain.taxed', [sale.gain, less(exempt)], sale.values);

@@ -1,53 +1,12 @@
 import type { MessageKey } from '../../types/message';
-import type { Line, YearFigures } from '../../types/yearFigures';
+import type { YearFigures } from '../../types/yearFigures';
 import type { Month } from '../../utils/dates';
-import { NIL_AMOUNT, toAmount } from '../../utils/money';
-import { lineOf, signedAmountOf } from './lines';
+import { type LayoutSection, rowsOf, shortened } from './layoutRows';
+import { lineOf } from './lines';
 
 /** Which lines each computation shows, and in what order. Screens and reports both draw these. */
 
-export interface LayoutRow {
-  line: Line;
-  /** As it counts in the column: negative where the line is subtracted. */
-  amount: string;
-  /** A `detail` is part of the row above it; a `memo` is outside the column's sum. */
-  weight: 'item' | 'detail' | 'memo' | 'subtotal' | 'total';
-}
-
-export interface LayoutSection {
-  title: MessageKey;
-  values?: Record<string, string>;
-  rows: LayoutRow[];
-}
-
-type RowMaker = (id: string) => LayoutRow[];
-
-function rowsOf(
-  figures: YearFigures,
-): Record<'item' | 'optional' | 'details' | 'terms' | 'memo' | 'subtotal' | 'total', RowMaker> {
-  const row = (id: string, weight: LayoutRow['weight']): LayoutRow => {
-    const line = lineOf(figures, id);
-    return { line, weight, amount: signedAmountOf(line, id) };
-  };
-  const unlessNil = (rows: LayoutRow[]): LayoutRow[] =>
-    rows.filter(({ amount }) => toAmount(amount) !== NIL_AMOUNT);
-  /** The terms of a sum, with the sign that they take where the sum itself is subtracted. */
-  const termsOf = (id: string, weight: LayoutRow['weight']): LayoutRow[] =>
-    unlessNil(
-      (lineOf(figures, id).sum ?? []).map((term) =>
-        row(id.startsWith('-') ? `-${term}`.replace('--', '') : term, weight),
-      ),
-    );
-  return {
-    item: (id) => [row(id, 'item')],
-    optional: (id) => unlessNil([row(id, 'item')]),
-    details: (id) => [row(id, 'item'), ...termsOf(id, 'detail')],
-    terms: (id) => termsOf(id, 'item'),
-    memo: (id) => unlessNil([row(id, 'memo')]),
-    subtotal: (id) => [row(id, 'subtotal')],
-    total: (id) => [row(id, 'total')],
-  };
-}
+export type { LayoutRow, LayoutSection } from './layoutRows';
 
 /** Turnover down to accounting profit. */
 export function profitLayout(figures: YearFigures): LayoutSection {
@@ -156,10 +115,10 @@ export function cgtLayout(figures: YearFigures): { disposals: LayoutSection[]; s
     const rows = [
       item(`${asset}/proceeds`),
       optional(`-${asset}/sellingCosts`),
-      item(`-${asset}/taxCost`),
+      shortened(item(`-${asset}/taxCost`), 'tax.cgt.taxCost'),
       subtotal(`${asset}/gain`),
       item(`-${asset}/exempt`),
-      subtotal(taxed),
+      shortened(total(taxed), 'tax.cgt.counts'),
     ];
     return { title: 'lines.sections.disposal', values: lineOf(figures, taxed).values, rows: rows.flat() };
   });
@@ -197,7 +156,7 @@ export function vatLayout(figures: YearFigures, month: Month): LayoutSection[] {
     item(`${id}/goods`),
     item(`${id}/services`),
     item(`${id}/assets`),
-    optional(`-${id}/unclaimed`),
+    shortened(optional(`-${id}/unclaimed`), 'tax.vat.unclaimed'),
     subtotal(`${id}/input`),
     memo(`${id}/forExempt`),
   ];
@@ -207,7 +166,7 @@ export function vatLayout(figures: YearFigures, month: Month): LayoutSection[] {
     item(`-${id}/input`),
     item(`-${id}/creditBroughtForward`),
     subtotal(`${id}/net`),
-    total(`${id}/payable`),
+    shortened(total(`${id}/payable`), 'tax.vat.columns.payable'),
     memo(`${id}/creditCarried`),
   ];
   return [
@@ -215,6 +174,16 @@ export function vatLayout(figures: YearFigures, month: Month): LayoutSection[] {
     { title: 'lines.sections.inputVat', rows: input.flat() },
     { title: 'lines.sections.netVat', rows: net.flat() },
   ];
+}
+
+/** How a month's shared input VAT was divided. Null where no sales were exempt, since all of it is then claimed. */
+export function apportionmentLayout(figures: YearFigures, month: Month): LayoutSection | null {
+  const { item, optional, subtotal } = rowsOf(figures);
+  const id = `vat/${month}`;
+  const [shared, exempt] = [optional(`${id}/shared`), optional(`${id}/exemptSales`)];
+  if (shared.length === 0 || exempt.length === 0) return null;
+  const rows = [item(`${id}/taxableSales`), exempt, shared, subtotal(`${id}/apportioned`)];
+  return { title: 'tax.vat.apportionment', rows: rows.flat() };
 }
 
 /** One WHT register's months that have something in them. */
@@ -247,10 +216,10 @@ export function movementLayouts(
   const movement = (title: MessageKey, stem: string, arising: string): LayoutSection => ({
     title,
     rows: [
-      item(`${stem}BroughtForward`),
-      item(arising),
-      item(`-${stem}Used`),
-      subtotal(`${stem}Carried`),
+      shortened(item(`${stem}BroughtForward`), 'tax.movement.broughtForward'),
+      shortened(item(arising), 'tax.movement.arising'),
+      shortened(item(`-${stem}Used`), 'tax.movement.used'),
+      shortened(subtotal(`${stem}Carried`), 'tax.movement.carried'),
     ].flat(),
   });
   return {

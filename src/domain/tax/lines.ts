@@ -1,5 +1,6 @@
 import type { MessageKey, Translate } from '../../types/message';
 import type { Line, Note, YearFigures } from '../../types/yearFigures';
+import type { Month } from '../../utils/dates';
 import { money } from '../../utils/money';
 import { categoryName } from '../ledger/categories';
 import { type LineKind, SECTIONS } from './lineKinds';
@@ -35,6 +36,27 @@ export const lineLabel = (line: Line, t: Translate): string => wording(line, 'la
 export const lineExplanation = (line: Line, t: Translate): string => wording(line, 'how', t);
 /** Where the law says so; empty for a plain bookkeeping total. */
 export const lineSection = (line: Line): string => SECTIONS[line.kind as LineKind];
+
+const CHARGES: readonly string[] = ['cit.tax', 'cit.sectorTax', 'cit.levy'] satisfies LineKind[];
+
+/** The rate of a line that charges one, where its label does not say it. */
+export const rateCharged = ({ kind, values }: Line): string | undefined =>
+  CHARGES.includes(kind) ? values?.rate : undefined;
+
+const ACTS = { NTA: 'Nigeria Tax Act 2025', NTAA: 'Nigeria Tax Administration Act 2025' };
+
+/** `lineSection`, with the Act named in full. */
+export const lineLaw = (line: Line): string =>
+  lineSection(line).replace(/^NTAA?\b/, (act) => `${ACTS[act as keyof typeof ACTS]},`);
+
+/** The month that a line is for, where it is not for a whole year. */
+export const lineMonth = ({ id }: Line): Month | undefined => /^\w+\/(\d{4}-\d\d)\//.exec(id)?.[1];
+
+/** The record to open from a line: the one that it was entered in, or else the asset that it is about. */
+export function lineSource({ id, record }: Line): Line['record'] {
+  const [area, , assetId] = id.split('/');
+  return record ?? (area === 'asset' && assetId ? { type: 'asset', id: assetId } : undefined);
+}
 
 export const noteText = ({ kind, values }: Note, t: Translate): string => t(`lines.notes.${kind}`, values);
 

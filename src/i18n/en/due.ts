@@ -38,9 +38,18 @@ export const due = {
   seeAll: 'See all ({{count}})',
   by: 'Due {{date, day}}',
   byPaid: 'Due {{date, day}} · {{paid, naira}} paid of {{amount, naira}}',
+  columns: { item: 'Return or payment', date: 'Due on', status: 'Status' },
+  fileAndPay: 'File and pay',
+  openSchedule: 'Open the schedule',
+  penalties: 'Penalties and interest for lateness are not included in these figures.',
+  datesHint:
+    'Dates take no account of public holidays or of extensions. You can change them under Tax rules in Settings.',
+  leviesLeftOut:
+    'NSITF and ITF are not in this list. Each payroll run shows them; ask each fund for its date.',
   returnOnly: 'Return to file',
   pills: {
     overdue: 'Overdue',
+    due: 'Due',
     running: 'Period not ended',
     nil: 'Nil return',
     partPaid: 'Part paid',
@@ -64,6 +73,8 @@ export const due = {
     '{{amount, naira}} of tax payments in the ledger name no period, and match nothing that was owed. Open each and choose its period.',
   nilReturns: {
     text: '{{count}} past VAT returns have nothing to pay but are not marked as filed.',
+    title: '{{count}} nil VAT returns are overdue',
+    since: 'From {{month, month}}. Nothing to pay, but each must be filed.',
     ask: 'Did you file all {{count}} of these nil returns?',
     mark: 'Mark them filed',
   },

@@ -725,7 +725,7 @@ export const lines = {
     etr: 'Effective tax rate',
     income: 'Chargeable income',
     bands: 'Band by band',
-    disposal: '{{name}}, sold {{date, day}}',
+    disposal: '{{name}}',
     gains: 'The year’s gains',
     gainsTax: 'Tax on the gains',
     sales: 'Sales',

@@ -1,6 +1,6 @@
 export const tax = {
   names: {
-    pit: 'Personal tax and staff PAYE',
+    pit: 'Personal tax and PAYE',
     vat: 'Value added tax',
     wht: 'Withholding tax',
     cgt: 'Capital gains tax',
@@ -56,6 +56,15 @@ export const tax = {
   },
   basis:
     'Worked out under rule set {{version}}. Figures are rounded only when shown, so a column may be out by a kobo.',
+  ruleSet: 'Rule set {{version}}',
+  atRate: 'At {{rate, percent}}',
+  movement: {
+    broughtForward: 'Brought forward',
+    arising: 'Arising this year',
+    used: 'Used this year',
+    carried: 'Carried forward',
+    none: 'Nothing brought forward, arising or carried',
+  },
   export: 'Export',
   seeRules: 'See the rules',
   carried: 'Carried between years',
@@ -66,7 +75,6 @@ export const tax = {
   byMonth: 'Month by month',
   explain: {
     title: 'How it was reached',
-    caption: '{{year}} · rule set {{version}}',
     law: 'The law: {{section}}',
     madeUpOf: 'Made up of',
     workedFrom: 'Worked out from',
@@ -122,7 +130,8 @@ export const tax = {
     deleteAsk: 'Delete “{{name}}”?',
   },
   pit: {
-    marginal: '{{rate, percent}} on your next naira (marginal rate)',
+    marginal: 'Tax ÷ total income. Your next naira bears {{rate, percent}} (the marginal rate).',
+    notReached: 'Not reached',
     bandsHint: 'Income fills each band in turn. A higher rate never touches the bands below it.',
     inBand: 'on {{income, naira}}',
   },
@@ -130,8 +139,9 @@ export const tax = {
     title: 'PAYE as an employer',
     none: 'No locked payroll in this year',
     noneText: 'PAYE appears here once a month’s run is locked.',
+    slipsHint: 'Tap a month to reach its pay slips',
+    statesHint: 'Owed to the state where each employee lives',
     open: 'Open Payroll',
-    slipsHint: 'Each pay slip shows its own PAYE band by band.',
   },
   personal: {
     title: 'Your income and reliefs',
@@ -152,8 +162,14 @@ export const tax = {
   vat: {
     oldLaw: 'Old law: not for filing',
     unregistered: 'Not registered',
-    outIn: 'Output {{output, naira}} · input {{input, naira}}',
     credit: 'Credit {{credit, naira}}',
+    outIn: 'Output {{output, naira}}\nInput {{input, naira}}',
+    forYear: 'For the year, before payments',
+    toNextMonth: 'To next month',
+    unclaimed: 'Share for exempt sales',
+    apportionment: 'Apportionment',
+    apportionmentHint: 'Some sales are exempt, so only the taxable sales’ share is claimed.',
+    noSuchMonth: 'These books have no such month. Go back and choose one from the list.',
     atYearEnd: 'At the year end',
     columns: {
       output: 'Output VAT',
@@ -168,6 +184,10 @@ export const tax = {
       cit: 'Already included in CIT',
       pit: 'Already included in PIT',
     },
+    sold: 'Disposed of on {{date, day}}',
+    taxCost: 'Tax cost',
+    counts: 'Gain or loss that counts',
+    year: 'The whole year',
     disposals: 'Disposals',
     none: 'No asset was sold in this year',
     noneText: 'Record a sale from the asset register, or as a disposal in the ledger.',
@@ -192,6 +212,7 @@ export const tax = {
       '{{count}} credit note, for {{amount, naira}}, has not arrived. Ask the customer for it: you need it to claim the credit.',
     awaited_other:
       '{{count}} credit notes, for {{amount, naira}}, have not arrived. Ask the customers for them: you need them to claim the credit.',
+    entries: 'Entries',
     byMonthHint: 'Totals by the month of payment',
     none: 'Nothing in this register',
     noneText: 'An entry appears here once it has a WHT rate and is paid.',

@@ -40,9 +40,17 @@ export const due: typeof english = {
   seeAll: 'See all ({{count}})',
   by: 'E due {{date, day}}',
   byPaid: 'E due {{date, day}} · you don pay {{paid, naira}} out of {{amount, naira}}',
+  columns: { item: 'Return or payment', date: 'When e due', status: 'How e be' },
+  fileAndPay: 'File and pay',
+  openSchedule: 'Open di schedule',
+  penalties: 'Penalty and interest for lateness no dey inside dis figures.',
+  datesHint:
+    'Dis dates no count public holiday or extension. You fit change dem under Tax rules for Settings.',
+  leviesLeftOut: 'NSITF and ITF no dey dis list. Each payroll dey show dem; ask each fund for im date.',
   returnOnly: 'Return wey you go file',
   pills: {
     overdue: 'E don late',
+    due: 'E don due',
     running: 'Period never end',
     nil: 'Nil return',
     partPaid: 'You pay part',
@@ -66,6 +74,8 @@ export const due: typeof english = {
     '{{amount, naira}} of tax payment for di ledger no get period, and e no match anything wey you owe. Open each one and pick im period.',
   nilReturns: {
     text: '{{count}} old VAT returns no get anything to pay, but you never mark say you file dem.',
+    title: '{{count}} nil VAT returns don late',
+    since: 'From {{month, month}}. Nothing dey to pay, but you must file each one.',
     ask: 'You don file all dis {{count}} nil returns?',
     mark: 'Mark say I don file dem',
   },

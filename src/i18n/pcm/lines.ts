@@ -727,7 +727,7 @@ export const lines: typeof english = {
     etr: 'Effective tax rate',
     income: 'Chargeable income',
     bands: 'Band by band',
-    disposal: '{{name}}, you sell am {{date, day}}',
+    disposal: '{{name}}',
     gains: 'Di year gain',
     gainsTax: 'Tax on di gain',
     sales: 'Sales',

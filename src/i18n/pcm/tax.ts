@@ -2,7 +2,7 @@ import type { tax as english } from '../en/tax';
 
 export const tax: typeof english = {
   names: {
-    pit: 'Personal tax and staff PAYE',
+    pit: 'Personal tax and PAYE',
     vat: 'Value added tax',
     wht: 'Withholding tax',
     cgt: 'Capital gains tax',
@@ -58,6 +58,15 @@ export const tax: typeof english = {
   },
   basis:
     'Na rule set {{version}} we use. We dey round figure only when we show am, so column fit miss by one kobo.',
+  ruleSet: 'Rule set {{version}}',
+  atRate: 'Di rate na {{rate, percent}}',
+  movement: {
+    broughtForward: 'From before',
+    arising: 'Wetin enter dis year',
+    used: 'Wetin you use dis year',
+    carried: 'Wetin cross to next year',
+    none: 'Nothing from before, and nothing enter dis year',
+  },
   export: 'Export',
   seeRules: 'See di rules',
   carried: 'Wetin dey cross from year to year',
@@ -68,7 +77,6 @@ export const tax: typeof english = {
   byMonth: 'Month by month',
   explain: {
     title: 'How we reach am',
-    caption: '{{year}} · rule set {{version}}',
     law: 'Di law: {{section}}',
     madeUpOf: 'Wetin dey inside',
     workedFrom: 'Wetin we use calculate am',
@@ -124,7 +132,8 @@ export const tax: typeof english = {
     deleteAsk: 'Make we delete “{{name}}”?',
   },
   pit: {
-    marginal: '{{rate, percent}} on di next naira (marginal rate)',
+    marginal: 'Tax ÷ total income. Your next naira go pay {{rate, percent}} (marginal rate).',
+    notReached: 'E never reach here',
     bandsHint: 'Income dey fill di bands one by one. Higher rate no dey touch di bands wey dey under am.',
     inBand: 'on {{income, naira}}',
   },
@@ -132,8 +141,9 @@ export const tax: typeof english = {
     title: 'PAYE as employer',
     none: 'No payroll don lock for dis year',
     noneText: 'PAYE go show here once you lock one month payroll.',
+    slipsHint: 'Tap any month make you reach im pay slips',
+    statesHint: 'Na di state wey each worker dey live get am',
     open: 'Open Payroll',
-    slipsHint: 'Each pay slip dey show im own PAYE band by band.',
   },
   personal: {
     title: 'Your income and relief',
@@ -154,8 +164,14 @@ export const tax: typeof english = {
   vat: {
     oldLaw: 'Old law: no use am file',
     unregistered: 'Never register',
-    outIn: 'Output {{output, naira}} · input {{input, naira}}',
     credit: 'Credit {{credit, naira}}',
+    outIn: 'Output {{output, naira}}\nInput {{input, naira}}',
+    forYear: 'For di year, before payment',
+    toNextMonth: 'Go next month',
+    unclaimed: 'Share wey belong to exempt sales',
+    apportionment: 'How we share am',
+    apportionmentHint: 'Some sales dey exempt, so na only di share of taxable sales you fit claim.',
+    noSuchMonth: 'Dat month no dey dis books. Go back make you pick one from di list.',
     atYearEnd: 'As di year end',
     columns: {
       output: 'Output VAT',
@@ -170,6 +186,10 @@ export const tax: typeof english = {
       cit: 'E don dey inside CIT',
       pit: 'E don dey inside PIT',
     },
+    sold: 'E comot on {{date, day}}',
+    taxCost: 'Tax cost',
+    counts: 'Gain or loss wey count',
+    year: 'Di whole year',
     disposals: 'Asset wey you sell',
     none: 'You no sell any asset dis year',
     noneText: 'Record sale from asset register, or as disposal for ledger.',
@@ -194,6 +214,7 @@ export const tax: typeof english = {
       '{{count}} credit note, for {{amount, naira}}, never come. Ask di customer for am: you need am to claim di credit.',
     awaited_other:
       '{{count}} credit notes, for {{amount, naira}}, never come. Ask di customers for dem: you need dem to claim di credit.',
+    entries: 'Entries',
     byMonthHint: 'Total by di month of payment',
     none: 'Nothing dey dis register',
     noneText: 'Entry go show here once e get WHT rate and dem don pay am.',

@@ -11,19 +11,25 @@ import {
   type ScreenProps,
   Section,
   SectionLabel,
+  Stack,
   Text,
   useNav,
   type Nav,
 } from '../../components';
 import { useBooksQuery } from '../../contexts';
-import { lineExplanation, lineLabel, lineSection } from '../../domain/tax/lines';
+import { lineExplanation, lineLabel, lineLaw, lineMonth, lineSource } from '../../domain/tax/lines';
 import { useT } from '../../i18n/useT';
 import { type ExplainedLine, loadExplainedLine } from '../../services/books/lineRecords';
 import { loadLineSlips } from '../../services/books/lineSlips';
+import type { Translate } from '../../types/message';
 import type { EntrySlice, Line } from '../../types/yearFigures';
+import { monthText } from '../../utils/dates';
+import { Paged } from '../ledger/import/Paged';
 import { LineRow } from './parts/LineCard';
 import { PagedList } from './parts/PagedList';
 import { RecordRow, useLineRecords } from './parts/RecordRow';
+
+const FIRST_TERMS = 50;
 
 type Source = NonNullable<Line['record']>;
 
@@ -37,6 +43,19 @@ const OPENERS: Record<Exclude<Source['type'], 'adjustment'>, (nav: Nav, id: stri
   yearSize: (nav) => nav.push('Years'),
 };
 
+/** The asset and the month that a line is about, where neither its label nor the line that lists it says so. */
+function subjectOf(line: Line, t: Translate, listedIn?: Line): string[] {
+  const label = lineLabel(line, t);
+  const partsOf = (each: Line): (string | undefined)[] => {
+    const month = lineMonth(each);
+    return [each.values?.name, month && monthText(month)];
+  };
+  const known = listedIn ? partsOf(listedIn) : [];
+  return partsOf(line).flatMap((part) =>
+    part && !label.includes(part) && !known.includes(part) ? part : [],
+  );
+}
+
 function Head({
   explained: { line, yearLabel, ruleVersion },
   children,
@@ -46,15 +65,17 @@ function Head({
 }): ReactElement {
   const t = useT();
   const nav = useNav();
+  const record = lineSource(line);
   // An accountant's own adjustment is edited on the computation that shows it.
-  const source = line.record?.type === 'adjustment' ? undefined : line.record?.type;
-  const section = lineSection(line);
+  const source = record?.type === 'adjustment' ? undefined : record?.type;
+  const section = lineLaw(line);
+  const about = [...subjectOf(line, t), ...(lineMonth(line) ? [] : [yearLabel])];
   return (
     <>
       <HeadlineCard
         label={lineLabel(line, t)}
         amount={line.amount}
-        caption={t('tax.explain.caption', { year: yearLabel, version: ruleVersion })}
+        caption={[...about, t('tax.ruleSet', { version: ruleVersion })].join(' · ')}
         testID="explained"
       />
       <Card gap="sm">
@@ -64,7 +85,7 @@ function Head({
           <Button
             kind="secondary"
             label={t(`tax.explain.open.${source}`)}
-            onPress={() => OPENERS[source](nav, line.record?.id ?? '')}
+            onPress={() => OPENERS[source](nav, record?.id ?? '')}
           />
         )}
       </Card>
@@ -76,15 +97,25 @@ function Head({
 function FromLines({ explained }: { explained: ExplainedLine }): ReactElement {
   const t = useT();
   const { line, terms } = explained;
+  const noteOn = (term: (typeof terms)[number]): string | undefined =>
+    [...subjectOf(term.line, t, line), lineMonth(term.line) ? undefined : term.otherYear]
+      .filter(Boolean)
+      .join(' · ') || undefined;
   return (
     <Screen width="form">
       <Head explained={explained} />
       {terms.length > 0 && (
         <Section title={t(line.sum ? 'tax.explain.madeUpOf' : 'tax.explain.workedFrom')}>
           <Card gap="none">
-            {terms.map((term) => (
-              <LineRow key={term.line.id} row={{ ...term, weight: 'item' }} note={term.otherYear} />
-            ))}
+            <Paged items={terms} first={FIRST_TERMS}>
+              {(shown) => (
+                <Stack gap="none">
+                  {shown.map((term) => (
+                    <LineRow key={term.line.id} row={{ ...term, weight: 'item' }} note={noteOn(term)} />
+                  ))}
+                </Stack>
+              )}
+            </Paged>
             {line.sum && <FigureRow kind="total" label={t('common.total')} amount={line.amount} />}
           </Card>
         </Section>

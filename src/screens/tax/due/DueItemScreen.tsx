@@ -7,9 +7,7 @@ import {
   HeadlineCard,
   ListRow,
   Notice,
-  Pill,
   QueryView,
-  Row,
   Screen,
   type ScreenProps,
   Section,
@@ -17,14 +15,31 @@ import {
   useNav,
 } from '../../../components';
 import { useBooks, useBooksQuery } from '../../../contexts';
+import type { DueKind } from '../../../domain/tax/dueItems';
 import { lineLabel } from '../../../domain/tax/lines';
 import { useT } from '../../../i18n/useT';
 import { markFiled, unmarkFiled } from '../../../services/books/filings';
 import { type DueDetail, loadDueDetail } from '../../../services/books/taxPayments';
+import type { ReportRequest } from '../../../services/reports/catalogue';
 import { dayText } from '../../../utils/dates';
 import { money, sumOf } from '../../../utils/money';
+import { Pills } from '../parts/Pills';
 import { duePills } from './DueRow';
 import { PaymentDialog } from './PaymentDialog';
+
+/** The report that goes with each return or payment. */
+const SCHEDULES: Record<DueKind, Omit<ReportRequest, 'period'>> = {
+  vat: { report: 'vat-schedule' },
+  whtFederal: { report: 'wht-schedule', authority: 'federal' },
+  whtState: { report: 'wht-schedule', authority: 'state' },
+  paye: { report: 'paye-schedule' },
+  pension: { report: 'pension-list' },
+  nhf: { report: 'nhf-list' },
+  nhis: { report: 'payroll-summary' },
+  employerReturn: { report: 'paye-annual-return' },
+  cit: { report: 'company-tax' },
+  pit: { report: 'personal-tax' },
+};
 
 function Filed({ detail: { item, differences } }: { detail: DueDetail }): ReactElement {
   const t = useT();
@@ -106,19 +121,10 @@ function Detail({ detail }: { detail: DueDetail }): ReactElement {
           testID="outstanding"
         />
       )}
-      <Row wrap gap="xs">
-        {duePills(item, t).map((pill) => (
-          <Pill key={pill.label} {...pill} />
-        ))}
-      </Row>
+      <Pills pills={duePills(item, t)} />
       <Text>{t(`due.about.${item.kind}`)}</Text>
-      {lineId === null ? (
-        <Button
-          icon="download"
-          label={t('due.openReturn')}
-          onPress={() => nav.navigate('Report', { report: 'paye-annual-return', period: item.period })}
-        />
-      ) : (
+      {item.status === 'overdue' && <Text variant="small">{t('due.penalties')}</Text>}
+      {lineId !== null && (
         <>
           <Card gap="none">
             <FigureRow
@@ -137,6 +143,12 @@ function Detail({ detail }: { detail: DueDetail }): ReactElement {
           />
         </>
       )}
+      <Button
+        kind={lineId === null ? 'primary' : 'secondary'}
+        icon="download"
+        label={t(lineId === null ? 'due.openReturn' : 'due.openSchedule')}
+        onPress={() => nav.navigate('Report', { ...SCHEDULES[item.kind], period: item.period })}
+      />
       <Payments detail={detail} />
       <Filed detail={detail} />
       <EstimateNote />

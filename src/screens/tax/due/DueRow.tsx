@@ -9,8 +9,9 @@ export function duePills(item: DueItem, t: Translate): PillProps[] {
   const outstanding = money(item.outstanding);
   const pills: (PillProps | false)[] = [
     item.status === 'overdue' && { label: t('due.pills.overdue'), tone: 'danger' },
+    item.status === 'due' && { label: t('due.pills.due'), tone: 'warning' },
     item.status === 'running' && { label: t('due.pills.running') },
-    item.amount === NIL_AMOUNT && item.kind !== 'employerReturn' && { label: t('due.pills.nil') },
+    item.amount === NIL_AMOUNT && { label: t(item.lineId === null ? 'due.returnOnly' : 'due.pills.nil') },
     item.paid !== NIL_AMOUNT && outstanding.gt(0) && { label: t('due.pills.partPaid'), tone: 'warning' },
     item.paid !== NIL_AMOUNT && outstanding.isZero() && { label: t('due.pills.paid'), tone: 'success' },
     outstanding.lt(0) && { label: t('due.pills.overpaid'), tone: 'info' },
@@ -20,19 +21,17 @@ export function duePills(item: DueItem, t: Translate): PillProps[] {
   return pills.filter((pill) => pill !== false);
 }
 
-export function DueRow({ item, card }: { item: DueItem; card?: boolean }): ReactElement {
+export function DueRow({ item }: { item: DueItem }): ReactElement {
   const t = useT();
   const nav = useNav();
   const { amount, paid, dueOn } = item;
   const isPayment = item.lineId !== null;
   return (
     <ListRow
-      card={card}
       testID={`due-${item.id}`}
       title={t(item.title.key, item.title.values)}
       subtitle={t(paid === NIL_AMOUNT ? 'due.by' : 'due.byPaid', { date: dueOn, amount, paid })}
       amount={isPayment ? item.outstanding : undefined}
-      detail={isPayment ? undefined : t('due.returnOnly')}
       pills={duePills(item, t)}
       onPress={() => nav.navigate('DueItem', { id: item.id })}
     />

@@ -35,6 +35,12 @@ function useRemedies(yearId: string): Remedies {
   };
 }
 
+/** Opening balances matter most to income tax. Beside the other taxes, their note waits until after the figures. */
+export const splitNotes = (notes: readonly Note[]): Record<'before' | 'after', Note[]> => ({
+  before: notes.filter(({ kind }) => kind !== 'openingMissing'),
+  after: notes.filter(({ kind }) => kind === 'openingMissing'),
+});
+
 /** Missing facts and warnings, each with the way to mend it while the year is open. */
 export function Notes({ yearId, notes }: { yearId: string; notes: readonly Note[] }): ReactElement | null {
   const t = useT();

@@ -6,6 +6,7 @@ import {
   EstimateNote,
   HeadlineCard,
   Section,
+  Stack,
   StatCard,
   StatRow,
   useNav,
@@ -14,9 +15,10 @@ import { cgtLayout, movementLayouts } from '../../../domain/tax/layouts';
 import { lineOf, notesOn } from '../../../domain/tax/lines';
 import { useT } from '../../../i18n/useT';
 import type { YearFigures } from '../../../types/yearFigures';
+import { Paged } from '../../ledger/import/Paged';
 import { Basis } from '../parts/Basis';
-import { LineCard, Movements } from '../parts/LineCard';
-import { Notes } from '../parts/Notes';
+import { LineCard, MovementCard } from '../parts/LineCard';
+import { Notes, splitNotes } from '../parts/Notes';
 import { TaxScreen } from '../parts/TaxScreen';
 
 function Computation({ figures }: { figures: YearFigures }): ReactElement {
@@ -24,6 +26,7 @@ function Computation({ figures }: { figures: YearFigures }): ReactElement {
   const nav = useNav();
   const { yearId, incomeTax } = figures;
   const { disposals, summary } = cgtLayout(figures);
+  const notes = splitNotes(notesOn(figures, 'cgt'));
   return (
     <>
       <StatRow>
@@ -41,31 +44,47 @@ function Computation({ figures }: { figures: YearFigures }): ReactElement {
         />
       </StatRow>
       <EstimateNote />
-      <Notes yearId={yearId} notes={notesOn(figures, 'cgt')} />
-      <Section title={t('tax.cgt.disposals')}>
-        {disposals.length === 0 ? (
-          <Card>
-            <EmptyState
-              icon="truck"
-              title={t('tax.cgt.none')}
-              text={t('tax.cgt.noneText')}
-              action={{ label: t('tax.remedies.capexNotRegistered'), onPress: () => nav.navigate('Assets') }}
-            />
-          </Card>
-        ) : (
-          <Columns min={400}>
-            {disposals.map((section) => (
-              <LineCard key={section.rows[0]?.line.id} section={section} />
-            ))}
-          </Columns>
-        )}
-      </Section>
+      <Notes yearId={yearId} notes={notes.before} />
       <Columns min={400}>
-        {summary.map((section) => (
-          <LineCard key={section.title} section={section} />
-        ))}
+        <Section title={t('tax.cgt.disposals')}>
+          {disposals.length === 0 ? (
+            <Card>
+              <EmptyState
+                icon="truck"
+                title={t('tax.cgt.none')}
+                text={t('tax.cgt.noneText')}
+                action={{
+                  label: t('tax.remedies.capexNotRegistered'),
+                  onPress: () => nav.navigate('Assets'),
+                }}
+              />
+            </Card>
+          ) : (
+            <Paged items={disposals}>
+              {(shown) => (
+                <Stack gap="lg">
+                  {shown.map((section) => (
+                    <LineCard
+                      key={section.rows[0]?.line.id}
+                      section={section}
+                      subtitle={t('tax.cgt.sold', section.values)}
+                    />
+                  ))}
+                </Stack>
+              )}
+            </Paged>
+          )}
+        </Section>
+        <Section title={t('tax.cgt.year')}>
+          <Stack gap="lg">
+            {summary.map((section) => (
+              <LineCard key={section.title} section={section} />
+            ))}
+            <MovementCard section={movementLayouts(figures).capitalLosses} />
+            <Notes yearId={yearId} notes={notes.after} />
+          </Stack>
+        </Section>
       </Columns>
-      <Movements sections={[movementLayouts(figures).capitalLosses]} />
       <Basis figures={figures} report={{ report: 'capital-gains' }} />
     </>
   );

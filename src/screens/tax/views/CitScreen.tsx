@@ -16,6 +16,7 @@ import { lineOf, notesOn } from '../../../domain/tax/lines';
 import { useT } from '../../../i18n/useT';
 import type { SizeTest, YearFigures } from '../../../types/yearFigures';
 import { percentText } from '../../../utils/money';
+import { DueLink } from '../due/DueList';
 import { Basis } from '../parts/Basis';
 import { LineCard, Movements } from '../parts/LineCard';
 import { Notes } from '../parts/Notes';
@@ -67,6 +68,7 @@ function Computation({ figures, test }: { figures: YearFigures; test: SizeTest }
           ))}
         </Stack>
         <Stack gap="lg">
+          <DueLink id={`incomeTax/${figures.yearId}`} />
           <SizeCard figures={figures} test={test} />
           <EffectiveRate figures={figures} />
           <Adjustments />

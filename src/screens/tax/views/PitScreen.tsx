@@ -11,15 +11,16 @@ import {
   Stack,
   StatCard,
   StatRow,
-  Text,
   useNav,
 } from '../../../components';
 import { useActiveYear } from '../../../contexts';
 import { type LayoutSection, movementLayouts, payeLayout, pitLayout } from '../../../domain/tax/layouts';
 import { lineOf, notesOn } from '../../../domain/tax/lines';
 import { useT } from '../../../i18n/useT';
+import { space } from '../../../theme';
 import type { YearFigures } from '../../../types/yearFigures';
 import { percentText } from '../../../utils/money';
+import { DueLink } from '../due/DueList';
 import { Basis } from '../parts/Basis';
 import { LineCard, LineRow, Movements } from '../parts/LineCard';
 import { Meter } from '../parts/Meter';
@@ -32,17 +33,22 @@ function Bands({ section }: { section: LayoutSection }): ReactElement {
   const t = useT();
   return (
     <Card title={t(section.title)} subtitle={t('tax.pit.bandsHint')} gap="none">
-      {section.rows.map((row) => {
-        const { income, width, rate } = row.line.values ?? {};
-        return (
-          <Fragment key={row.line.id}>
-            <LineRow row={row} note={income && t('tax.pit.inBand', { income })} />
-            {income !== undefined && (
-              <Meter filled={income} of={width || income} tone={rate === '0' ? 'success' : 'info'} />
-            )}
-          </Fragment>
-        );
-      })}
+      <Stack gap="none" style={{ marginTop: space.sm }}>
+        {section.rows.map((row) => {
+          const { income, width, rate } = row.line.values ?? {};
+          return (
+            <Fragment key={row.line.id}>
+              <LineRow
+                row={row}
+                note={income && t(income === '0' ? 'tax.pit.notReached' : 'tax.pit.inBand', { income })}
+              />
+              {income !== undefined && income !== '0' && (
+                <Meter filled={income} of={width || income} tone={rate === '0' ? 'success' : 'info'} />
+              )}
+            </Fragment>
+          );
+        })}
+      </Stack>
     </Card>
   );
 }
@@ -74,20 +80,24 @@ function OwnTax({ figures }: { figures: YearFigures }): ReactElement {
       <Columns min={400}>
         <Stack gap="lg">
           <LineCard section={business} />
-          <LineCard section={income} />
-          {isOpen && (
-            <Button
-              kind="secondary"
-              icon="edit-2"
-              label={t('tax.personal.title')}
-              onPress={() => nav.navigate('Personal', { year: yearId })}
-            />
-          )}
           <Adjustments />
+          <LineCard section={income}>
+            {isOpen && (
+              <Stack style={{ marginTop: space.sm }}>
+                <Button
+                  kind="secondary"
+                  icon="edit-2"
+                  label={t('tax.personal.title')}
+                  onPress={() => nav.navigate('Personal', { year: yearId })}
+                />
+              </Stack>
+            )}
+          </LineCard>
         </Stack>
         <Stack gap="lg">
           <Bands section={bands} />
           <LineCard section={payable} />
+          <DueLink id={`incomeTax/${yearId}`} />
         </Stack>
       </Columns>
       <Movements sections={Object.values(movementLayouts(figures))} />
@@ -108,8 +118,12 @@ function StaffPaye({ figures }: { figures: YearFigures }): ReactElement {
   }
   return (
     <Columns min={400}>
-      {payeLayout(figures).map((section) => (
-        <LineCard key={section.title} section={section} />
+      {payeLayout(figures).map((section, index) => (
+        <LineCard
+          key={section.title}
+          section={section}
+          subtitle={t(index === 0 ? 'tax.paye.slipsHint' : 'tax.paye.statesHint')}
+        />
       ))}
     </Columns>
   );
@@ -139,11 +153,10 @@ function Computation({ figures }: { figures: YearFigures }): ReactElement {
           <Notice text={t('tax.why.pit')} />
         </>
       )}
-      <Notes yearId={yearId} notes={payeNotes} />
       <Section title={t('tax.paye.title')}>
+        <Notes yearId={yearId} notes={payeNotes} />
         <StaffPaye figures={figures} />
       </Section>
-      <Text variant="small">{t('tax.paye.slipsHint')}</Text>
       <Basis figures={figures} report={isIndividual ? { report: 'personal-tax' } : undefined} />
     </>
   );

@@ -1,7 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Card, Pill, Text } from '../../../components';
 import { sizeLayout } from '../../../domain/tax/layouts';
 import { useT } from '../../../i18n/useT';
+import { space } from '../../../theme';
 import type { SizeTest, YearFigures } from '../../../types/yearFigures';
 import { money, percentOf } from '../../../utils/money';
 import { LineRow } from '../parts/LineCard';
@@ -36,11 +38,11 @@ export function SizeCard({ figures, test }: { figures: YearFigures; test: SizeTe
           limit,
         });
         return (
-          <Fragment key={row.line.id}>
+          <View key={row.line.id} style={index === 0 && { marginBottom: space.md }}>
             <LineRow row={row} note={t(`tax.size.from.${source}`)} />
             <Meter filled={row.amount} of={limit} tone={tone} />
             <Text variant="small">{distance}</Text>
-          </Fragment>
+          </View>
         );
       })}
       {test.barredAsProfessional && (

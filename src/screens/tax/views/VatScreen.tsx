@@ -7,6 +7,7 @@ import {
   HeadlineCard,
   ListRow,
   Notice,
+  type PillProps,
   Section,
   StatCard,
   StatRow,
@@ -17,9 +18,12 @@ import { useT } from '../../../i18n/useT';
 import { useIsWide } from '../../../theme';
 import type { YearFigures } from '../../../types/yearFigures';
 import { monthText } from '../../../utils/dates';
-import { money } from '../../../utils/money';
+import { money, sumOf } from '../../../utils/money';
+import { useDueItems } from '../due/DueList';
+import { duePills } from '../due/DueRow';
 import { Basis } from '../parts/Basis';
-import { Notes } from '../parts/Notes';
+import { Notes, splitNotes } from '../parts/Notes';
+import { Pills } from '../parts/Pills';
 import { TaxScreen } from '../parts/TaxScreen';
 
 type VatMonth = YearFigures['months'][number];
@@ -33,22 +37,36 @@ function Months({ figures }: { figures: YearFigures }): ReactElement {
   const remarkOn = ({ oldLaw, vatRegistered }: VatMonth): string | undefined =>
     oldLaw ? t('tax.vat.oldLaw') : vatRegistered ? undefined : t('tax.vat.unregistered');
 
+  const dues = useDueItems();
+  const pillsOn = (row: VatMonth): PillProps[] => {
+    const [remark, due] = [remarkOn(row), dues.find(({ id }) => id === `vat/${row.month}`)];
+    return [...(remark ? [{ label: remark }] : []), ...(due ? duePills(due, t) : [])];
+  };
+
   if (isWide) {
     const column = (
       name: 'output' | 'withheld' | 'input' | 'payable' | 'creditCarried',
     ): Column<VatMonth> => ({
       title: t(`tax.vat.columns.${name}`),
       amount: ({ month }) => amountOf(month, name),
-      total: figures.lines[`vat/${figures.yearId}/${name}`]?.amount,
+      total:
+        name === 'creditCarried'
+          ? undefined
+          : sumOf(figures.months.map(({ month }) => amountOf(month, name))),
     });
     const first: Column<VatMonth> = {
       title: t('tax.month'),
-      text: (row) => [monthText(row.month), remarkOn(row)].filter(Boolean).join(' · '),
+      text: (row) => monthText(row.month),
       total: t('common.total'),
-      width: 150,
+      width: 136,
     };
     const columns = [
       first,
+      {
+        title: t('due.columns.status'),
+        render: (row: VatMonth) => <Pills pills={pillsOn(row)} />,
+        width: 170,
+      },
       column('output'),
       column('withheld'),
       column('input'),
@@ -56,32 +74,32 @@ function Months({ figures }: { figures: YearFigures }): ReactElement {
       column('creditCarried'),
     ];
     return (
-      <Card list>
-        <DataTable
-          label={t('tax.byMonth')}
-          columns={columns}
-          rows={figures.months}
-          keyOf={({ month }) => month}
-          onRowPress={open}
-        />
-      </Card>
+      <DataTable
+        label={t('tax.byMonth')}
+        columns={columns}
+        rows={figures.months}
+        keyOf={({ month }) => month}
+        onRowPress={open}
+      />
     );
   }
   return (
     <Card list>
       {figures.months.map((row) => {
-        const [remark, credit] = [remarkOn(row), amountOf(row.month, 'creditCarried')];
+        const [output, input] = [amountOf(row.month, 'output'), amountOf(row.month, 'input')];
+        const credit = amountOf(row.month, 'creditCarried');
         return (
           <ListRow
             key={row.month}
             title={monthText(row.month)}
-            subtitle={t('tax.vat.outIn', {
-              output: amountOf(row.month, 'output'),
-              input: amountOf(row.month, 'input'),
-            })}
+            subtitle={
+              money(output).isZero() && money(input).isZero()
+                ? undefined
+                : t('tax.vat.outIn', { output, input })
+            }
             amount={amountOf(row.month, 'payable')}
             pills={[
-              ...(remark ? [{ label: remark }] : []),
+              ...pillsOn(row),
               ...(money(credit).isZero()
                 ? []
                 : [{ label: t('tax.vat.credit', { credit }), tone: 'success' as const }]),
@@ -106,14 +124,14 @@ function Computation({ figures }: { figures: YearFigures }): ReactElement {
       <StatRow>
         <HeadlineCard
           icon="percent"
-          label={t('lines.vat.yearPayable.label')}
+          label={t('tax.vat.columns.payable')}
           amount={lineOf(figures, `vat/${yearId}/payable`).amount}
-          caption={t('tax.beforePayments')}
+          caption={t('tax.vat.forYear')}
           testID="headline"
           onPress={() => nav.push('Explain', { line: `vat/${yearId}/payable` })}
         />
         <StatCard
-          label={t('lines.vat.creditCarried.label')}
+          label={t('tax.vat.columns.creditCarried')}
           amount={lineOf(figures, `vat/${months.at(-1)?.month}/creditCarried`).amount}
           caption={t('tax.vat.atYearEnd')}
         />
@@ -125,10 +143,11 @@ function Computation({ figures }: { figures: YearFigures }): ReactElement {
           action={{ label: t('tax.remedies.vatOutgrown'), onPress: () => nav.navigate('VatRegistration') }}
         />
       )}
-      <Notes yearId={yearId} notes={notes} />
+      <Notes yearId={yearId} notes={splitNotes(notes).before} />
       <Section title={t('tax.byMonth')}>
         <Months figures={figures} />
       </Section>
+      <Notes yearId={yearId} notes={splitNotes(notes).after} />
       <Basis figures={figures} report={{ report: 'vat-schedule' }} />
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import {
+  Button,
   Card,
   EmptyState,
   EstimateNote,
@@ -10,6 +11,7 @@ import {
   type PillProps,
   QueryView,
   Screen,
+  SectionLabel,
   Segmented,
   StatCard,
   StatRow,
@@ -19,15 +21,15 @@ import {
 } from '../../../components';
 import { useActiveYear, useBooks, useBooksQuery } from '../../../contexts';
 import { movementLayouts, whtLayout } from '../../../domain/tax/layouts';
-import { lineOf, notesOn } from '../../../domain/tax/lines';
+import { lineMonth, lineOf, notesOn } from '../../../domain/tax/lines';
 import { useT } from '../../../i18n/useT';
 import type { LineRecord } from '../../../services/books/lineRecords';
 import { loadAwaitedNotes, setWhtNoteReceived } from '../../../services/books/whtCredits';
 import type { EntrySlice, YearFigures } from '../../../types/yearFigures';
 import { monthOf, monthText } from '../../../utils/dates';
 import { Basis } from '../parts/Basis';
-import { LineCard, LineRow } from '../parts/LineCard';
-import { Notes } from '../parts/Notes';
+import { LineRow, MovementCard } from '../parts/LineCard';
+import { Notes, splitNotes } from '../parts/Notes';
 import { PagedList } from '../parts/PagedList';
 import { RecordRow, useLineRecords } from '../parts/RecordRow';
 import { useYearFigures } from '../parts/useYearFigures';
@@ -104,7 +106,7 @@ function Totals({ figures }: { figures: YearFigures }): ReactElement {
         />
       </StatRow>
       <EstimateNote />
-      <Notes yearId={figures.yearId} notes={notesOn(figures, 'wht')} />
+      <Notes yearId={figures.yearId} notes={splitNotes(notesOn(figures, 'wht')).before} />
     </>
   );
 }
@@ -119,11 +121,17 @@ function ByMonth({ figures, register }: { figures: YearFigures; register: Regist
           <LineRow
             key={row.line.id}
             row={row}
-            note={row.weight === 'item' ? monthText(row.line.entries?.from ?? '') : undefined}
+            label={row.weight === 'item' ? monthText(lineMonth(row.line) ?? '') : undefined}
           />
         ))}
       </Card>
-      {register === 'suffered' && <LineCard section={movementLayouts(figures).whtCredit} />}
+      {register === 'suffered' && (
+        <>
+          <MovementCard section={movementLayouts(figures).whtCredit} />
+          <Notes yearId={figures.yearId} notes={splitNotes(notesOn(figures, 'wht')).after} />
+        </>
+      )}
+      <Basis figures={figures} />
     </Fold>
   );
 }
@@ -131,6 +139,7 @@ function ByMonth({ figures, register }: { figures: YearFigures; register: Regist
 /** Credits, and deductions owed to each authority, as separate registers. */
 export function WhtScreen(): ReactElement {
   const t = useT();
+  const nav = useNav();
   const year = useActiveYear();
   const [register, setRegister] = useState<Register>('suffered');
   const query = useYearFigures(year.id);
@@ -143,8 +152,19 @@ export function WhtScreen(): ReactElement {
     value,
     label: t(`tax.wht.registers.${value}`),
   }));
+  const exportRegister = (): void =>
+    nav.navigate('Report', {
+      period: year.id,
+      ...(register === 'suffered'
+        ? { report: 'wht-credits' }
+        : { report: 'wht-schedule', authority: register }),
+    });
   return (
-    <Screen scroll={false} actions={<YearSwitcher />}>
+    <Screen
+      scroll={false}
+      subtitle={query.data && t('tax.ruleSet', { version: query.data.ruleVersion })}
+      actions={<YearSwitcher />}
+    >
       <PagedList
         pages={useLineRecords(slice)}
         keyOf={({ entry }) => entry.id}
@@ -163,14 +183,13 @@ export function WhtScreen(): ReactElement {
                 <Text variant="small">{t(`lines.wht.${register}.how`)}</Text>
                 {register === 'suffered' && <AwaitedNotes slice={slice} />}
                 <ByMonth figures={figures} register={register} />
-                <Basis
-                  figures={figures}
-                  report={
-                    register === 'suffered'
-                      ? { report: 'wht-credits' }
-                      : { report: 'wht-schedule', authority: register }
+                <SectionLabel
+                  action={
+                    <Button kind="text" icon="download" label={t('tax.export')} onPress={exportRegister} />
                   }
-                />
+                >
+                  {t('tax.wht.entries')}
+                </SectionLabel>
               </>
             )}
           </QueryView>

@@ -6,6 +6,7 @@ import {
   lineSection,
   notesOn,
   noteText,
+  rateCharged,
   type TaxView,
 } from '../../../domain/tax/lines';
 import type { Translate } from '../../../types/message';
@@ -24,12 +25,9 @@ const STYLES: Record<LayoutRow['weight'], StatementLine['style']> = {
   total: 'total',
 };
 
-/** A screen gives these lines' rates when they are tapped; paper has to print them. */
-const SHOWN_WITH_RATE = ['cit.tax', 'cit.sectorTax', 'cit.levy'];
-
 function statementLine({ line, amount, weight }: LayoutRow, t: Translate): StatementLine {
   const label = lineLabel(line, t);
-  const rate = SHOWN_WITH_RATE.includes(line.kind) ? line.values?.rate : undefined;
+  const rate = rateCharged(line);
   return {
     label: rate === undefined ? label : t('reports.tax.atRate', { label, rate }),
     amount,
