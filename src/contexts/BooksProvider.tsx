@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import type { Profile } from '../domain/profile';
+import { countLaunch } from '../services/books/milestones';
 import { loadProfile } from '../services/books/profile';
 import { booksReplaced, createStore } from '../store';
 import { Refusal } from '../types/message';
@@ -30,7 +31,9 @@ export function BooksProvider({
 
   useEffect(() => session.askWith(confirm), [session, confirm]);
   useEffect(() => {
+    // On a full disk any write would restart the app again. Otherwise it waits here, behind the first screen's reads.
     if (session.restartedForFullDisk) showFailure(new Refusal('faults.diskFull'));
+    else void countLaunch(session.books);
   }, [session, showFailure]);
   // Files that were exported or picked in an earlier session have done their job.
   useEffect(() => void session.device.files.clearCopies().catch(showFailure), [session, showFailure]);

@@ -4,7 +4,6 @@ import { i18n } from '../i18n';
 import { loadAppMeta } from '../services/books/appMeta';
 import type { Books, BooksOptions } from '../services/books/books';
 import type { FiledChange } from '../services/books/filedChanges';
-import { countLaunch } from '../services/books/milestones';
 import { loadProfile } from '../services/books/profile';
 import type { Device } from '../services/device/types';
 import type { Translate } from '../types/message';
@@ -53,8 +52,6 @@ export async function startSession({ device, openBooks, restartedForFullDisk }: 
     device.lock.isEnabled(),
   ]);
   await i18n.changeLanguage(language);
-  // On a full disk any write would restart the app again.
-  if (!restartedForFullDisk) void countLaunch(books);
   const askWith: Session['askWith'] = (confirm) => {
     ask = confirm;
   };

@@ -119,12 +119,13 @@ export async function counterpartiesOf(
  * The guards are off too, so the caller must have checked its rows.
  */
 export async function withoutTriggers(repo: Repository, work: () => Promise<void>): Promise<void> {
-  const triggers = await repo.sql.all<{ name: string; sql: string }>(
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'",
+  // An index whose keys arrive out of order is rewritten over and over once the books outgrow SQLite's cache.
+  const parts = await repo.sql.all<{ type: string; name: string; sql: string }>(
+    "SELECT type, name, sql FROM sqlite_schema WHERE type = 'trigger' OR name = 'transactions_by_party'",
   );
-  await repo.sql.exec(triggers.map(({ name }) => `DROP TRIGGER ${name};`).join(''));
+  await repo.sql.exec(parts.map(({ type, name }) => `DROP ${type} ${name};`).join(''));
   await work();
   await repo.sql.exec(
-    `DELETE FROM entryTotals; INSERT INTO entryTotals ${grouped('')}; ${triggers.map(({ sql }) => `${sql};`).join('')}`,
+    `DELETE FROM entryTotals; INSERT INTO entryTotals ${grouped('')}; ${parts.map(({ sql }) => `${sql};`).join('')}`,
   );
 }
