@@ -31,17 +31,22 @@ export const createQueryClient = (): QueryClient =>
     },
   });
 
+const readsAhead = (query: Query): boolean => query.meta?.ahead === true;
+
 /** The screen in view reads again now, and the others when they come back into view. */
 export async function refreshQueries(client: QueryClient): Promise<void> {
-  const live = { predicate: (query: Query) => query.meta?.once !== true };
+  const isLive = (query: Query): boolean => query.meta?.once !== true;
   // A read that is under way may have seen the books from before the change.
-  await client.cancelQueries(live);
-  await client.invalidateQueries(live);
+  await client.cancelQueries({ predicate: isLive });
+  await Promise.all([
+    client.invalidateQueries({ predicate: (query) => isLive(query) && !readsAhead(query) }),
+    client.invalidateQueries({ predicate: readsAhead }),
+  ]);
 }
 
 /** Drops the answers of every screen that is out of view. */
 export const forgetHiddenAnswers = (client: QueryClient): Promise<void> =>
-  client.resetQueries({ predicate: (query) => !query.isActive() || query.meta?.ahead === true });
+  client.resetQueries({ predicate: (query) => !query.isActive() || readsAhead(query) });
 
 /**
  * A private key, and whether the screen is in view. That is asked when needed rather than kept as state, so

@@ -6,10 +6,10 @@ import type { InventoryItem } from '../../types/inventory';
 import type { Transaction, TransactionType } from '../../types/transaction';
 import type { Month } from '../../utils/dates';
 import { sumOf, toAmount } from '../../utils/money';
-import { allDisposals, assetBoughtBy } from '../database/assetQueries';
+import { assetBoughtBy } from '../database/assetQueries';
 import { lastEntryWith, spendingWith } from '../database/counterpartyQueries';
 import type { Books } from './books';
-import { profileIn, registersIn } from './profile';
+import { disposalsIn, profileIn, registersIn } from './profile';
 import { remembered } from './remember';
 
 /** What the transaction form reads. */
@@ -44,7 +44,7 @@ const counterpartiesIn = remembered((repo) => repo.counterparties.all(), { reads
 export const loadEntryChoices = (books: Books, entryId: string | undefined): Promise<EntryChoices> =>
   books.read(async (repo) => {
     const sold = new Set(
-      (await allDisposals(repo)).filter(({ id }) => id !== entryId).map((sale) => sale.assetId),
+      (await disposalsIn(repo)).filter(({ id }) => id !== entryId).map((sale) => sale.assetId),
     );
     const { assets, items, lockedRuns } = await registersIn(repo);
     return {

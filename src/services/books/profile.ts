@@ -2,6 +2,7 @@ import { classify, type EntryGroup } from '../../domain/ledger/totals';
 import type { Profile } from '../../domain/profile';
 import { ruleVersionOf } from '../../domain/rules/versions';
 import { Refusal } from '../../types/message';
+import { allDisposals } from '../database/assetQueries';
 import type { Repository } from '../database/repository';
 import { storedGroups } from '../database/totalsQueries';
 import type { Books } from './books';
@@ -34,6 +35,8 @@ export const entryGroupsIn = remembered(async (repo): Promise<EntryGroup[]> => {
   const { categories } = await profileIn(repo);
   return (await storedGroups(repo)).map((group) => classify(group, categories));
 });
+
+export const disposalsIn = remembered(allDisposals);
 
 /** The records beside the ledger that the taxes and the entry form read. */
 export const registersIn = remembered(

@@ -3,11 +3,10 @@ import { workOutYears } from '../../domain/tax/engine';
 import { type Dues, duesOf } from '../../domain/tax/payments';
 import type { YearFigures } from '../../types/yearFigures';
 import type { Day } from '../../utils/dates';
-import { allDisposals } from '../database/assetQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { laterStatesIn } from './laterStates';
-import { entryGroupsIn, profileIn, registersIn } from './profile';
+import { disposalsIn, entryGroupsIn, profileIn, registersIn } from './profile';
 import { remembered } from './remember';
 
 /** Every year's figures and the facts that they came from. */
@@ -29,7 +28,7 @@ export const taxPositionIn = remembered(async (repo): Promise<TaxPosition> => {
     ...(await registersIn(repo)),
     laterStates: await knownStatesIn(repo),
     groups: await entryGroupsIn(repo),
-    disposals: await allDisposals(repo),
+    disposals: await disposalsIn(repo),
   };
   return { facts, years: workOutYears(facts) };
 });
