@@ -135,7 +135,7 @@ test('acceptance 8: one changed byte gives an error and leaves the books alone',
   expect(await recordsHere(page)).toEqual(opened(first).records);
 });
 
-test('known faults 7 and 10: a restore and its undo both outlive a forced close', async ({
+test('known fault 7, known fault 10: a restore and its undo both outlive a forced close', async ({
   page,
   desktop,
 }) => {

@@ -24,13 +24,15 @@ const textOf = (pdf: Uint8Array) =>
   poppler('pdftotext', ['-layout', '-', '-'], pdf).replace(/\s/g, '').normalize('NFC');
 
 async function openBooks(page: Page) {
-  const { books } = await testBooks({ name: 'Ọ̀ṣẹ́ ọ ẹ ṣ ị ụ Ltd' });
+  // Twenty past midnight by the clock of the phone that makes the backup.
+  const now = () => new Date(2027, 0, 1, 0, 20);
+  const { books } = await testBooks({ name: 'Ọ̀ṣẹ́ ọ ẹ ṣ ị ụ Ltd' }, { now });
   await hire(books, 'ola', { jobTitle: 'ọ ẹ ṣ ị ụ' });
   await hire(books, 'zainab', { name: 'Zainab Bello', staffId: '008', basic: '111000' });
   await hire(books, 'uche', { name: 'Uche Obi', staffId: '009', basic: '222000' });
   await lockMonth(books, '2027-01');
   await addEntry(books, {
-    date: '2027-01-01',
+    date: books.today(),
     type: 'income',
     category: 'sales',
     description: 'A&B <Ltd> "=1+1"',
@@ -47,7 +49,7 @@ async function openBooks(page: Page) {
 // West of Greenwich, where a date read as an instant slips into the month before.
 test.use({ computer: { timeZone: 'America/New_York' } });
 
-test('known faults 6, 19 and 20: slips download as A4 PDFs with the right month, figures and letters', async ({
+test('known fault 6, known fault 19, known fault 20: slips download as A4 PDFs with the right month, figures and letters', async ({
   page,
 }) => {
   await openBooks(page);
@@ -85,8 +87,13 @@ test('known faults 6, 19 and 20: slips download as A4 PDFs with the right month,
   for (const pdf of slips) expect(poppler('pdfinfo', ['-'], pdf)).toMatch(/Pages: +1\n[^]*\(A4\)/);
 });
 
-test('the VAT schedule downloads as a PDF and a CSV with its text and dates intact', async ({ page }) => {
+test('known fault 5: a New Year sale from Lagos keeps its day in New York, in the list, PDF and CSV', async ({
+  page,
+}) => {
   await openBooks(page);
+  await openTab(page, 'Ledger');
+  await expect(text(page, '1 Jan 2027')).toBeVisible();
+  await openTab(page, 'Reports');
   await press(page, /^VAT schedule/);
   await expect(text(page, 'A&B <Ltd>')).toBeVisible();
   await expectAccessible(page);
