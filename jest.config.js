@@ -10,6 +10,7 @@ const shippedAsModules = [
   'immer',
   'react-redux',
   '@reduxjs',
+  'saxen',
 ];
 
 module.exports = {
@@ -20,8 +21,9 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      transformIgnorePatterns: ['/node_modules/(?!saxen/)'],
       transform: {
-        '\\.ts$': [
+        '\\.[jt]s$': [
           'babel-jest',
           {
             presets: [['@babel/preset-typescript']],

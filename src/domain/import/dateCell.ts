@@ -8,9 +8,10 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 const MONTHS = [
   'january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december',
 ];
-const LONGEST = 64;
-const TIME =
-  /(?<=\d)(?:[ T,]+|,? at | - )\d{1,2}(?::\d\d(?::\d\d(?:[.,:]\d+)?)?|\.\d\d\.\d\d(?:\.\d+)?) ?(?:[ap]\.?m\.?)? ?(?:z|wat|utc|gmt)? ?(?:[+-]\d\d?:?\d{0,2})?$/i;
+const LONGEST = 80;
+const TIME_AFTER =
+  /(?<=\d)(?:[ T,]+|,? at | ?[|@] ?| - )\d{1,2}(?::\d\d(?::\d\d(?:[.,:]\d+)?)?|\.\d\d\.\d\d(?:\.\d+)?) ?(?:[ap]\.?m\.?)? ?(?:z|wat|utc|gmt)? ?(?:[+-]\d\d?:?\d{0,2})?(?: ?\([a-z ]+\))?$/i;
+const TIME_BEFORE = /^\d\d?:\d\d(?::\d\d)? ?(?:[ap]m)?[ ,|]+/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d\d?|[a-z]+)[-/. ]+(\d\d?)$|^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{6})?$/;
 const NUMERIC = /^(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{4}|\d\d)$/;
@@ -20,6 +21,13 @@ const NAME_THEN_DAY = /^([a-z]+)[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\
 const SERIAL = /^([3-6]\d{4})(?:\.\d+)?$/;
 const SERIAL_OF_1970 = 25_569;
 const DAY_IN_MS = 86_400_000;
+
+/** A spreadsheet's count of days as `2026-12-31 23:59:59`, with no time at midnight. */
+export function dateOfSerial(serial: number): string | undefined {
+  // Binary fractions can leave midnight a hair short, in the day before.
+  const instant = new Date((serial - SERIAL_OF_1970) * DAY_IN_MS + 1).toJSON() as string | null;
+  return instant?.slice(0, 19).replace('T', ' ').replace(' 00:00:00', '');
+}
 
 function dayOf(year = '', month = '', day = ''): Day | null {
   const monthNumber = /\d/.test(month)
@@ -46,9 +54,7 @@ function readingsOf(written: string): DateReadings {
   }
   if ((parts = DAY_THEN_NAME.exec(text))) return either(dayOf(parts[3], parts[2], parts[1]));
   if ((parts = NAME_THEN_DAY.exec(text))) return either(dayOf(parts[3], parts[1], parts[2]));
-  if ((parts = SERIAL.exec(text))) {
-    return either(new Date((Number(parts[1]) - SERIAL_OF_1970) * DAY_IN_MS).toISOString().slice(0, 10));
-  }
+  if ((parts = SERIAL.exec(text))) return either(dateOfSerial(Number(parts[1])) ?? null);
   return either(null);
 }
 
@@ -60,7 +66,8 @@ export function createDateReader(): DateReader {
   return (cell) => {
     const seen = known.get(cell);
     if (seen) return seen;
-    const written = cell.length > LONGEST ? '' : plainText(cell).replace(TIME, '');
+    const written =
+      cell.length > LONGEST ? '' : plainText(cell).replace(TIME_AFTER, '').replace(TIME_BEFORE, '');
     const readings = known.get(written) ?? readingsOf(written);
     known.set(written, readings);
     return readings;

@@ -18,7 +18,8 @@ function isLocked(bytes: Uint8Array): boolean {
 
 async function sheetsIn(bytes: Uint8Array, pace: Pace): Promise<Sheet[]> {
   const head = String.fromCharCode(...bytes.subarray(0, HEAD_LENGTH));
-  if (head.startsWith('PK\x03\x04')) return (await import('./readWorkbook')).readWorkbook(bytes, pace);
+  if (head.startsWith('PK\x03\x04'))
+    return (await import('./workbook/readWorkbook')).readWorkbook(bytes, pace);
   if (/^\W*%PDF-/.test(head)) throw new Refusal('importing.file.pdf');
   if (head.startsWith(OFFICE_CONTAINER)) {
     throw new Refusal(isLocked(bytes) ? 'importing.file.password' : 'importing.file.oldExcel');

@@ -1,102 +1,92 @@
-import { strFromU8, strToU8, Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/universal';
-import type { Sheet } from '../../domain/import/cells';
-import { Refusal } from '../../types/message';
-import { MOST_CELLS, MOST_ROWS, MOST_UNPACKED_BYTES, tooManyCells, tooManyRows } from './limits';
-import { Cancelled, type Pace } from './pacing';
+import { decode } from 'saxen';
+import type { Sheet } from '../../../domain/import/cells';
+import { Refusal } from '../../../types/message';
+import { MOST_CELLS } from '../limits';
+import { Cancelled, type Pace, partOf } from '../pacing';
+import { type Shared, sheetRows } from './sheetRows';
+import { type Parts, unpack } from './unpack';
+import { type Attributes, cellText, localName, walkXml } from './xml';
 
-type Parts = Record<string, Uint8Array>;
+const DAYS_FROM_1900_TO_1904 = 1462;
+/** The built-in number formats that show a date or a time. */
+const DATE_FORMAT_ID = /^(1[4-9]|2[0-27-9]|3[0-6]|4[5-7]|5[0-8])$/;
 
-const PIECE = 32 * 1024;
-/** Real workbooks unpack to about 10 or 20 times their size. */
-const MOST_GROWTH = 100;
-const ALWAYS_ALLOWED_BYTES = 16 * 1024 * 1024;
-const MOST_CELL_STYLES = 65_490;
-const isNeeded = (name: string): boolean => /^xl\/.*\.(xml|rels)$/.test(name);
+type Element = Attributes & { tag: string };
 
-/** Unpacks piece by piece, so that a file that lies about its size is stopped at the first byte too many. */
-async function unpack(bytes: Uint8Array, pace: Pace): Promise<Parts> {
-  const sizes = new Map<string, number>();
-  unzipSync(bytes, { filter: ({ name, originalSize }) => (sizes.set(name, originalSize), false) });
-  const total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
-  const allowed = Math.min(MOST_UNPACKED_BYTES, Math.max(ALWAYS_ALLOWED_BYTES, bytes.length * MOST_GROWTH));
-  if (total > allowed) throw new Refusal('importing.file.unpacksTooLarge');
-  if (!sizes.has('xl/workbook.xml')) throw new Refusal('importing.file.notWorkbook');
+/** The elements of a small part, in order, with their attributes. */
+async function elementsOf(part: Uint8Array | undefined, pace: Pace): Promise<Element[]> {
+  const elements: Element[] = [];
+  const open = (tag: string, attributes: () => Attributes): void => {
+    const own = Object.entries(attributes()).map(([name, value = '']) => [localName(name), decode(value)]);
+    elements.push({ ...Object.fromEntries(own), tag });
+  };
+  await walkXml(part, { open }, pace);
+  return elements;
+}
 
-  const parts: Parts = {};
-  const archive = new Unzip((file) => {
-    if (!isNeeded(file.name) || file.name in parts) return;
-    const part = (parts[file.name] = new Uint8Array(sizes.get(file.name) ?? 0));
-    let filled = 0;
-    file.ondata = (error, piece) => {
-      if (error) throw error;
-      if (filled + piece.length > part.length) throw new Refusal('importing.file.unpacksTooLarge');
-      part.set(piece, filled);
-      filled += piece.length;
-    };
-    file.start();
-  });
-  archive.register(UnzipInflate);
-  for (let at = 0; at < bytes.length; at += PIECE) {
-    archive.push(bytes.subarray(at, at + PIECE), at + PIECE >= bytes.length);
-    await pace((0.4 * at) / bytes.length);
+/** Quoted words, colours and escaped letters aside, only a date's format has `d`, `m`, `y`, `h` or `s` and no digit. */
+function showsDate(format: string): boolean {
+  const code = format.replace(/"[^"]*"|\[[^\]]*\]|[\\_*].|s\.0+/gi, '');
+  return /[dmyhs]/i.test(code) && !/[0#?]/.test(code);
+}
+
+function dateStylesIn(styles: readonly Element[]): Set<string> {
+  const start = styles.findIndex(({ tag }) => tag === 'cellXfs');
+  const formats = new Map(
+    styles
+      .slice(0, start)
+      .map(({ tag, numFmtId, formatCode }) => [tag === 'numFmt' ? numFmtId : '', formatCode]),
+  );
+  const ofCells = styles.slice(start).filter(({ tag }) => tag === 'xf');
+  return new Set(
+    ofCells.flatMap(({ numFmtId = '0' }, index) => {
+      const format = formats.get(numFmtId);
+      return (format === undefined ? DATE_FORMAT_ID.test(numFmtId) : showsDate(format))
+        ? [String(index)]
+        : [];
+    }),
+  );
+}
+
+async function sheetsIn(parts: Parts, pace: Pace): Promise<Sheet[]> {
+  const elements = (part?: Uint8Array): Promise<Element[]> => elementsOf(part, partOf(pace, 0, 0));
+  const workbook = await elements(parts['xl/workbook.xml']);
+  const links = await elements(parts['xl/_rels/workbook.xml.rels']);
+  const partAt = (link?: Element): Uint8Array | undefined =>
+    parts[`xl/${link?.Target?.replace(/^\/xl\//, '')}`];
+  const common = (name: string): Uint8Array | undefined =>
+    partAt(links.find(({ Type }) => Type?.endsWith(`/${name}`))) ?? parts[`xl/${name}.xml`];
+
+  const strings: string[] = [];
+  const close = (name: string, text: string): void => void (name === 'si' && strings.push(cellText(text)));
+  await walkXml(common('sharedStrings'), { open: () => undefined, close }, partOf(pace, 0, 0.2));
+  const shared: Shared = {
+    strings,
+    dateStyles: dateStylesIn(await elements(common('styles'))),
+    epochShift: workbook.some(({ date1904 }) => date1904 === '1' || date1904 === 'true')
+      ? DAYS_FROM_1900_TO_1904
+      : 0,
+  };
+
+  const listed = workbook.filter(({ tag }) => tag === 'sheet');
+  const sheets: Sheet[] = [];
+  let cellsLeft = MOST_CELLS;
+  for (const [index, { name = '', id }] of listed.entries()) {
+    const part = partAt(links.find(({ Id }) => Id === id));
+    // A sheet that is listed twice would be read, and counted, twice.
+    if (!part || listed.findIndex((other) => other.id === id) < index)
+      throw new Error(`The workbook lacks its sheet ${name}.`);
+    const share = partOf(partOf(pace, 0.2, 1), index / listed.length, (index + 1) / listed.length);
+    const rows = await sheetRows(part, shared, cellsLeft, share);
+    cellsLeft -= rows.length * (rows[0]?.length ?? 0);
+    sheets.push({ name, rows });
   }
-  return parts;
-}
-
-/** The reader fills every gap between cells, so one far-off cell could take all the memory. */
-function cellsSpannedBy(xml: string): number {
-  if (/ r="[A-Z]*\d{8}/.test(xml)) throw tooManyRows();
-  let [rows, letters] = [0, 'A'];
-  for (const [, column = '', row] of xml.matchAll(/ r="([A-Z]+)(\d+)"[^<>/]*>/g)) {
-    rows = Math.max(rows, Number(row));
-    if (column.length > letters.length || (column.length === letters.length && column > letters))
-      letters = column;
-  }
-  if (rows > MOST_ROWS) throw tooManyRows();
-  return rows * [...letters].reduce((count, letter) => count * 26 + letter.charCodeAt(0) - 64, 0);
-}
-
-/** Checks the sheets' size, and mends what the reader would get wrong without a word. */
-function prepare(parts: Parts): void {
-  let cells = 0;
-  for (const [name, part] of Object.entries(parts)) {
-    const xml = strFromU8(part);
-    if (name === 'xl/workbook.xml') parts[name] = strToU8(xml.replace('date1904="true"', 'date1904="1"'));
-    if (!xml.includes('sheetData')) continue;
-    cells += cellsSpannedBy(xml);
-    if (cells > MOST_CELLS) throw tooManyCells();
-    // It reads `#VALUE!` as an empty cell.
-    if (xml.includes(' t="e"')) parts[name] = strToU8(xml.replace(/(<[^<>]*) t="e"/g, '$1 t="str"'));
-  }
-}
-
-// Stored, not deflated: the reader needs a Worker to inflate, and phones have none.
-const parse = (parts: Parts): ReturnType<typeof readXlsxFile<string>> =>
-  readXlsxFile(zipSync(parts, { level: 0 }).buffer as ArrayBuffer, { parseNumber: (digits) => digits });
-
-/** Some banks write styles that do not exist. Without styles a date is its serial number, which reads as well. */
-function parseUnstyled(parts: Parts, cause: unknown): ReturnType<typeof parse> {
-  if (strFromU8(parts['xl/workbook.xml'] ?? new Uint8Array()).includes('date1904="1"')) throw cause;
-  const styles = `<styleSheet><cellXfs>${'<xf/>'.repeat(MOST_CELL_STYLES)}</cellXfs></styleSheet>`;
-  return parse({ ...parts, 'xl/styles.xml': strToU8(styles) });
-}
-
-function textOf(value: unknown): string {
-  if (!(value instanceof Date)) return value === null ? '' : String(value);
-  // The reader rounds down to the millisecond, which can put midnight in the day before.
-  const instant = new Date(value.getTime() + 1).toJSON() as string | null;
-  return instant?.slice(0, 19).replace('T', ' ').replace(' 00:00:00', '') ?? '#DATE!';
+  return sheets;
 }
 
 export async function readWorkbook(bytes: Uint8Array, pace: Pace): Promise<Sheet[]> {
   try {
-    const parts = await unpack(bytes, pace);
-    prepare(parts);
-    await pace(0.5);
-    const sheets = await parse(parts).catch((error: unknown) => parseUnstyled(parts, error));
-    await pace(0.9);
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(textOf)) }));
+    return await sheetsIn(await unpack(bytes, partOf(pace, 0, 0.3)), partOf(pace, 0.3, 1));
   } catch (cause) {
     if (cause instanceof Refusal || cause instanceof Cancelled) throw cause;
     throw new Refusal('importing.file.damaged', undefined, { cause });
