@@ -1,6 +1,7 @@
 import { differenceOf } from '../../src/services/import/statement/balances';
 import { amountOfKobo } from '../../src/utils/money';
-import { csv, type File, movesOf, problemsOf, read, type Rows, sample, xlsx } from './support';
+import { blank, each, MOVES, num, PAYMENTS } from './payments';
+import { csv, type File, movesOf, problemsOf, read, sample, xlsx } from './support';
 
 test.each([
   ['gtbank-current.csv', 7, '562500.00', '1026125.10', '2026-05-04', '2026-05-29', '1250000.00'],
@@ -19,24 +20,6 @@ test.each([
   expect([problemsOf(statement), statement.firstBreak]).toEqual([[], null]);
 });
 
-/** Every layout below holds these four payments, from an opening balance of 10,000. */
-const MOVES = ['2026-03-02 150000.50', '2026-03-05 -50.00', '2026-03-05 -50.00', '2026-03-17 -42000.00'];
-const PAYMENTS = [
-  { day: '02', words: 'NIP FROM EXAMPLE STORES', size: '150,000.50', isIn: true, balance: '160,000.50' },
-  { day: '05', words: 'STAMP DUTY', size: '50.00', isIn: false, balance: '159,950.50' },
-  { day: '05', words: 'STAMP DUTY', size: '50.00', isIn: false, balance: '159,900.50' },
-  { day: '17', words: 'TOTAL ENERGIES', size: '42,000.00', isIn: false, balance: '117,900.50' },
-].map((payment) => ({
-  ...payment,
-  date: `${payment.day}/03/2026`,
-  debit: payment.isIn ? '' : payment.size,
-  credit: payment.isIn ? payment.size : '',
-  signed: payment.isIn ? payment.size : `-${payment.size}`,
-  serial: 46081 + Number(payment.day),
-}));
-const each = (row: (payment: (typeof PAYMENTS)[number], index: number) => Rows[number]) => PAYMENTS.map(row);
-const num = (text: string) => (text === '' ? '' : Number(text.replace(/,/g, '')));
-const blank = (count: number): Rows => Array(count).fill([]);
 const HEADINGS = ['Date', 'Narration', 'Debit', 'Credit', 'Balance'];
 const USUAL = each((p) => [p.date, p.words, p.debit, p.credit, p.balance]);
 const [FIRST, SECOND, THIRD, FOURTH] = USUAL as [string[], string[], string[], string[]];

@@ -34,6 +34,16 @@ function workbook(rows: (string | number)[][]) {
   });
 }
 
+test('a terminal’s colour codes and a trailing .0 are dropped', async () => {
+  const { books } = await testBooks();
+  await importRoster(
+    books,
+    await csv('ID,Name,Basic,TIN', '1,\x1B[32mAda Obi\x1B[0m,70000,1234567890.0'),
+    null,
+  );
+  expect(await loadRoster(books)).toMatchObject([{ name: 'Ada Obi', taxId: '1234567890' }]);
+});
+
 test('a clerk’s own sheet imports, with its title, total row and leading zeros', async () => {
   const { books } = await testBooks();
   const sheet = await csv(

@@ -10,7 +10,7 @@ const KOBO_LIMIT = 10n ** 17n;
 const USUAL = /^-?(?:\d{1,15}|[1-9]\d{0,2}(?:,\d{3}){1,4})\.\d\d$/;
 // Saving as plain CSV on Windows turns ₦ into a question mark, and opening UTF-8 there turns it into three letters.
 const NAIRA = /₦|â‚¦|ngn|naira|^[?\uFFFD#]|(?<=^[-+(] ?)[?\uFFFD]|(?<![a-z])n(?= ?[-\d(.])/i;
-const SIDE = /^(dr|cr)\.?(?![a-z])|(?<![a-z])\(?(dr|cr|db|od)\.?\)?$/i;
+const SIDE = /^(dr|cr)\.?(?![a-z])|(?<![a-z])\(?(dr|cr|db|od|(?<=\d ?)[cd])\.?\)?$/i;
 const NUMBER = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+)(?:\.(\d*))?$/;
 const EXPONENT = /^(\d)(?:\.(\d+))?e([+-]?\d{1,2})$/i;
 
@@ -52,7 +52,7 @@ export function readAmountCell(cell: string, mark: DecimalMark = 'point'): Amoun
     .replace(/^'|^="(.*)"$/, '$1')
     .trim();
   const [said, before, after] = SIDE.exec(text) ?? [];
-  const side = (before ?? after)?.toLowerCase();
+  const isCredit = /^c/i.test(before ?? after ?? '');
   if (said !== undefined) text = text.replace(SIDE, '').trim();
   text = text.replace(NAIRA, '').trim();
   if (isBlankCell(text)) return 'blank';
@@ -62,6 +62,6 @@ export function readAmountCell(cell: string, mark: DecimalMark = 'point'): Amoun
   const kobo = readUnsigned(
     mark === 'point' ? digits : digits.replace(/[.,]/g, (found) => (found === ',' ? '.' : ',')),
   );
-  if (kobo === null || kobo >= KOBO_LIMIT || (signed && side === 'cr')) return 'unreadable';
-  return signed || (side !== undefined && side !== 'cr') ? -kobo : kobo;
+  if (kobo === null || kobo >= KOBO_LIMIT || (signed && isCredit)) return 'unreadable';
+  return signed || (said !== undefined && !isCredit) ? -kobo : kobo;
 }

@@ -29,10 +29,14 @@ export const plainText = (cell: string): string =>
         .replace(/\p{Cf}/gu, '')
         .replace(/\s/g, ' ');
 
+/** What a terminal's colours leave in text that was copied from one. */
+const COLOUR_CODE = /\x1B\[[\d;]*m/g;
+
 /** A cell as text that can be stored: one line, with no control characters, cut to a length. */
 export function storableText(cell: string, most: number): string {
   if (cell.length <= most && PLAIN.test(cell) && !cell.includes('  ')) return cell;
   return cell
+    .replace(COLOUR_CODE, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .normalize('NFC')
     .slice(0, most)

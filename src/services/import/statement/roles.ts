@@ -1,6 +1,6 @@
 import type { Columns, Synonyms } from '../../../domain/import/headings';
 
-const TRANSACTION = '(trans(action)?|tran|txn|trx|tnx|payment)';
+const TRANSACTION = '(trans(action)?|tran|trn|txn|trx|tnx|payment|order|transfer)';
 const AMOUNT = '(amount|amt|value)';
 const DATE = '(date|dt|time|timestamp|dateandtime|datetime|day)';
 
@@ -8,7 +8,7 @@ const DATE = '(date|dt|time|timestamp|dateandtime|datetime|day)';
 const heading = (pattern: string): RegExp => new RegExp(`^(${pattern})$`);
 const moneyColumn = (names: string): RegExp[] => [
   heading(`(settlement|settled|net)(${names})${AMOUNT}?`),
-  heading(`(${AMOUNT}|${TRANSACTION}|total)?(${names})(dr|cr|in|out)?${AMOUNT}?n?`),
+  heading(`(${AMOUNT}|${TRANSACTION}|total)?(${names})(or)?(${names})?${AMOUNT}?n?`),
 ];
 // A heading may spell out its format: `Date (DD/MM/YYYY)`.
 const dateColumn = (pattern: string): RegExp => heading(`(${pattern})([dmy]{6,9}|wat|utc|gmt1?)?`);
@@ -22,8 +22,10 @@ export const ROLE_HEADINGS = {
       `(${TRANSACTION}|post(ed|ing)?|entry|book(ed|ing)?|created?|completed|operation|paid)(${DATE}|at|on)|date(posted|created|paid|completed)`,
     ),
     dateColumn(`timestamp|posted|when|(effective|settlement|process(ed|ing))${DATE}`),
+    // Any other date that is the row's own: `Txn Posted Date`, `Date Initiated`, `Completion Time`.
+    /^(?!v|.*(val|due|print|start|end|from|update|mandate|matur|birth|expir))(.*(date|dt|time)|date.*)$/,
   ],
-  valueDate: [dateColumn(`val(ue)?${DATE}`)],
+  valueDate: [dateColumn(`v(al(ue)?)?${DATE}`)],
   moneyOut: moneyColumn(
     'debits?|debited|dr|withdrawals?|withdrawn|(money|paid|pay|cash|funds)?out|outflows?|outgoings?|spent|sent|payments|expenses?|expenditure',
   ),
@@ -32,8 +34,8 @@ export const ROLE_HEADINGS = {
   ),
   amount: [
     heading(`(net|settled|settlement)${AMOUNT}?|${AMOUNT}settled`),
-    heading(`(${TRANSACTION}|signed|local)?(amount|amt)(n|drcr|crdr|paid)?`),
-    heading(`(${TRANSACTION}|gross|total)?${AMOUNT}|gross|total|sum`),
+    heading(`(${TRANSACTION}|signed|local|lcy)?(amount|amt)(n|drcr|crdr|paid)?`),
+    heading(`(${TRANSACTION}|gross|total)?${AMOUNT}|gross|total|sum|difference`),
   ],
   direction: [
     heading(
@@ -48,13 +50,15 @@ export const ROLE_HEADINGS = {
     ),
     heading('(available|avail|cleared)bal(ance)?'),
   ],
-  fee: [heading(`(${TRANSACTION}|bank|service|total)?(fees?|charges?|commission)${AMOUNT}?`)],
-  status: [heading(`${TRANSACTION}?(status|state)`)],
+  fee: [
+    heading(`(${TRANSACTION}|bank|service|processing|merchant|total)?(fees?|charges?|commission)${AMOUNT}?`),
+  ],
+  status: [heading(`${TRANSACTION}?(status|state)`), heading(`${TRANSACTION}?(result|outcome)`)],
   description: [
-    heading(`${TRANSACTION}?(narrations?|narrative|description|desc|particulars?)`),
+    heading(`${TRANSACTION}?(narrations?|narrative|description|desc(ript?)?|particulars?)`),
     heading(`${TRANSACTION}?(remarks?|details?)`),
     heading('memo|notes?|purpose|comments?|reason|item|transactions?'),
-    /narration|description|particulars|remarks/,
+    /narration|description|particulars|remarks|details|text$/,
   ],
   kind: [heading(`(${TRANSACTION}|entry)?type`)],
   payee: [heading('(payee|counterparty|vendor|supplier|customer|merchant|payer)(name)?')],

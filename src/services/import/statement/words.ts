@@ -5,9 +5,9 @@ import type { BankFigures } from './types';
 /** The words by which statements mark a row's direction, its outcome, and rows that are no transaction. */
 
 const MONEY_IN =
-  /^(c|cr|crdt|credit(ed)?|in|inflow|inward|incoming|income|deposit|lodge?ment|receipt|received|(money|cash|transfer|pay)in)$/;
+  /^(c|cr|crdt|credit(ed)?|in|inflow|inward|incoming|income|deposit|lodge?ment|receipt|received|(money|cash|transfer|pay)(in|received)|(inward|incoming)(transfer|payment)|(wallet|account)credit)$/;
 const MONEY_OUT =
-  /^(d|dr|db|dbit|debit(ed)?|out|outflow|outward|outgoing|expense|withdrawal|sent|spent|(money|cash|transfer|pay)out)$/;
+  /^(d|dr|db|dbit|debit(ed)?|out|outflow|outward|outgoing|expense|withdrawal|sent|spent|(money|cash|transfer|pay)(out|sent)|(outward|outgoing)(transfer|payment)|(wallet|account)debit)$/;
 
 export function directionOf(cell: string): 1n | -1n | null {
   const word = headingKey(cell);
@@ -28,9 +28,12 @@ export function outcomeOf(status: string): 'done' | 'failed' | 'reversed' {
 const FIGURE_LABELS: [keyof BankFigures, RegExp][] = [
   [
     'opening',
-    /^((opening|starting|beginning|previous) bal(ance)?|(bal(ance)? )?(b ?[fd]|b fwd|brought forward))/,
+    /^((open(ing)?|start(ing)?|begin(ning)?|previous|initial) bal(ance)?|bal(ance)? at (the )?(period )?(start|beginning)|(bal(ance)? )?(b ?[fd]|b fwd|brought forward))/,
   ],
-  ['closing', /^((closing|ending|final) bal(ance)?|(bal(ance)? )?(c ?[fd]|c fwd|carried forward))/],
+  [
+    'closing',
+    /^((clos(e|ing)|end(ing)?|final) bal(ance)?|bal(ance)? at (the )?(period )?end|(bal(ance)? )?(c ?[fd]|c fwd|carried forward))/,
+  ],
   ['statedIn', /^(total (credits?|deposits?|lodge?ments?|inflows?)|(total )?money in)/],
   ['statedOut', /^(total (debits?|withdrawals?|outflows?)|(total )?money out)/],
 ];
