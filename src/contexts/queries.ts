@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   notifyManager,
@@ -52,11 +52,10 @@ export const forgetHiddenAnswers = (client: QueryClient): Promise<void> =>
  * A private key, and whether the screen is in view. That is asked when needed rather than kept as state, so
  * that coming and going does not draw the screen again.
  */
-function useScreenScope(ahead = false): { id: string; inView: () => boolean } {
+function useScreenScope(tab?: string): { id: string; inView: () => boolean } {
   const id = useId();
   const client = useQueryClient();
   const navigation = useNavigation();
-  const { key } = useRoute();
   useEffect(
     () =>
       navigation.addListener('focus', () => {
@@ -67,9 +66,9 @@ function useScreenScope(ahead = false): { id: string; inView: () => boolean } {
   );
   const isChosenTab = (): boolean => {
     const state = navigation.getState();
-    return state?.routes[state.index]?.key === key;
+    return state?.routes[state.index]?.name === tab;
   };
-  return { id, inView: ahead ? isChosenTab : () => navigation.isFocused() };
+  return { id, inView: tab ? isChosenTab : () => navigation.isFocused() };
 }
 
 const refreshes = new WeakMap<QueryClient, Promise<void>>();
@@ -130,16 +129,16 @@ export interface Pages<Item, First = unknown> {
 }
 
 /**
- * `useBooksQuery` for a long list. The first page is read with a null cursor. A tab that reads `ahead` does so
- * beneath other screens too, so that it is right from the moment that they close.
+ * `useBooksQuery` for a long list. The first page is read with a null cursor. A tab that gives its name as
+ * `aheadInTab` reads beneath other screens too, so that it is right from the moment that they close.
  */
 export function useBooksPages<Item, Cursor, Read extends Page<Item, Cursor> = Page<Item, Cursor>>(
   key: QueryKey,
   read: (books: Books, cursor: Cursor | null) => Promise<Read>,
-  { ahead = false } = {},
+  { aheadInTab }: { aheadInTab?: string } = {},
 ): Pages<Item, Read> {
   const books = useBooks();
-  const { id, inView } = useScreenScope(ahead);
+  const { id, inView } = useScreenScope(aheadInTab);
   const client = useQueryClient();
   const queryKey = [id, ...key];
   const query = useInfiniteQuery<Read, Error, InfiniteData<Read>, QueryKey, Cursor | null>({
@@ -148,7 +147,7 @@ export function useBooksPages<Item, Cursor, Read extends Page<Item, Cursor> = Pa
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     enabled: inView,
-    meta: { ahead },
+    meta: { ahead: aheadInTab !== undefined },
     structuralSharing: false,
     placeholderData: keepPreviousData,
   });

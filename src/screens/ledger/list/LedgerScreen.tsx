@@ -37,6 +37,7 @@ const NO_ENTRIES: ListedEntry[] = [];
 /** Until it has moved this far, the list already holds a heading's height of rows beyond the window. */
 const NEAR_TOP_PX = 40;
 const ROWS_AHEAD_PX = 400;
+const SPARE_ROWS = 4;
 const NOTHING_TICKED: Selection = new Map();
 
 function LedgerActions(): ReactElement {
@@ -64,7 +65,7 @@ export function LedgerScreen(): ReactElement {
   const pages = useBooksPages<ListedEntry, EntryCursor, LedgerPage>(
     [view],
     (books, after) => loadLedgerView(books, year, filters, after),
-    { ahead: true },
+    { aheadInTab: 'Ledger' },
   );
   const summary = { ...pages, data: pages.first?.summary };
   const entries = pages.error ? NO_ENTRIES : (pages.data ?? NO_ENTRIES);
@@ -138,6 +139,7 @@ export function LedgerScreen(): ReactElement {
         }
         // Each row drawn out of sight delays those in it, when a filter changes them all.
         drawDistance={nearTop ? 0 : ROWS_AHEAD_PX}
+        maxItemsInRecyclePool={SPARE_ROWS}
         onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.y)}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={2}
