@@ -20,9 +20,10 @@ async function typeExpense(page: Page, amount: string, category: string, descrip
   await expect(amountBox).toHaveValue('');
   await expect(amountBox).toBeFocused();
   await page.keyboard.type(amount);
-  await activate(page, page.getByRole('combobox', { name: 'Category' }));
-  await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('combobox', { name: 'Category' })).toBeFocused();
   await page.keyboard.type(category);
+  await expect(page.getByRole('dialog').getByRole('searchbox')).toHaveValue(category);
   await page.keyboard.press('Enter');
   await tabTo(page, page.getByRole('textbox', { name: 'Description' }));
   await page.keyboard.type(description);

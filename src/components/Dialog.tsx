@@ -53,7 +53,7 @@ function OpenDialog({
   const t = useT();
   const styles = useStyles();
   useFocusReturn();
-  const question = useQuestionOutlet();
+  const { question, covered } = useQuestionOutlet();
   const insets = useSafeAreaInsets();
   const sheet = useViewport().width < PHONE_BELOW;
   return (
@@ -62,11 +62,17 @@ function OpenDialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // A browser draws the dialog on top beside this one, and a phone inside it.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, !sheet && styles.centred, { paddingTop: insets.top + space.xl }]}
+        style={[
+          styles.scrim,
+          !sheet && (pinned && list ? styles.high : styles.centred),
+          { paddingTop: insets.top + space.xl },
+        ]}
       >
         <View
           style={StyleSheet.absoluteFill}
@@ -118,6 +124,8 @@ function OpenDialog({
 const useStyles = themedStyles((palette) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
   centred: { justifyContent: 'center' },
+  // A list that is searched would jump as it shortens, if it were centred.
+  high: { justifyContent: 'flex-start' },
   panel: {
     width: '100%',
     flexShrink: 1,
@@ -131,7 +139,7 @@ const useStyles = themedStyles((palette) => ({
     maxHeight: 720,
     borderRadius: corner.xl,
     paddingBottom: space.lg,
-    marginBottom: space.xl,
+    marginVertical: space.xl,
   },
   head: { paddingLeft: space.lg, padding: space.sm, paddingTop: space.md },
   title: { flex: 1 },

@@ -39,29 +39,28 @@ export function Notice(props: NoticeProps): ReactElement {
       style={[styles.notice, { backgroundColor: tint, borderColor: border }]}
     >
       {!cramped && <Icon name={icon ?? icons[tone]} tone={tone} size={18} />}
-      <Stack grow gap="xs">
-        {title ? (
-          <Text variant="label" {...words}>
-            {title}
-          </Text>
-        ) : null}
-        {text ? (
-          <Text variant="small" {...words}>
-            {text}
-          </Text>
-        ) : null}
-        {children}
-        {action && (
-          <Row style={styles.action}>
-            <Button kind="secondary" {...action} />
-          </Row>
-        )}
-      </Stack>
+      <Row grow wrap>
+        <Stack gap="xs" style={styles.words}>
+          {title ? (
+            <Text variant="label" {...words}>
+              {title}
+            </Text>
+          ) : null}
+          {text ? (
+            <Text variant="small" {...words}>
+              {text}
+            </Text>
+          ) : null}
+          {children}
+        </Stack>
+        {action && <Button kind="secondary" {...action} />}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: corner.md, borderWidth: 1 },
-  action: { marginTop: space.xs },
+  // Where this much room is left, the button sits beside the words.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 360, alignSelf: 'flex-start' },
 });

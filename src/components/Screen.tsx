@@ -9,6 +9,7 @@ import {
   textScale,
   type TextVariant,
   themedStyles,
+  useIsCramped,
   useIsWide,
   useViewport,
 } from '../theme';
@@ -40,9 +41,11 @@ export interface ScreenLayout {
   children?: ReactNode;
 }
 
-/** The least room for a title, which holds its longest word. With less, the actions move under it. */
+/** The least room for a title, which holds its longest word, and all of it in two lines. With less, the actions move under it. */
 const titleWidth = (title: string, variant: TextVariant): number =>
-  Math.max(110, ...title.split(' ').map((word) => word.length * 0.56 * textScale[variant].fontSize));
+  Math.max(9, title.length * 0.6, ...title.split(' ').map(({ length }) => length)) *
+  0.56 *
+  textScale[variant].fontSize;
 
 /** The page's margins, for the content of a FlashList in `<Screen scroll={false}>`. */
 export function useListPadding(): ViewStyle {
@@ -59,7 +62,8 @@ export function Screen(props: ScreenLayout): ReactElement {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const { fontScale } = useViewport();
-  const variant = place.isTab || wide ? 'display' : 'title';
+  const cramped = useIsCramped();
+  const variant = (place.isTab && !cramped) || wide ? 'display' : 'title';
   const column = [styles.column, { maxWidth: pageWidth[width] }];
   const margins = { paddingHorizontal: wide ? space.xxl : space.lg };
   // On a phone the tab bar already clears the home bar, and the side rail a notch at the left.

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { corner, PHONE_BELOW, space, themedStyles, useViewport } from '../theme';
+import { corner, LARGE_TEXT_FROM, PHONE_BELOW, space, themedStyles, useViewport } from '../theme';
 import { naira, type MoneyLike } from '../utils/money';
 import { Amount, figureWidth, useFigureFit } from './Amount';
 import { Icon, type IconName } from './Icon';
@@ -34,6 +34,8 @@ const InStatRow = createContext<{ pairScale: number | null } | null>(null);
 const PAIR_INSET = space.md + 1;
 const LEAST_PAIR_SCALE = 0.72;
 
+/** Longer words than this, such as a company's name, are set smaller. */
+const LONGEST_HEADLINE = 24;
 const COUNT_WIDTH = 96;
 /** Room for the label over a short amount. */
 const LEAST_AMOUNT_WIDTH = 132;
@@ -72,7 +74,11 @@ function Stat({ navy, ...props }: StatProps & { navy: boolean }): ReactElement {
         {onPress && <Icon name="chevron-right" size={16} tone={quiet} />}
       </Row>
       {amount === undefined ? (
-        <Text variant={variant} tone={tone}>
+        <Text
+          variant={text && text.length > LONGEST_HEADLINE ? 'title' : variant}
+          tone={tone}
+          maxFontSizeMultiplier={LARGE_TEXT_FROM}
+        >
           {text}
         </Text>
       ) : (

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback, type ToastAction } from '../contexts/feedback';
 import { useT } from '../i18n/useT';
-import { corner, space, themedStyles, TOUCH_SIZE } from '../theme';
+import { corner, LARGE_TEXT_FROM, space, themedStyles, TOUCH_SIZE } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -68,12 +68,12 @@ export function Toast(props: { content: ToastContent | null; onDone: (none: null
     <View role="status" aria-live="polite" style={[styles.place, { bottom }]}>
       {content && (
         <View style={[styles.toast, !content.action && styles.untouchable]}>
-          <Text variant="cell" tone="onHeadline" style={styles.words}>
+          <Text variant="cell" tone="onHeadline" maxFontSizeMultiplier={LARGE_TEXT_FROM} style={styles.words}>
             {content.text}
           </Text>
           {content.action && (
             <Touchable onPress={act} style={styles.action}>
-              <Text variant="label" style={styles.actionLabel}>
+              <Text variant="label" maxFontSizeMultiplier={LARGE_TEXT_FROM} style={styles.actionLabel}>
                 {content.action.label}
               </Text>
             </Touchable>

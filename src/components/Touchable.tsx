@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { usePalette } from '../theme';
+import { themedStyles, usePalette } from '../theme';
 import { onKeys } from './keys';
 
 export interface TouchableProps extends Pick<
@@ -24,6 +24,7 @@ export interface TouchableProps extends Pick<
 export function Touchable(props: TouchableProps): ReactElement {
   const { role = 'button', onPress, style, children, ...rest } = props;
   const { pressed } = usePalette();
+  const styles = useStyles();
   // A browser gives Space to buttons only.
   const spacePresses = onKeys((event) => {
     if (event.key !== ' ' || role === 'button' || rest.disabled) return;
@@ -46,4 +47,6 @@ export function Touchable(props: TouchableProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ focusRing: { outlineOffset: -2 } });
+const useStyles = themedStyles((palette) => ({
+  focusRing: { outlineOffset: -2, outlineColor: palette.primary },
+}));

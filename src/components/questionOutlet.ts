@@ -17,7 +17,7 @@ interface Outlets {
 export const QuestionOutlets = createContext<Outlets | null>(null);
 
 /** iOS shows a second modal only from inside the first, so the dialog on top draws any question that is asked. */
-export function useQuestionOutlet(): ReactNode {
+export function useQuestionOutlet(): { question: ReactNode; covered: boolean } {
   const id = useId();
   const outlets = useContext(QuestionOutlets);
   const setDialogs = outlets?.setDialogs;
@@ -25,5 +25,6 @@ export function useQuestionOutlet(): ReactNode {
     setDialogs?.((open) => [...open, id]);
     return () => setDialogs?.((open) => open.filter((other) => other !== id));
   }, [id, setDialogs]);
-  return outlets?.top === id && outlets.question;
+  const question = outlets?.top === id && outlets.question;
+  return { question, covered: Boolean(question || (outlets?.top && outlets.top !== id)) };
 }

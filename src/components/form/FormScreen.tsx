@@ -3,7 +3,7 @@ import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { type ScrollView, useWindowDimensions, type View } from 'react-native';
 import { useT } from '../../i18n/useT';
-import { space, useIsCramped, useIsWide } from '../../theme';
+import { space, useIsCramped, useIsWide, useViewport } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Row } from '../layout';
@@ -64,7 +64,8 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const wide = useIsWide();
   // Where pinning them would leave no room for the fields, the summary and the second button follow the fields.
   const cramped = useIsCramped();
-  const short = useWindowDimensions().height < SHORT_BELOW;
+  const { fontScale } = useViewport();
+  const short = useWindowDimensions().height < SHORT_BELOW * fontScale;
   const pinsAll = !cramped && !short;
   const scroller = useRef<ScrollView>(null);
   const scrollTo = useCallback((box: View) => {

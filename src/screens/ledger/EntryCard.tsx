@@ -35,7 +35,7 @@ export function EntryCard(props: EntryCardProps): ReactElement {
     <View style={styles.row}>
       <Touchable onPress={onPress} style={styles.main}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
+          <Text variant="strong" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           <Amount value={amount} beside={space.xl} signed={moneyIn} tone={moneyIn ? 'success' : 'ink'} />

@@ -47,6 +47,8 @@ export function PeopleList<Item>(props: PeopleListProps<Item>): ReactElement {
   return (
     <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
       <FlashList
+        // Without a control in its rows, the keyboard needs a stop from which to scroll the list.
+        tabIndex={onPress ? undefined : 0}
         data={items}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"

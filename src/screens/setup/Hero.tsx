@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Row, Stack, Text } from '../../components';
 import { useT } from '../../i18n/useT';
-import { corner, space, themedStyles } from '../../theme';
+import { LARGE_TEXT_FROM, corner, space, themedStyles } from '../../theme';
 
 const STEPS = [1, 2] as const;
 

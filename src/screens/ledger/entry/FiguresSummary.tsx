@@ -28,7 +28,7 @@ export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Dra
   return (
     <Row
       wrap
-      justify="space-between"
+      justify={inOneLine ? 'space-between' : 'flex-start'}
       align="flex-start"
       gap="xs"
       role="group"
@@ -50,4 +50,4 @@ export function FiguresSummary({ draft: { figures, input, kind } }: { draft: Dra
   );
 }
 
-const styles = StyleSheet.create({ half: { minWidth: '45%', flexGrow: 1 } });
+const styles = StyleSheet.create({ half: { minWidth: '49%' } });

@@ -1,4 +1,5 @@
-import { memo, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Chip, Columns, FilterChip, Row, SearchBox, Segmented, Stack } from '../../../components';
 import { useAction, useActiveYear, useBooks, useProfile } from '../../../contexts';
 import { categoryName } from '../../../domain/ledger/categories';
@@ -25,7 +26,8 @@ const LedgerSearch = memo(function LedgerSearch({
   const books = useBooks();
   const prepare = useAction(() => prepareSearch(books));
   const [typing, setTyping] = useState<{ text: string } | null>(null);
-  const finish = useEffectEvent((text: string) => {
+  // React 19.2 leaves a useEffectEvent stale inside memo.
+  const finish = useLatestCallback((text: string) => {
     if (text !== search) onChange({ search: text });
     setTyping(null);
   });
@@ -33,7 +35,7 @@ const LedgerSearch = memo(function LedgerSearch({
     if (!typing) return;
     const timer = setTimeout(() => finish(typing.text), TYPING_MS);
     return () => clearTimeout(timer);
-  }, [typing]);
+  }, [typing, finish]);
   return (
     <SearchBox
       label={t('ledger.filters.search')}

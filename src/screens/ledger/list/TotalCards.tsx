@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Amount, HeadlineCard, Row, StatCard, StatRow, Text } from '../../../components';
 import { figureWidth } from '../../../components/Amount';
 import { useT } from '../../../i18n/useT';
-import { corner, pageWidth, space, themedStyles, useIsWide, useViewport } from '../../../theme';
+import { corner, pageWidth, space, themedStyles, useIsCramped, useIsWide, useViewport } from '../../../theme';
 import { naira } from '../../../utils/money';
 
 /** The page's margins, the gap, and the padding of both cards. */
@@ -18,6 +18,7 @@ export const TotalCards = memo(function TotalCards({
   const t = useT();
   const styles = useStyles();
   const wide = useIsWide();
+  const cramped = useIsCramped();
   const { width, fontScale } = useViewport();
   const variant = (['title', 'heading', 'label'] as const).find(
     (tried) =>
@@ -27,7 +28,7 @@ export const TotalCards = memo(function TotalCards({
   const first = { testID: 'total-income', label: t('ledger.totals.income'), amount: income };
   const second = { testID: 'total-expense', label: t('ledger.totals.expense'), amount: expense };
 
-  if (wide || !variant) {
+  if (wide || cramped || !variant) {
     return (
       <StatRow>
         <HeadlineCard {...first} icon="arrow-down-left" caption={caption} />

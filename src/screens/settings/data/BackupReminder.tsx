@@ -24,7 +24,7 @@ export function BackupReminder(): ReactElement | null {
       tone="warning"
       icon={persistent ? 'download' : undefined}
       title={t(persistent ? 'backup.reminder.title' : 'backup.atRisk.title')}
-      text={persistent ? atStake : `${atStake} ${t('backup.atRisk.text')}`}
+      text={persistent ? atStake : `${t('backup.atRisk.text')} ${atStake}`}
       action={{ label: t('backup.reminder.action'), onPress: () => nav.navigate('Backup') }}
       testID="backup-reminder"
     />

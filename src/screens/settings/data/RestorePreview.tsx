@@ -6,7 +6,7 @@ import type { BooksSummary } from '../../../services/backup/summary';
 import { useIsWide } from '../../../theme';
 import { businessFacts, recordFacts, yearFacts } from './previewFacts';
 import { RestoreEffect } from './RestoreEffect';
-import { type Fact, SideBySide } from './SideBySide';
+import { type Fact, LEAST_CARD_WIDTH, SideBySide } from './SideBySide';
 import { countText, momentText } from './wording';
 
 /** What is in a file, beside what is on this device. */
@@ -55,7 +55,7 @@ export function RestorePreview({ backup, comparison }: Preview): ReactElement {
         </>
       )}
       {comparison && <RestoreEffect backup={backup} comparison={comparison} />}
-      <Columns min={400}>
+      <Columns min={LEAST_CARD_WIDTH}>
         <SideBySide
           title={t('backup.preview.business')}
           icon="briefcase"

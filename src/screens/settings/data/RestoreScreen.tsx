@@ -48,7 +48,7 @@ function PreviewStep({ name, backup, comparison, onCancel }: PreviewStepProps): 
       )}
       {fraction === null ? (
         <Row wrap justify="flex-end">
-          <Button kind="secondary" label={t('common.cancel')} onPress={onCancel} />
+          <Button grow kind="secondary" label={t('common.cancel')} onPress={onCancel} />
           <Button
             grow
             kind={comparison && comparison.total.lost + comparison.total.changed > 0 ? 'danger' : 'primary'}

@@ -24,22 +24,29 @@ interface SideBySideProps {
   testID: string;
 }
 
+export const LEAST_CARD_WIDTH = 400;
+
 const written = ({ value, isAmount }: Fact): string => (isAmount ? naira(value) : value);
 
-/** A file's facts beside this device's, with those that differ marked. Values move under their label when it is tight. */
+/** A file's facts beside this device's, with those that differ marked. Where two columns do not fit, each value has its own line. */
 export function SideBySide({ title, icon, file, here, cell = 96, testID }: SideBySideProps): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const { fontScale } = useViewport();
+  const { width: windowWidth, fontScale } = useViewport();
   const amounts = [...file, ...(here ?? [])].filter(({ isAmount }) => isAmount);
   const width = Math.max(cell, ...amounts.map((fact) => figureWidth(written(fact), 'cell'))) * fontScale;
+
+  const room = Math.min(windowWidth - 2 * space.lg, LEAST_CARD_WIDTH * fontScale) - 2 * space.lg;
+  const stacked = here !== undefined && 2 * (width + space.sm) > room;
+  const heads = [t('backup.preview.inFile'), t('backup.preview.here')];
 
   const line = (label: ReactNode, values: ReactNode[]): ReactElement => (
     <>
       <View style={[styles.label, { flexBasis: 88 * fontScale }]}>{label}</View>
-      <View style={[styles.values, { flexBasis: (width + space.sm) * values.length }]}>
+      <View style={[styles.values, { flexBasis: stacked ? '100%' : (width + space.sm) * values.length }]}>
         {values.map((value, index) => (
-          <View key={index} style={[styles.value, { flexBasis: width }]}>
+          <View key={index} style={stacked ? styles.stacked : [styles.value, { flexBasis: width }]}>
+            {stacked && <Text variant="small">{heads[index]}</Text>}
             {value}
           </View>
         ))}
@@ -54,11 +61,10 @@ export function SideBySide({ title, icon, file, here, cell = 96, testID }: SideB
         {fact.value}
       </Text>
     );
-  const heads = [t('backup.preview.inFile'), t('backup.preview.here')];
 
   return (
     <Card title={title} icon={icon} gap="xs" fill testID={testID}>
-      {here && (
+      {here && !stacked && (
         <View aria-hidden style={styles.row}>
           {line(
             null,
@@ -113,5 +119,12 @@ const useStyles = themedStyles((palette) => ({
   label: { flexGrow: 1 },
   values: { flexGrow: 2, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   value: { flexGrow: 1, flexShrink: 1, minWidth: 0, alignItems: 'flex-end' },
+  stacked: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   words: { maxWidth: '100%' },
 }));
