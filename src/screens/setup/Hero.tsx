@@ -30,7 +30,12 @@ export function Hero({ step, headline, lead }: HeroProps): ReactElement {
         </Row>
       )}
       <Stack gap="sm">
-        <Text variant={first ? 'display' : 'title'} tone="onHeadline" level={first ? 1 : 2}>
+        <Text
+          variant={first ? 'display' : 'title'}
+          tone="onHeadline"
+          level={first ? 1 : 2}
+          maxFontSizeMultiplier={LARGE_TEXT_FROM}
+        >
           {headline}
         </Text>
         <Text tone="onHeadlineMuted">{lead}</Text>
