@@ -1,5 +1,7 @@
 export const device = {
   couldNotRead: 'Could not read {{name}}. Check that it is still there, then pick it again.',
+  couldNotPick:
+    'Could not open that file. Save it on this phone first, check that there is free space, then pick it again.',
   couldNotShare: 'Could not open the share sheet. Close any that is open, then try again.',
   fileTooLarge: '{{name}} is too large. Pick a file of {{limit}} MB or less.',
   clipboardRefused: 'The app is not allowed to read what you copied. Paste straight into the field instead.',

@@ -14,6 +14,9 @@ function writeCopy({ name, bytes }: OutgoingFile): File {
     const copy = new File(Paths.cache, OUTGOING_FOLDER, name);
     copy.create({ intermediates: true, overwrite: true });
     copy.write(bytes);
+    // Android writes once and ignores the count, so a disk that fills up cuts the file short without an error.
+    if (copy.size !== bytes.length)
+      throw new Error(`Only ${copy.size} of ${bytes.length} bytes were written.`);
     return copy;
   } catch (cause) {
     throw couldNotSave(cause);
@@ -23,7 +26,11 @@ function writeCopy({ name, bytes }: OutgoingFile): File {
 export const files: Files = {
   // Phones filter by MIME type, and give a backup or a bank's CSV whichever they like, so every file is offered.
   async pick({ limitBytes }) {
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    // The picker makes its own copy, which fails on a full disk or for a cloud file with no connection.
+    const picked = await getDocumentAsync({ copyToCacheDirectory: true }).catch((cause: unknown) => {
+      throw new Refusal('device.couldNotPick', {}, { cause });
+    });
+    const asset = picked.assets?.[0];
     if (!asset) return null;
     const copy = new File(asset.uri);
     try {
