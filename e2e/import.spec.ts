@@ -25,6 +25,8 @@ const pickStatement = (page: Page) => pickFile(page, () => press(page, 'Choose a
 
 /** ₦537,500 of cash holds ₦37,500 of VAT at 7.5%. */
 async function expectVat(page: Page, isOwed: boolean): Promise<void> {
+  await openTab(page, 'Tax');
+  await expect(page.getByTestId('tax-vat')).toContainText(isOwed ? '₦37,500.00' : '₦0.00');
   await openTab(page, 'Reports');
   await press(page, /^VAT schedule/);
   const preview = page.getByTestId('report-preview');

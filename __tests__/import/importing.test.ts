@@ -7,7 +7,7 @@ import { closeYear } from '../../src/services/books/yearClose';
 import { groupsWhere, storedGroups } from '../../src/services/database/totalsQueries';
 import { loadImports, runImport, undoImport } from '../../src/services/import/imports';
 import { Cancelled } from '../../src/services/import/pacing';
-import { NO_DECISIONS } from '../../src/services/import/plan';
+import { lineSetsOf, NO_DECISIONS } from '../../src/services/import/plan';
 import { outcomeOf } from '../../src/services/import/preview';
 import { BLANK_TRANSACTION } from '../../src/types/transaction';
 import { backupOf, everythingIn, restore } from '../backup/support';
@@ -200,6 +200,31 @@ describe('rows that stand for an entry', () => {
     await importFile(books, file);
     expect(await entriesIn(books)).toHaveLength(3);
     expect(await matchesIn(books, plain('2026-03-10,Someone else,-1075'))).toEqual(['new']);
+  });
+
+  test('parts that name an invoice and add up to it settle it, on the day of the last', async () => {
+    const { books } = await testBooks();
+    await addEntry(books, { ...INVOICE, invoiceNumber: 'INV-042' });
+    const file = plain(
+      '2026-03-12,Deposit inv042,+50000',
+      '2026-03-13,Cash sale,+7500',
+      '2026-04-02,Bal INV/042,+57500',
+    );
+    expect(await matchesIn(books, file)).toEqual(['unpaid', 'new', 'unpaid']);
+    await importFile(books, file);
+    expect(await entriesIn(books)).toMatchObject([{ paidOn: '2026-04-02' }, { amount: '7500.00' }]);
+  });
+
+  test('a part payment does not take its customer’s usual category, so turnover is not doubled', async () => {
+    const { books } = await testBooks();
+    await addEntry(books, { ...INVOICE, counterparty: 'Ọlá Farms' });
+    const file = plain('2026-03-01,NIP FROM OLA FARMS,+1075', '2026-03-20,NIP FROM OLA FARMS,+50000');
+    expect(lineSetsOf(await statementPlan(books, file), NO_DECISIONS)).toMatchObject([
+      { label: { category: 'sales' }, invoice: undefined },
+      { label: { category: null }, invoice: { title: 'Ọlá Farms', day: '2026-03-10' } },
+    ]);
+    await importFile(books, file);
+    expect((await entriesIn(books)).at(-1)).toMatchObject({ amount: '50000.00', category: null });
   });
 
   test('a payment settles the invoice that it names, and undo makes it unpaid again', async () => {

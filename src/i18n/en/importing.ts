@@ -172,6 +172,7 @@ export const importing = {
       '{{count, number}} row has no category. It will move cash, but enter no tax until it has one.',
     waiting_other:
       '{{count, number}} rows have no category. They will move cash, but enter no tax until they have one.',
+    part: 'May be a part payment',
     bounce: 'Looks like a reversed payment',
   },
   more: 'Show more ({{left, number}} left)',
@@ -183,6 +184,7 @@ export const importing = {
     others: 'and {{more, number}} more',
     cash: 'Cash, as the bank shows it',
     noCashLeft: 'At this rate no cash would be left. Check the WHT rate.',
+    part: 'This may pay part of your unpaid entry of {{date, day}} ({{title}}). If so, give it the same category and taxes, then lower that entry to what is still owed. Otherwise it counts twice.',
     wages: 'If this pay went through Payroll here, choose Net pay, or it is deducted twice.',
     see_one: 'See the row',
     see_other: 'See the rows, or take them one by one',

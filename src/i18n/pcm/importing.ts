@@ -173,6 +173,7 @@ export const importing: typeof english = {
       '{{count, number}} row no get category. E go move cash, but e no go enter any tax until e get one.',
     waiting_other:
       '{{count, number}} rows no get category. Dem go move cash, but dem no go enter any tax until dem get one.',
+    part: 'E fit be part payment',
     bounce: 'E resemble payment wey reverse',
   },
   more: 'Show more ({{left, number}} remain)',
@@ -184,6 +185,7 @@ export const importing: typeof english = {
     others: 'and {{more, number}} more',
     cash: 'Cash, as bank show am',
     noCashLeft: 'With dis rate, no cash go remain. Check di WHT rate.',
+    part: 'Dis one fit be part payment for your entry of {{date, day}} ({{title}}) wey dem never pay. If na so, give am di same category and tax, then reduce dat entry to wetin remain. If not, e go count two times.',
     wages: 'If dis pay pass through Payroll here, choose Take-home pay, if not e go count two times.',
     see_one: 'See di row',
     see_other: 'See di rows, or take dem one by one',

@@ -12,18 +12,25 @@ import {
   type Span,
 } from '../database/importQueries';
 import type { Repository } from '../database/repository';
-import type { Pace } from './pacing';
+import { type Pace, partOf } from './pacing';
 import { addTo, createPairing } from './pairing';
+import { linesPayingPart } from './partPayments';
 import type { BankLine, Statement } from './statement/types';
 import { earlierRows, pairWithEarlier } from './traces';
 
-/** The entry that a bank line stands for already. Several lines share one where net pay went out person by person. */
+/** The entry that a bank line stands for already. Several lines share one that was paid in parts. */
 export interface Match {
   entryId: string;
   /** `unpaid` is marked paid by the import; the others are left as they are. */
   kind: 'imported' | 'typed' | 'unpaid';
   title: string;
   day: Day;
+}
+
+export interface Matches {
+  whole: Map<BankLine, Match>;
+  /** The unpaid entry that a line may be paying part of. The line is new, but a category could count it twice. */
+  part: Map<BankLine, Match>;
 }
 
 interface Candidate extends BriefEntry {
@@ -48,6 +55,8 @@ const widened = ({ firstDay, lastDay }: Statement, days: number): Span => ({
   from: shifted(firstDay, -days),
   to: shifted(lastDay, days),
 });
+
+const cashIn = (lines: readonly BankLine[]): bigint => lines.reduce((sum, { cash }) => sum + cash, 0n);
 
 function candidateOf(entry: BriefEntry, profile: Profile, parties: ReadonlyMap<string, string>): Candidate {
   const cash = cashOf({
@@ -121,7 +130,7 @@ function linesPaying(netPay: Candidate, slips: readonly string[], lines: readonl
   const whole = near.filter(({ cash }) => cash === netPay.cash).slice(0, 1);
   return (
     [whole, [...bySlip.pairs.values()], ...byDay.values(), salaries].find(
-      (some) => some.reduce((sum, { cash }) => sum + cash, 0n) === netPay.cash,
+      (some) => cashIn(some) === netPay.cash,
     ) ?? []
   );
 }
@@ -133,7 +142,7 @@ export async function findMatches(
   statement: Statement,
   lines: readonly BankLine[],
   pace: Pace,
-): Promise<Map<BankLine, Match>> {
+): Promise<Matches> {
   const matches = new Map<BankLine, Match>();
   const earlier = await earlierRows(repo, 'statement', widened(statement, NET_PAY_DAYS.after));
   const imports = new Map((await repo.imports.all()).map((record) => [record.id, record]));
@@ -152,8 +161,9 @@ export async function findMatches(
   const matchTo = (
     line: BankLine,
     { id, paidOn, date, party, description, invoiceNumber }: Candidate,
+    into = matches,
   ): void =>
-    void matches.set(line, {
+    void into.set(line, {
       entryId: id,
       kind: paidOn === null ? 'unpaid' : 'typed',
       title: [party, description, invoiceNumber].filter(Boolean).join(' · '),
@@ -167,6 +177,15 @@ export async function findMatches(
     for (const line of linesPaying(netPay, slips, free())) matchTo(line, netPay);
   }
   const others = candidates.filter(({ payrollRunId }) => payrollRunId === null);
-  for (const [line, known] of await pairSingly(free(), others, pace)) matchTo(line, known);
-  return matches;
+  const pairs = await pairSingly(free(), others, pace);
+  for (const [line, known] of pairs) matchTo(line, known);
+
+  const paired = new Set(pairs.values());
+  const unpaid = others.filter((known) => known.paidOn === null && !paired.has(known));
+  const part = new Map<BankLine, Match>();
+  for (const [known, parts] of await linesPayingPart(free(), unpaid, partOf(pace, 0.5, 1))) {
+    const into = cashIn(parts) === known.cash ? matches : part;
+    for (const line of parts) matchTo(line, known, into);
+  }
+  return { whole: matches, part };
 }

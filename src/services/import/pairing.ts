@@ -11,7 +11,7 @@ export interface Pairing<Row, Known> {
 }
 
 /** Keeps the work in step with the count of rows, however many share one key. */
-const MOST_TRIED = 50;
+export const MOST_TRIED = 50;
 
 export function addTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
   const list = lists.get(key);

@@ -83,7 +83,11 @@ export const planStatement = (
     const lines: PlannedLine[] = [];
     for (const line of inOpenYears) {
       if (lines.length % ROWS_EACH_STEP === 0) await pace(0.6 + (0.4 * lines.length) / inOpenYears.length);
-      lines.push({ line, likeness: likenessOf(line), match: matches?.get(line) });
+      const invoice = matches?.part.get(line);
+      const likeness = invoice
+        ? { key: `part/${invoice.entryId}`, suggestion: null, invoice }
+        : likenessOf(line);
+      lines.push({ line, likeness, match: matches?.whole.get(line) });
     }
     return { source: 'statement', stamp: await booksStamp(repo), profile, statement, lines, skipped };
   });
@@ -109,6 +113,7 @@ export interface LineSet {
   label: Label;
   /** Null once the user has chosen. */
   suggestion: Suggestion | null;
+  invoice: Likeness['invoice'];
 }
 
 /** The lines that would be added, in sets, those with the most lines first. */
@@ -126,7 +131,16 @@ export function lineSetsOf(plan: StatementPlan, decisions: Decisions): LineSet[]
     }
     const isChosen = decisions.labels.has(key) || decisions.labels.has(likeness.key);
     const [label, suggestion] = [labelOf(planned, decisions), isChosen ? null : likeness.suggestion];
-    sets.set(key, { key, type: typeOfLine(line), lines: [line], cash: line.cash, label, suggestion });
+    const { invoice } = likeness;
+    sets.set(key, {
+      key,
+      type: typeOfLine(line),
+      lines: [line],
+      cash: line.cash,
+      label,
+      suggestion,
+      invoice,
+    });
   }
   return [...sets.values()].sort((a, b) => b.lines.length - a.lines.length);
 }

@@ -8,6 +8,7 @@ import { type Label, NO_LABEL } from '../../types/import';
 import type { Translate } from '../../types/message';
 import { pastChoices } from '../database/importQueries';
 import type { Repository } from '../database/repository';
+import type { Match } from './matching';
 import { addTo } from './pairing';
 import type { BankLine } from './statement/types';
 
@@ -23,6 +24,8 @@ export interface Suggestion {
 export interface Likeness {
   key: string;
   suggestion: Suggestion | null;
+  /** The unpaid entry that they may be paying part of. */
+  invoice?: Match;
 }
 
 const PAST_ENTRIES_CONSULTED = 20_000;

@@ -121,6 +121,12 @@ export function LabelDialog({ set, onApply, onSplit, onClose }: LabelDialogProps
         ]}
         onPicked={(id) => form.setValue('vatStatus', usualVatStatus({ type, category: id, date }, profile))}
       />
+      {set.invoice && (
+        <Notice
+          tone="warning"
+          text={t('importing.label.part', { date: set.invoice.day, title: set.invoice.title.slice(0, 120) })}
+        />
+      )}
       {categoryId === 'wages' && <Notice tone="warning" text={t('importing.label.wages')} />}
       {takesVat({ kind, vatRegistered: vatRegisteredOn(profile.company, date) }) && (
         <ChoiceField

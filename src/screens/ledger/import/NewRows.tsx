@@ -42,8 +42,9 @@ export function NewRows({ plan, decisions, onDecide }: DecidingProps): ReactElem
     return category && categoryName(category, t);
   }
 
-  function pillsOf({ label, suggestion }: LineSet): PillProps[] {
+  function pillsOf({ label, suggestion, invoice }: LineSet): PillProps[] {
     const category = nameOf(label);
+    if (invoice && !category) return [{ tone: 'warning', label: t('importing.sets.part') }];
     if (suggestion?.isBounce) return [{ tone: 'info', label: t('importing.sets.bounce') }];
     if (suggestion?.from === 'offer') {
       return [
