@@ -7,7 +7,7 @@ export type AmountCell = bigint | 'blank' | 'unreadable';
 
 const LONGEST = 48;
 const KOBO_LIMIT = 10n ** 17n;
-const USUAL = /^-?(?:\d{1,15}|[1-9]\d{0,2}(?:,\d{3}){1,4})\.\d\d$/;
+const USUAL = /^(-?(?:\d{1,15}|[1-9]\d{0,2}(?:,\d{3}){1,4}))(?:\.(\d\d?))?$/;
 // Saving as plain CSV on Windows turns ₦ into a question mark, and opening UTF-8 there turns it into three letters.
 const NAIRA = /₦|â‚¦|ngn|naira|^[?\uFFFD#]|(?<=^[-+(] ?)[?\uFFFD]|(?<![a-z])n(?= ?[-\d(.])/i;
 const SIDE = /^(dr|cr)\.?(?![a-z])|(?<![a-z])\(?(dr|cr|db|od|(?<=\d ?)[cd])\.?\)?$/i;
@@ -45,7 +45,8 @@ export const namesItsSide = (cell: string): boolean => SIDE.test(plainText(cell)
  */
 export function readAmountCell(cell: string, mark: DecimalMark = 'point'): AmountCell {
   if (cell === '') return 'blank';
-  if (mark === 'point' && USUAL.test(cell)) return BigInt(cell.replace(/[,.]/g, ''));
+  const usual = mark === 'point' ? USUAL.exec(cell) : null;
+  if (usual?.[1]) return BigInt(usual[1].replaceAll(',', '') + (usual[2] ?? '').padEnd(2, '0'));
   if (cell.length > LONGEST) return 'unreadable';
 
   let text = plainText(cell)

@@ -10,11 +10,12 @@ const NOISE = new Set(
   ),
 );
 
+const WORD = /[a-z0-9\u00C0-\u1FFF\u3040-\uD7FF]{2,}/g;
+const DIGIT = /\d/;
+
 /** The words of a narration that say who or what it was, without references, dates and the bank's own jargon. */
 export const tellingWords = (text: string): string[] =>
-  foldText(text)
-    .split(/[^a-z0-9\u00C0-\u1FFF\u3040-\uD7FF]+/)
-    .filter((word) => word.length > 1 && !NOISE.has(word) && !/\d/.test(word));
+  (foldText(text).match(WORD) ?? []).filter((word) => !DIGIT.test(word) && !NOISE.has(word));
 
 const WORDS_COMPARED = 5;
 

@@ -42,7 +42,8 @@ function createPatternFinder(profile: Profile): (line: BankLine, label: Label) =
       amount: SAMPLE_AMOUNT,
       taxPeriod,
     };
-    const entry = buildEntry(values, NO_LINKS, profile);
+    // An engine keeps parsed objects in a form that it copies several times sooner.
+    const entry = JSON.parse(JSON.stringify(buildEntry(values, NO_LINKS, profile))) as Transaction;
     const vatRate = entry.vatStatus === 'standard' ? figureContextOf(profile, values).vatRate : '0';
     return { entry, terms: { vatRate, whtRate: entry.whtRate, vatWithheld: entry.vatWithheld } };
   }
@@ -123,14 +124,14 @@ export async function statementAdditions(
     const pattern = patternOf(line, label);
     const split = splitOf(line, pattern.terms);
     if (!split) throw noCashLeft();
-    const entry = Object.assign({ ...pattern.entry }, split, {
-      // These sort in the bank's order, and cost far less to make than ids of their own.
-      id: `${additions.id}.${index.toString(36).padStart(4, '0')}`,
-      description: line.description,
-      counterpartyId: partyIdOf(label.counterparty ?? line.payee),
-      importId: additions.id,
-      updatedAt,
-    });
+    const entry = { ...pattern.entry };
+    // These sort in the bank's order, and cost far less to make than ids of their own.
+    entry.id = `${additions.id}.${index.toString(36).padStart(4, '0')}`;
+    entry.description = line.description;
+    entry.counterpartyId = partyIdOf(label.counterparty ?? line.payee);
+    entry.importId = additions.id;
+    entry.updatedAt = updatedAt;
+    Object.assign(entry, split);
     additions.entries.push(entry);
     additions.traces.push(traceOf(line, entry.id, false));
   }
