@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  button,
   completeFirstRun,
   expect,
   fill,
@@ -63,11 +64,18 @@ test('first run to five taxes, the same after a restart, explained, and paid', a
     await shown(page, `profit/2027/${line}`).click();
   await expect(text(page, 'Rice for Kano')).toBeVisible();
   await photograph(page, 'tax-explain');
+  await press(page, /^Rice for Kano/);
+  await expect(page.getByLabel('Amount', { exact: true })).toHaveValue('200,000,000.00');
 
-  await page.goto('/tax/due-item?id=vat%2F2027-01');
+  await page.goto('/tax');
+  await press(page, /^VAT, January 2027/);
   await expect(shown(page, 'outstanding')).toContainText('₦15,000,000.00');
   await press(page, 'Record payment');
   await press(page, 'Save');
   await expect(shown(page, 'outstanding')).toContainText('₦0.00');
   await photograph(page, 'tax-due-item');
+  await press(page, 'Back');
+  await expect(button(page, /^PAYE, January 2027/)).toBeVisible();
+  await expect(button(page, /^VAT, January 2027/)).toBeHidden();
+  await expectFiveTaxes(page);
 });

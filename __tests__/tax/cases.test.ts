@@ -34,6 +34,15 @@ describe('the runner itself', () => {
     ).rejects.toThrow('should have been refused');
   });
 
+  test('takes null for a field that is left out', async () => {
+    const input = caseSchema.parse({
+      company: { businessStartedOn: null },
+      transactions: [{ ...sale, type: 'capex', category: null }],
+      expect: { 'cash/2026/closing': '-100.00' },
+    });
+    expect(await wrongFigures(input)).toEqual([]);
+  });
+
   test('refuses an unknown field', () => {
     expect(caseSchema.safeParse({ transactions: [{ ...sale, colour: 'red' }] }).success).toBe(false);
   });

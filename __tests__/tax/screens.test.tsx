@@ -1,25 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { saveOpeningBalances } from '../../src/services/books/company';
 import { openTab, press, renderApp } from '../support/renderApp';
 import { addEntry } from '../support/testBooks';
-
-const NO_OPENING = {
-  cash: '',
-  overdrawn: false,
-  stock: '',
-  loss: '',
-  unusedAllowances: '',
-  capitalLoss: '',
-  vatCredit: '',
-  whtCredit: '',
-};
+import { enterOpening } from './support';
 
 async function openCit(company: object, sales: string, costs = '', loss = '') {
   await renderApp({
     company,
     now: new Date(2026, 5, 15),
     async seed(books) {
-      await saveOpeningBalances(books, { ...NO_OPENING, loss });
+      await enterOpening(books, { loss });
       await addEntry(books, { type: 'income', category: 'sales', amount: sales });
       if (costs) await addEntry(books, { category: 'rent', amount: costs });
     },
