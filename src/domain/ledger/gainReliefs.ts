@@ -7,5 +7,6 @@ const FOR_INDIVIDUALS: readonly GainRelief[] = ['home', 'movables', 'compensatio
 export const gainReliefsFor = (entityType: EntityType, assetClass: string | undefined): GainRelief[] =>
   GAIN_RELIEFS.filter((relief) => {
     if (relief === 'taxable' || relief === 'reinvested') return assetClass === 'shares';
+    if (relief === 'charity') return entityType === 'ngo';
     return entityType === 'individual' || !FOR_INDIVIDUALS.includes(relief);
   });

@@ -479,15 +479,15 @@ export const lines = {
       how: 'Total income less deductions, and never below nil.',
     },
     firstBand: {
-      label: 'First {{width, naira}} at {{rate, percent}}',
+      label: '{{rate, percent}} on the first {{width, naira}}',
       how: '{{income, naira}} of chargeable income falls in this band, and is taxed at {{rate, percent}}.',
     },
     band: {
-      label: 'Next {{width, naira}} at {{rate, percent}}',
+      label: '{{rate, percent}} on the next {{width, naira}}',
       how: '{{income, naira}} of chargeable income falls in this band. Only that part is taxed at {{rate, percent}}.',
     },
     topBand: {
-      label: 'The rest at {{rate, percent}}',
+      label: '{{rate, percent}} on the rest',
       how: '{{income, naira}} of chargeable income lies above the other bands. Only that part is taxed at {{rate, percent}}.',
     },
     tax: {

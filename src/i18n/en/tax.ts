@@ -16,7 +16,6 @@ export const tax = {
   },
   hub: {
     year: 'Your taxes for {{year}}',
-    version: 'Rule set {{version}}.',
   },
   notApplicable: 'Does not apply',
   why: {
@@ -133,7 +132,7 @@ export const tax = {
     marginal: 'Tax ÷ total income. Your next naira bears {{rate, percent}} (the marginal rate).',
     notReached: 'Not reached',
     bandsHint: 'Income fills each band in turn. A higher rate never touches the bands below it.',
-    inBand: 'on {{income, naira}}',
+    inBand: '{{income, naira}} falls here',
   },
   paye: {
     title: 'PAYE as an employer',

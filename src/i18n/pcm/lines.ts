@@ -481,15 +481,15 @@ export const lines: typeof english = {
       how: 'Total income minus deductions, and e no go below zero.',
     },
     firstBand: {
-      label: 'First {{width, naira}} at {{rate, percent}}',
+      label: '{{rate, percent}} on di first {{width, naira}}',
       how: '{{income, naira}} of chargeable income enter dis band, and di tax na {{rate, percent}}.',
     },
     band: {
-      label: 'Next {{width, naira}} at {{rate, percent}}',
+      label: '{{rate, percent}} on di next {{width, naira}}',
       how: '{{income, naira}} of chargeable income enter dis band. Na only dat part dey pay {{rate, percent}}.',
     },
     topBand: {
-      label: 'Di rest at {{rate, percent}}',
+      label: '{{rate, percent}} on di rest',
       how: '{{income, naira}} of chargeable income pass di other bands. Na only dat part dey pay {{rate, percent}}.',
     },
     tax: {

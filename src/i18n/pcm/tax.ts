@@ -18,7 +18,6 @@ export const tax: typeof english = {
   },
   hub: {
     year: 'Your tax for {{year}}',
-    version: 'Rule set {{version}}.',
   },
   notApplicable: 'E no concern you',
   why: {
@@ -135,7 +134,7 @@ export const tax: typeof english = {
     marginal: 'Tax ÷ total income. Your next naira go pay {{rate, percent}} (marginal rate).',
     notReached: 'E never reach here',
     bandsHint: 'Income dey fill di bands one by one. Higher rate no dey touch di bands wey dey under am.',
-    inBand: 'on {{income, naira}}',
+    inBand: '{{income, naira}} enter here',
   },
   paye: {
     title: 'PAYE as employer',

@@ -36,7 +36,7 @@ export function TaxHubScreen(): ReactElement {
                 ))}
               </Columns>
             </Section>
-            <Text variant="small">{t('tax.hub.version', { version: figures.ruleVersion })}</Text>
+            <Text variant="small">{t('tax.ruleSet', { version: figures.ruleVersion })}</Text>
           </>
         )}
       </QueryView>

@@ -24,7 +24,7 @@ import type { ReportRequest } from '../../../services/reports/catalogue';
 import { dayText } from '../../../utils/dates';
 import { money, sumOf } from '../../../utils/money';
 import { Pills } from '../parts/Pills';
-import { duePills } from './DueRow';
+import { statusPills } from './DueRow';
 import { PaymentDialog } from './PaymentDialog';
 
 /** The report that goes with each return or payment. */
@@ -108,20 +108,20 @@ function Detail({ detail }: { detail: DueDetail }): ReactElement {
   const [isPaying, setPaying] = useState(false);
   const { item } = detail;
   const { lineId } = item;
+  const outstanding = money(item.outstanding);
+  const balance = {
+    label: t(outstanding.lt(0) ? 'due.pills.overpaid' : 'due.outstanding'),
+    amount: outstanding.abs(),
+  };
   const due = t('due.by', { date: item.dueOn });
   return (
     <>
       {lineId === null ? (
-        <HeadlineCard label={t('due.returnOnly')} text={dayText(item.dueOn)} />
+        <HeadlineCard label={t('due.columns.date')} text={dayText(item.dueOn)} />
       ) : (
-        <HeadlineCard
-          label={t('due.outstanding')}
-          amount={item.outstanding}
-          caption={due}
-          testID="outstanding"
-        />
+        <HeadlineCard label={balance.label} amount={balance.amount} caption={due} testID="outstanding" />
       )}
-      <Pills pills={duePills(item, t)} />
+      <Pills pills={statusPills(item, t)} />
       <Text>{t(`due.about.${item.kind}`)}</Text>
       {item.status === 'overdue' && <Text variant="small">{t('due.penalties')}</Text>}
       {lineId !== null && (
@@ -133,10 +133,10 @@ function Detail({ detail }: { detail: DueDetail }): ReactElement {
               onPress={() => nav.push('Explain', { line: lineId })}
             />
             <FigureRow label={t('due.paid')} amount={money(item.paid).neg()} />
-            <FigureRow kind="total" label={t('due.outstanding')} amount={item.outstanding} />
+            <FigureRow kind="total" {...balance} />
           </Card>
           <Button
-            kind={money(item.outstanding).gt(0) ? 'primary' : 'secondary'}
+            kind={outstanding.gt(0) ? 'primary' : 'secondary'}
             icon="credit-card"
             label={t('due.record')}
             onPress={() => setPaying(true)}

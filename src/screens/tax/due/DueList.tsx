@@ -1,41 +1,31 @@
 import type { ReactElement } from 'react';
-import { Card, type Column, DataTable, useNav } from '../../../components';
+import { Card, type Column, useNav } from '../../../components';
 import { useBooksQuery } from '../../../contexts';
 import type { DueItem } from '../../../domain/tax/payments';
 import { useT } from '../../../i18n/useT';
 import { loadDues } from '../../../services/books/taxes';
-import { useIsWide } from '../../../theme';
 import { dayText } from '../../../utils/dates';
 import { Pills } from '../parts/Pills';
-import { duePills, DueRow } from './DueRow';
+import { TableOrRows } from '../parts/TableOrRows';
+import { DueRow, statusPills } from './DueRow';
 
 /** Empty until they have loaded: these only add to a page that reports its own failure to read the same books. */
 export const useDueItems = (): readonly DueItem[] => useBooksQuery([], loadDues).data?.items ?? [];
 
-/** A table on a wide screen, and rows on a narrow one. */
 export function DueList({ items }: { items: readonly DueItem[] }): ReactElement {
   const t = useT();
   const nav = useNav();
-  if (!useIsWide()) {
-    return (
-      <Card list>
-        {items.map((item) => (
-          <DueRow key={item.id} item={item} />
-        ))}
-      </Card>
-    );
-  }
   const figure = (name: 'amount' | 'paid' | 'outstanding'): Column<DueItem> => ({
     title: t(`due.${name}`),
     amount: (item) => (item.lineId === null ? null : item[name]),
   });
   const columns: Column<DueItem>[] = [
-    { title: t('due.columns.item'), text: ({ title }) => t(title.key, title.values), width: 200, grow: 3 },
+    { title: t('due.columns.item'), text: ({ title }) => t(title.key, title.values), width: 170, grow: 3 },
     { title: t('due.columns.date'), text: ({ dueOn }) => dayText(dueOn), width: 110, grow: 0 },
     {
       title: t('due.columns.status'),
-      render: (item) => <Pills pills={duePills(item, t)} />,
-      width: 170,
+      render: (item) => <Pills pills={statusPills(item, t)} />,
+      width: 130,
       grow: 2,
     },
     figure('amount'),
@@ -43,12 +33,13 @@ export function DueList({ items }: { items: readonly DueItem[] }): ReactElement 
     figure('outstanding'),
   ];
   return (
-    <DataTable
+    <TableOrRows
       label={t('due.heading')}
-      columns={columns}
-      rows={items}
+      items={items}
       keyOf={({ id }) => id}
-      onRowPress={({ id }) => nav.navigate('DueItem', { id })}
+      columns={columns}
+      onPress={({ id }) => nav.navigate('DueItem', { id })}
+      row={(item) => <DueRow key={item.id} item={item} />}
     />
   );
 }

@@ -9,7 +9,6 @@ export function duePills(item: DueItem, t: Translate): PillProps[] {
   const outstanding = money(item.outstanding);
   const pills: (PillProps | false)[] = [
     item.status === 'overdue' && { label: t('due.pills.overdue'), tone: 'danger' },
-    item.status === 'due' && { label: t('due.pills.due'), tone: 'warning' },
     item.status === 'running' && { label: t('due.pills.running') },
     item.amount === NIL_AMOUNT && { label: t(item.lineId === null ? 'due.returnOnly' : 'due.pills.nil') },
     item.paid !== NIL_AMOUNT && outstanding.gt(0) && { label: t('due.pills.partPaid'), tone: 'warning' },
@@ -19,6 +18,12 @@ export function duePills(item: DueItem, t: Translate): PillProps[] {
     differsFromFiled(item) && { label: t('due.pills.changed'), tone: 'warning' },
   ];
   return pills.filter((pill) => pill !== false);
+}
+
+/** For a status column, which is never left blank. A row's own date says the same. */
+export function statusPills(item: DueItem, t: Translate): PillProps[] {
+  const pills = duePills(item, t);
+  return pills.length > 0 ? pills : [{ label: t('due.pills.due'), tone: 'warning' }];
 }
 
 export function DueRow({ item }: { item: DueItem }): ReactElement {

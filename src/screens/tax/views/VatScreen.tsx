@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import {
-  Card,
   type Column,
-  DataTable,
   EstimateNote,
   HeadlineCard,
   ListRow,
@@ -15,100 +13,82 @@ import {
 } from '../../../components';
 import { lineOf, notesOn } from '../../../domain/tax/lines';
 import { useT } from '../../../i18n/useT';
-import { useIsWide } from '../../../theme';
 import type { YearFigures } from '../../../types/yearFigures';
 import { monthText } from '../../../utils/dates';
 import { money, sumOf } from '../../../utils/money';
 import { useDueItems } from '../due/DueList';
-import { duePills } from '../due/DueRow';
+import { statusPills } from '../due/DueRow';
 import { Basis } from '../parts/Basis';
 import { Notes, splitNotes } from '../parts/Notes';
 import { Pills } from '../parts/Pills';
+import { TableOrRows } from '../parts/TableOrRows';
 import { TaxScreen } from '../parts/TaxScreen';
 
 type VatMonth = YearFigures['months'][number];
 
+const AMOUNTS = ['output', 'withheld', 'input', 'payable', 'creditCarried'] as const;
+
 function Months({ figures }: { figures: YearFigures }): ReactElement {
   const t = useT();
   const nav = useNav();
-  const isWide = useIsWide();
-  const amountOf = (period: string, name: string): string => lineOf(figures, `vat/${period}/${name}`).amount;
-  const open = ({ month }: VatMonth): void => nav.navigate('VatMonth', { month });
-  const remarkOn = ({ oldLaw, vatRegistered }: VatMonth): string | undefined =>
-    oldLaw ? t('tax.vat.oldLaw') : vatRegistered ? undefined : t('tax.vat.unregistered');
-
   const dues = useDueItems();
-  const pillsOn = (row: VatMonth): PillProps[] => {
-    const [remark, due] = [remarkOn(row), dues.find(({ id }) => id === `vat/${row.month}`)];
-    return [...(remark ? [{ label: remark }] : []), ...(due ? duePills(due, t) : [])];
+  const amountOf = ({ month }: VatMonth, name: (typeof AMOUNTS)[number]): string =>
+    lineOf(figures, `vat/${month}/${name}`).amount;
+  const open = ({ month }: VatMonth): void => nav.navigate('VatMonth', { month });
+  const pillsOn = ({ month, oldLaw, vatRegistered }: VatMonth): PillProps[] => {
+    if (oldLaw) return [{ label: t('tax.vat.oldLaw') }];
+    const due = dues.find(({ id }) => id === `vat/${month}`);
+    return [
+      ...(vatRegistered ? [] : [{ label: t('tax.vat.unregistered') }]),
+      ...(due ? statusPills(due, t) : []),
+    ];
   };
 
-  if (isWide) {
-    const column = (
-      name: 'output' | 'withheld' | 'input' | 'payable' | 'creditCarried',
-    ): Column<VatMonth> => ({
+  const columns: Column<VatMonth>[] = [
+    { title: t('tax.month'), text: ({ month }) => monthText(month), total: t('common.total'), width: 136 },
+    {
+      title: t('due.columns.status'),
+      render: (item) => <Pills pills={pillsOn(item)} />,
+      width: 130,
+      grow: 4,
+    },
+    ...AMOUNTS.map((name): Column<VatMonth> => ({
       title: t(`tax.vat.columns.${name}`),
-      amount: ({ month }) => amountOf(month, name),
-      total:
-        name === 'creditCarried'
-          ? undefined
-          : sumOf(figures.months.map(({ month }) => amountOf(month, name))),
-    });
-    const first: Column<VatMonth> = {
-      title: t('tax.month'),
-      text: (row) => monthText(row.month),
-      total: t('common.total'),
-      width: 136,
-    };
-    const columns = [
-      first,
-      {
-        title: t('due.columns.status'),
-        render: (row: VatMonth) => <Pills pills={pillsOn(row)} />,
-        width: 170,
-      },
-      column('output'),
-      column('withheld'),
-      column('input'),
-      column('payable'),
-      column('creditCarried'),
+      amount: (item) => amountOf(item, name),
+      total: name === 'creditCarried' ? undefined : sumOf(figures.months.map((item) => amountOf(item, name))),
+    })),
+  ];
+  const row = (item: VatMonth): ReactElement => {
+    const [output, input, credit] = [
+      amountOf(item, 'output'),
+      amountOf(item, 'input'),
+      amountOf(item, 'creditCarried'),
     ];
+    const carried: PillProps[] = money(credit).isZero()
+      ? []
+      : [{ label: t('tax.vat.credit', { credit }), tone: 'success' }];
     return (
-      <DataTable
-        label={t('tax.byMonth')}
-        columns={columns}
-        rows={figures.months}
-        keyOf={({ month }) => month}
-        onRowPress={open}
+      <ListRow
+        key={item.month}
+        title={monthText(item.month)}
+        subtitle={
+          money(output).isZero() && money(input).isZero() ? undefined : t('tax.vat.outIn', { output, input })
+        }
+        amount={amountOf(item, 'payable')}
+        pills={[...pillsOn(item), ...carried]}
+        onPress={() => open(item)}
       />
     );
-  }
+  };
   return (
-    <Card list>
-      {figures.months.map((row) => {
-        const [output, input] = [amountOf(row.month, 'output'), amountOf(row.month, 'input')];
-        const credit = amountOf(row.month, 'creditCarried');
-        return (
-          <ListRow
-            key={row.month}
-            title={monthText(row.month)}
-            subtitle={
-              money(output).isZero() && money(input).isZero()
-                ? undefined
-                : t('tax.vat.outIn', { output, input })
-            }
-            amount={amountOf(row.month, 'payable')}
-            pills={[
-              ...pillsOn(row),
-              ...(money(credit).isZero()
-                ? []
-                : [{ label: t('tax.vat.credit', { credit }), tone: 'success' as const }]),
-            ]}
-            onPress={() => open(row)}
-          />
-        );
-      })}
-    </Card>
+    <TableOrRows
+      label={t('tax.byMonth')}
+      items={figures.months}
+      keyOf={({ month }) => month}
+      columns={columns}
+      onPress={open}
+      row={row}
+    />
   );
 }
 
