@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { saveEmployee } from '../../src/services/books/employees';
 import { loadProfile } from '../../src/services/books/profile';
+import { BLANK_EMPLOYEE } from '../../src/types/employee';
 import { fill, openTab, press, renderApp, settle } from '../support/renderApp';
 
 async function openProfileForm(options?: Parameters<typeof renderApp>[0]) {
@@ -66,4 +68,19 @@ test('the paste button fills an amount, and a dollar sign is explained', async (
   expect(screen.getByText(/taken as naira/)).toBeVisible();
   await press('Save');
   expect((await loadProfile(books))!.company.fixedAssetsTotal).toBe('1250000.50');
+});
+
+test('a refusal that names a field shows there, and goes when the field is corrected', async () => {
+  await renderApp({
+    seed: (books) =>
+      saveEmployee(books, 'ada', { ...BLANK_EMPLOYEE, name: 'Ada Obi', staffId: '007', basic: '300000' }),
+  });
+  await openTab('Payroll');
+  await press('Add employee');
+  await fill({ 'Full name': 'Bola Ade', 'Staff ID': '007', 'Basic pay': '200,000' });
+  await press('Save');
+  expect(screen.getByText(/Ada Obi.*007/)).toBeVisible();
+
+  await fill({ 'Staff ID': '008' });
+  expect(screen.queryByText(/Ada Obi.*007/)).toBeNull();
 });
