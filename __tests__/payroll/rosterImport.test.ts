@@ -1,7 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import { MOST_ROSTER_ROWS } from '../../src/domain/payroll/rosterSheet';
 import { inEnglish } from '../../src/i18n';
-import { loadRoster } from '../../src/services/books/employees';
 import {
   importRoster,
   previewRoster,
@@ -9,7 +8,7 @@ import {
   rosterTemplate,
 } from '../../src/services/import/rosterImport';
 import { testBooks } from '../support/testBooks';
-import { saveStaff } from './support';
+import { saveStaff, loadRoster } from './support';
 
 const csv = async (...lines: string[]) => (await rosterSheetsIn(strToU8(lines.join('\r\n'))))[0];
 

@@ -1,17 +1,16 @@
 import { slipRemarks } from '../../src/domain/payroll/slipLines';
 import { inEnglish } from '../../src/i18n';
 import type { Books } from '../../src/services/books/books';
-import { loadRoster, removeEmployee } from '../../src/services/books/employees';
+import { removeEmployee } from '../../src/services/books/employees';
 import { discardDraft, loadRuns, lockRun, saveExtras, startRun } from '../../src/services/books/payrollRuns';
 import { loadPayrollHome, loadRunChanges, loadRunView } from '../../src/services/books/payrollViews';
-import { loadYearSlips } from '../../src/services/books/payslips';
 import { closeYear } from '../../src/services/books/yearClose';
 import type { Message } from '../../src/types/message';
 import { BLANK_EXTRAS, PAID_AT_MONTH_END } from '../../src/types/payrollRun';
 import { monthRange } from '../../src/utils/dates';
 import { sumOf } from '../../src/utils/money';
 import { addEntry, testBooks } from '../support/testBooks';
-import { draftMonth, NO_DEDUCTIONS, payMonth, postedIn, rulesWith, saveStaff, slipsIn } from './support';
+import { draftMonth, NO_DEDUCTIONS, payMonth, postedIn, rulesWith, saveStaff, slipsIn, loadRoster, lockedSlipsIn } from './support';
 
 async function staffed(changes?: Parameters<typeof saveStaff>[1]) {
   const opened = await testBooks();
@@ -56,7 +55,7 @@ describe('locking', () => {
     await saveStaff(books, { staffId: '8' }, 'bala');
     const shown = await draftMonth(books, '2026-02');
     await Promise.all([1, 2].map(() => lockRun(books, '2026-02', shown, PAID_AT_MONTH_END)));
-    expect(await loadYearSlips(books, 2026)).toHaveLength(2);
+    expect(await lockedSlipsIn(books)).toHaveLength(2);
     expect(await postedIn(books)).toHaveLength(2);
   });
 
@@ -77,7 +76,7 @@ describe('locking', () => {
       if (sql.startsWith('INSERT INTO transactions')) throw new Error('database or disk is full');
     };
     await expect(lockRun(books, '2026-02', shown, PAID_AT_MONTH_END)).rejects.toThrow('faults.diskFull');
-    expect(await loadYearSlips(books, 2026)).toEqual([]);
+    expect(await lockedSlipsIn(books)).toEqual([]);
     expect(await loadRunView(books, '2026-02')).toMatchObject({
       run: { status: 'draft' },
       extras: [{ bonus: '1000.00' }],
@@ -180,7 +179,7 @@ describe('the year', () => {
       if (month === '2026-07') await saveStaff(books, { ...NO_DEDUCTIONS, basic: '200000' });
       await payMonth(books, month);
     }
-    const slips = await loadYearSlips(books, 2026);
+    const slips = await lockedSlipsIn(books);
     expect(sumOf(slips.map((slip) => slip.paye)).toFixed(2)).toBe('105000.00');
     expect(slips.at(-1)).toMatchObject({ paye: '5000.00', payeSettlement: '-15000.00' });
   });

@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { loadRoster } from '../../src/services/books/employees';
 import {
   choose,
   fill,
@@ -11,7 +10,7 @@ import {
   settle,
   switchYear,
 } from '../support/renderApp';
-import { draftMonth, payMonth, postedIn, saveStaff, slipsIn } from './support';
+import { draftMonth, payMonth, postedIn, saveStaff, slipsIn, loadRoster } from './support';
 
 const expectFigures = (figures: Record<string, string>) => {
   for (const [line, amount] of Object.entries(figures)) {

@@ -1,6 +1,6 @@
 import { DEFAULT_RULES } from '../../src/domain/rules/defaults';
 import type { Books } from '../../src/services/books/books';
-import { saveEmployee } from '../../src/services/books/employees';
+import { rosterIn, saveEmployee } from '../../src/services/books/employees';
 import { lockRun, saveExtras, startRun } from '../../src/services/books/payrollRuns';
 import { loadRunSlips } from '../../src/services/books/payslips';
 import { BLANK_EMPLOYEE, type EmployeeInput, payTermsForm } from '../../src/types/employee';
@@ -28,6 +28,9 @@ export const rulesWith = (payroll: Partial<Rules['payroll']>): Rules => ({
 /** Adds or edits the employee with this id. */
 export const saveStaff = (books: Books, changes: Partial<EmployeeInput> = {}, id = 'ada') =>
   saveEmployee(books, id, { ...ADA, ...changes });
+
+export const loadRoster = (books: Books) => books.read(rosterIn);
+export const lockedSlipsIn = (books: Books) => books.read((repo) => repo.payslips.select('ORDER BY month'));
 
 export const slipsIn = async (books: Books, month: string) => (await loadRunSlips(books, month))!.slips;
 

@@ -1,12 +1,6 @@
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger' | 'accent';
 
-/** A status colour: its ground, its edge, and text that keeps a contrast of 4.5 on that ground and on a card. */
-export interface Shade {
-  tint: string;
-  border: string;
-  text: string;
-}
-
+/** Each status has its ground, its edge, and text that keeps a contrast of 4.5 on that ground and on a card. */
 export const lightPalette = {
   primary: '#0B5FFF',
   onPrimary: '#FFFFFF',

@@ -15,7 +15,6 @@ export const SECTORS = [
   'education',
 ] as const;
 export type EntityType = (typeof ENTITY_TYPES)[number];
-export type Sector = (typeof SECTORS)[number];
 
 /** What the business brought into its first year here. Opening stock belongs to the inventory items. */
 const openingBalances = z.object({

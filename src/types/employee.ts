@@ -7,7 +7,6 @@ import * as stored from './stored';
 
 export const CASH_PAY_FIELDS = ['basic', 'housing', 'transport', 'otherAllowances'] as const;
 export const PAY_FIELDS = [...CASH_PAY_FIELDS, 'benefitsInKind'] as const;
-export type PayField = (typeof PAY_FIELDS)[number];
 
 /** One month's pay. Benefits in kind are taxed and never paid. */
 export const paySchema = z.object({

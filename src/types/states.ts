@@ -7,4 +7,3 @@ export const STATES = [
   'Taraba', 'Yobe', 'Zamfara',
 ] as const;
 
-export type State = (typeof STATES)[number];

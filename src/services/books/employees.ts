@@ -13,8 +13,6 @@ export const rosterIn = remembered(async (repo) =>
   inNameOrder(await repo.employees.all(), (employee) => employee),
 );
 
-export const loadRoster = (books: Books): Promise<Employee[]> => books.read(rosterIn);
-
 export async function employeeIn(repo: Repository, id: string): Promise<Employee> {
   const employee = await repo.employees.get(id);
   if (!employee) throw new Refusal('roster.faults.gone');

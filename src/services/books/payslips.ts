@@ -7,8 +7,6 @@ import {
   historyOfYear,
   runOfMonth,
   slipsBetween,
-  slipsFor,
-  slipsInYear,
 } from '../database/payrollQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
@@ -49,10 +47,3 @@ export async function runSlipsIn(repo: Repository, month: Month): Promise<RunSli
 
 export const loadRunSlips = (books: Books, month: Month): Promise<RunSlips | null> =>
   books.read((repo) => runSlipsIn(repo, month));
-
-/** Locked slips only, oldest first. So too the next. */
-export const loadEmployeeSlips = (books: Books, employeeId: string): Promise<Payslip[]> =>
-  books.read((repo) => slipsFor(repo, employeeId));
-
-export const loadYearSlips = (books: Books, calendarYear: number): Promise<Payslip[]> =>
-  books.read((repo) => slipsInYear(repo, calendarYear));
