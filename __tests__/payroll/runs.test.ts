@@ -10,7 +10,17 @@ import { BLANK_EXTRAS, PAID_AT_MONTH_END } from '../../src/types/payrollRun';
 import { monthRange } from '../../src/utils/dates';
 import { sumOf } from '../../src/utils/money';
 import { addEntry, testBooks } from '../support/testBooks';
-import { draftMonth, NO_DEDUCTIONS, payMonth, postedIn, rulesWith, saveStaff, slipsIn, loadRoster, lockedSlipsIn } from './support';
+import {
+  draftMonth,
+  NO_DEDUCTIONS,
+  payMonth,
+  postedIn,
+  rulesWith,
+  saveStaff,
+  slipsIn,
+  loadRoster,
+  lockedSlipsIn,
+} from './support';
 
 async function staffed(changes?: Parameters<typeof saveStaff>[1]) {
   const opened = await testBooks();

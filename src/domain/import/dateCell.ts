@@ -22,6 +22,9 @@ const SERIAL = /^([3-6]\d{4})(?:\.\d+)?$/;
 const SERIAL_OF_1970 = 25_569;
 const DAY_IN_MS = 86_400_000;
 
+/** A bare date is parsed as UTC, so no time zone can move it. */
+export const serialOfDay = (day: Day): number => Date.parse(day) / DAY_IN_MS + SERIAL_OF_1970;
+
 /** A spreadsheet's count of days as `2026-12-31 23:59:59`, with no time at midnight. */
 export function dateOfSerial(serial: number): string | undefined {
   // Binary fractions can leave midnight a hair short, in the day before.

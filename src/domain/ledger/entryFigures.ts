@@ -1,7 +1,7 @@
 import type { Transaction, TransactionValues } from '../../types/transaction';
-import { amountOfKobo, koboOf, money, NIL_AMOUNT, percentOf, toAmount } from '../../utils/money';
+import { amountOfKobo, money, NIL_AMOUNT, percentOf, toAmount } from '../../utils/money';
 import { carriesVat, carriesWht, type EntryKind, isRefund, isSale } from './categories';
-import { cashOf } from './totals';
+import { cashOf, koboOfEntry } from './totals';
 
 export type FigureValues = Pick<
   TransactionValues,
@@ -61,10 +61,7 @@ export function entryFigures(values: FigureValues, context: FigureContext): Entr
   const cash = cashOf({
     kind,
     vatWithheld,
-    amount: koboOf(amount),
-    vatAmount: koboOf(vatAmount),
-    whtAmount: koboOf(whtAmount),
-    sellingCosts: koboOf(sellingCosts),
+    ...koboOfEntry({ amount, vatAmount, whtAmount, sellingCosts }),
   });
   return {
     amount,

@@ -64,7 +64,9 @@ export const kindOfEntry = (
   categories: CategoryIndex,
 ): EntryKind => entryKindOf(entry.type, entry.category === null ? undefined : categories.get(entry.category));
 
-const koboOfEntry = (entry: Transaction): Pick<StoredGroup, (typeof SUMMED_FIELDS)[number]> => ({
+type Summed = (typeof SUMMED_FIELDS)[number];
+
+export const koboOfEntry = (entry: Record<Summed, string>): Record<Summed, bigint> => ({
   amount: koboOf(entry.amount),
   vatAmount: koboOf(entry.vatAmount),
   whtAmount: koboOf(entry.whtAmount),
@@ -85,7 +87,7 @@ export const groupOfEntry = (entry: Transaction, categories: CategoryIndex): Ent
     categories,
   );
 
-type Sums = Pick<EntryGroup, 'kind' | 'vatWithheld' | (typeof SUMMED_FIELDS)[number]>;
+type Sums = Pick<EntryGroup, 'kind' | 'vatWithheld' | Summed>;
 
 const settledOf = (sums: Omit<Sums, 'kind'>): bigint =>
   sums.amount + (sums.vatWithheld ? 0n : sums.vatAmount) - sums.whtAmount - sums.sellingCosts;
@@ -98,7 +100,7 @@ export const settlementOf = (entry: Transaction): string =>
   amountOfKobo(settledOf({ vatWithheld: entry.vatWithheld, ...koboOfEntry(entry) }));
 
 /** `cashOf`, negative for money out. */
-export const signedCashOf = (group: EntryGroup): bigint =>
+export const signedCashOf = (group: Sums & Pick<EntryGroup, 'type'>): bigint =>
   isMoneyIn(group.type) ? cashOf(group) : -cashOf(group);
 
 type Claim = Pick<Transaction, 'vatRegistered' | 'deductible' | 'vatNotCharged'>;

@@ -2,12 +2,7 @@ import { draftSlips, inNameOrder } from '../../domain/payroll/run';
 import type { PayrollRun } from '../../types/payrollRun';
 import type { Payslip } from '../../types/payslip';
 import { calendarYearOf, type Month } from '../../utils/dates';
-import {
-  extrasOfRun,
-  historyOfYear,
-  runOfMonth,
-  slipsBetween,
-} from '../database/payrollQueries';
+import { extrasOfRun, historyOfYear, runOfMonth, slipsBetween } from '../database/payrollQueries';
 import type { Repository } from '../database/repository';
 import type { Books } from './books';
 import { rosterIn } from './employees';

@@ -2,7 +2,7 @@ import { Refusal } from '../../types/message';
 
 // File systems allow 255 bytes, and one character can take four.
 const LONGEST_STEM = 60;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 /** Joins users' text into a name that is one plain file on every system: `Ọjà-Ltd-2027-01.pdf`. */
@@ -21,7 +21,7 @@ export function safeFileName(parts: readonly string[], extension: string): strin
 
 export function refuseOversize(name: string, size: number, limitBytes: number): void {
   if (size > limitBytes) {
-    throw new Refusal('device.fileTooLarge', { name, limit: Math.floor(limitBytes / BYTES_PER_MEGABYTE) });
+    throw new Refusal('device.fileTooLarge', { name, limit: Math.floor(limitBytes / MEGABYTE) });
   }
 }
 

@@ -1,12 +1,12 @@
-import { categoryName, entryKindOf, isMoneyIn } from '../../domain/ledger/categories';
-import { cashOf } from '../../domain/ledger/totals';
+import { categoryName, entryKindOf } from '../../domain/ledger/categories';
+import { koboOfEntry, signedCashOf } from '../../domain/ledger/totals';
 import type { Asset } from '../../types/asset';
 import type { Category } from '../../types/category';
 import type { Counterparty } from '../../types/counterparty';
 import type { InventoryItem } from '../../types/inventory';
 import type { Translate } from '../../types/message';
 import type { Transaction } from '../../types/transaction';
-import { amountOfKobo, koboOf, NIL_AMOUNT } from '../../utils/money';
+import { amountOfKobo, NIL_AMOUNT } from '../../utils/money';
 
 /** The ledger as a file. The ledger report writes these columns and the import reads them, so neither can drift. */
 
@@ -40,15 +40,10 @@ const flag = (heading: string, isSet: (entry: Transaction) => boolean): LedgerCo
 const unlessNil = (amount: string): string | null => (amount === NIL_AMOUNT ? null : amount);
 
 function signedCash({ entry, category }: LedgerLine): string {
-  const cash = cashOf({
-    kind: entryKindOf(entry.type, category),
-    vatWithheld: entry.vatWithheld,
-    amount: koboOf(entry.amount),
-    vatAmount: koboOf(entry.vatAmount),
-    whtAmount: koboOf(entry.whtAmount),
-    sellingCosts: koboOf(entry.sellingCosts),
-  });
-  return amountOfKobo(isMoneyIn(entry.type) ? cash : -cash);
+  const kind = entryKindOf(entry.type, category);
+  return amountOfKobo(
+    signedCashOf({ kind, type: entry.type, vatWithheld: entry.vatWithheld, ...koboOfEntry(entry) }),
+  );
 }
 
 /** In the file's order. Those up to `paidOn` are what a reader wants; the rest let an entry come back whole. */

@@ -1,6 +1,5 @@
 import { Refusal } from '../../types/message';
-
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '../device/fileRules';
 
 export const LIMIT_IN_MEGABYTES = 80;
 

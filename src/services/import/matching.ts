@@ -1,7 +1,7 @@
+import { dateOfSerial, serialOfDay } from '../../domain/import/dateCell';
 import { saysSalary, tellingWords } from '../../domain/import/narration';
-import { isMoneyIn } from '../../domain/ledger/categories';
 import { foldText } from '../../domain/ledger/searchText';
-import { cashOf, kindOfEntry } from '../../domain/ledger/totals';
+import { kindOfEntry, koboOfEntry, signedCashOf } from '../../domain/ledger/totals';
 import type { Profile } from '../../domain/profile';
 import type { Day } from '../../utils/dates';
 import { koboOf } from '../../utils/money';
@@ -46,11 +46,8 @@ const POSTING_DAYS = 3;
 const UNNAMED_INVOICE_DAYS = 90;
 /** Net pay is dated at the month's end, and is paid well before it or, when money is short, well after. */
 const NET_PAY_DAYS = { before: 15, after: 45, eitherSideOfPaid: 12 };
-const DAY_IN_MS = 86_400_000;
 
-const dayCount = (day: Day): number => Date.parse(day) / DAY_IN_MS;
-const shifted = (day: Day, days: number): Day =>
-  new Date(Date.parse(day) + days * DAY_IN_MS).toJSON().slice(0, 10);
+const shifted = (day: Day, days: number): Day => dateOfSerial(serialOfDay(day) + days) ?? day;
 const widened = ({ firstDay, lastDay }: Statement, days: number): Span => ({
   from: shifted(firstDay, -days),
   to: shifted(lastDay, days),
@@ -59,18 +56,16 @@ const widened = ({ firstDay, lastDay }: Statement, days: number): Span => ({
 const cashIn = (lines: readonly BankLine[]): bigint => lines.reduce((sum, { cash }) => sum + cash, 0n);
 
 function candidateOf(entry: BriefEntry, profile: Profile, parties: ReadonlyMap<string, string>): Candidate {
-  const cash = cashOf({
+  const cash = signedCashOf({
+    type: entry.type,
     kind: kindOfEntry(entry, profile.categories),
     vatWithheld: entry.vatWithheld === 1,
-    amount: koboOf(entry.amount),
-    vatAmount: koboOf(entry.vatAmount),
-    whtAmount: koboOf(entry.whtAmount),
-    sellingCosts: koboOf(entry.sellingCosts),
+    ...koboOfEntry(entry),
   });
   return Object.assign(entry, {
-    cash: isMoneyIn(entry.type) ? cash : -cash,
+    cash,
     party: parties.get(entry.counterpartyId ?? '') ?? '',
-    when: dayCount(entry.paidOn ?? entry.date),
+    when: serialOfDay(entry.paidOn ?? entry.date),
   });
 }
 
@@ -87,7 +82,9 @@ async function pairSingly(
   pace: Pace,
 ): Promise<Map<BankLine, Candidate>> {
   const sums = new Set(candidates.map(({ cash }) => cash));
-  const rows = lines.filter(({ cash }) => sums.has(cash)).map((line) => ({ line, when: dayCount(line.day) }));
+  const rows = lines
+    .filter(({ cash }) => sums.has(cash))
+    .map((line) => ({ line, when: serialOfDay(line.day) }));
   const pairing = createPairing(rows, candidates);
   const gaps = Array.from({ length: POSTING_DAYS }, (_, index) => [index + 1, -index - 1]).flat();
 

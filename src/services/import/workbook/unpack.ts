@@ -1,5 +1,6 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { Refusal } from '../../../types/message';
+import { MEGABYTE } from '../../device/fileRules';
 import { MOST_UNPACKED_BYTES } from '../limits';
 import type { Pace } from '../pacing';
 
@@ -8,7 +9,7 @@ export type Parts = Record<string, Uint8Array>;
 const PIECE = 32 * 1024;
 /** Real workbooks unpack to about 10 or 20 times their size. */
 const MOST_GROWTH = 100;
-const ALWAYS_ALLOWED_BYTES = 16 * 1024 * 1024;
+const ALWAYS_ALLOWED_BYTES = 16 * MEGABYTE;
 const isNeeded = (name: string): boolean => /^xl\/.*\.(xml|rels)$/.test(name);
 
 /** Unpacks piece by piece, so that a file that lies about its size is stopped at the first byte too many. */

@@ -1,3 +1,5 @@
+import { columnLetters } from '../../../domain/import/cells';
+import { serialOfDay } from '../../../domain/import/dateCell';
 import {
   type Cell,
   cellText,
@@ -64,16 +66,11 @@ const MOST_DIGITS = 15;
 const isTooLongForNumber = (amount: string): boolean =>
   amount.length > MOST_DIGITS + 1 && amount.replace(/\D/g, '').length > MOST_DIGITS;
 
-const MS_EACH_DAY = 86_400_000;
-const SERIAL_OF_1970 = 25_569;
 /** Spreadsheets disagree about the days before this one. */
 const FIRST_SERIAL_DAY = '1900-03-01';
 
 const WIDEST_COLUMN = 70;
 const ROWS_TO_MEASURE = 200;
-
-const columnName = (index: number): string =>
-  (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
 
 function widthOf(column: Column, index: number, rows: readonly Row[]): number {
   const lengths = rows.map(({ cells }) => cellText(cells[index], column).length);
@@ -89,7 +86,7 @@ export async function writeSheet(
   emit: (xml: string) => void,
 ): Promise<boolean> {
   const { columns } = table;
-  const names = columns.map((_, index) => columnName(index));
+  const names = columns.map((_, index) => columnLetters(index));
   let hasLongAmount = false;
 
   function textCell(text: string, format: Format, bold: boolean): string {
@@ -107,8 +104,7 @@ export async function writeSheet(
     }
     if (kind === 'rate' || kind === 'count') return `s="${styleOf('number', bold)}"><v>${value}`;
     if (kind === 'day' && value >= FIRST_SERIAL_DAY) {
-      // A bare date is parsed as UTC, so no time zone can move it.
-      return `s="${styleOf('day', bold)}"><v>${Date.parse(value) / MS_EACH_DAY + SERIAL_OF_1970}`;
+      return `s="${styleOf('day', bold)}"><v>${serialOfDay(value)}`;
     }
     if (value.length > WIDEST_COLUMN || value.includes('\n')) return textCell(value, 'wrapped', bold);
     return textCell(value, looksLikeFormula(value) ? 'guarded' : 'text', bold);
