@@ -44,6 +44,8 @@ export async function renderApp(options: AppOptions = {}) {
     width = 390,
     restartedForFullDisk = false,
   } = options;
+  // The whole app runs on real timers and a real database, so updates rightly arrive between the test's own steps.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const size = { width, height: 844, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
 
