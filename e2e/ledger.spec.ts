@@ -57,6 +57,7 @@ test('entry, search, deleting many and undo all work from the keyboard', async (
   await activate(page, button(page, 'Delete'));
   await activate(page, page.getByRole('dialog').getByRole('button', { name: 'Delete' }));
   await expect(text(page, 'No transactions yet')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeVisible();
 
   await page.keyboard.press('Control+z');
   await expect(expenses).toContainText('₦91,000.50');

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback, type ToastAction } from '../contexts/feedback';
@@ -58,7 +58,8 @@ export function Toast(props: { content: ToastContent | null; onDone: (none: null
     event.preventDefault();
     act();
   });
-  useEffect(() => {
+  // A layout effect, so that the keys work from the moment that the button can be seen.
+  useLayoutEffect(() => {
     if (!undoable || Platform.OS !== 'web') return;
     document.addEventListener('keydown', undoOnShortcut);
     return () => document.removeEventListener('keydown', undoOnShortcut);
