@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { readTables } from '../../src/services/import/readTables';
 import { differenceOf } from '../../src/services/import/statement/balances';
-import { each, MOVES, num } from './payments';
+import { each, HEADINGS, MOVES, num, USUAL } from './payments';
 import { csv, type File, movesOf, problemsOf, read, refusalOf, xlsx } from './support';
 
 const side = (isIn: boolean, [credit, debit]: string) => (isIn ? credit! : debit!);
@@ -87,6 +87,25 @@ const EXPORTS: Record<string, File> = {
     ...each((p, i) => [`2026-03-${p.day} 10:15:02`, `26030${i}`, p.isIn ? 'Inward Transfer' : 'Outward Transfer', p.words, p.size, 'Successful']),
     ['2026-03-18 10:15:02', '260309', 'Outward Transfer', 'RENT', '9,000.00', 'Failed'],
   ]),
+  'a time of day under the surest date heading': csv([
+    ['Transaction Time', 'Posting Date', 'Narr', 'LCY Debit', 'LCY Credit', 'Run Bal'],
+    ...each((p) => ['10:15:02', p.date, p.words, p.debit, p.credit, p.balance]),
+  ]),
+  'a status under an unknown heading': csv([
+    ['Date', 'Narration', 'Amount', 'Response Message'], ...each((p) => [`${p.date} (10am)`, p.words, p.signed, 'Approved']),
+    ['18/03/2026', 'RENT', '-9,000.00', 'Insufficient funds'],
+  ]),
+  'every cell as a text formula': csv([HEADINGS, ...USUAL.map((cells) => cells.map((cell) => `="${cell}"`))]),
+  'a dated total, and a summary whose figures stand under their labels': csv([
+    HEADINGS, ...USUAL, ['31/03/2026', 'Total for March', '42,100.00', '150,000.50'], [],
+    ['Opening Balance', 'Total Debit', 'Total Credit', 'Closing Balance'], ['10,000.00', '42,100.00', '150,000.50', '117,900.50'],
+  ]),
+  'an opening balance named in another column': csv([
+    [...HEADINGS, 'Ref'], ['01/03/2026', '', '', '10,000.00', '10,000.00', 'Opening Balance'], ...USUAL,
+  ]),
+  ...Object.fromEntries(['BALANCE AS AT 01/03/2026', 'Brought Fwd', 'Bal. B/Fwd.', 'Balance from previous statement'].map((words) => [
+    `an opening credit called ${words}`, csv([HEADINGS, ['01/03/2026', words, '', '10,000.00', '10,000.00'], ...USUAL]),
+  ])),
   'a workbook with prefixed names and cells with no places': xlsx(
     { Sheet1: [['Date', 'Narration', 'Amount'], ...each((p) => [p.serial, p.words, num(p.signed)])] },
     (xml) => xml.replace(/ r="\w+"/g, '').replace(/<(\/?)/g, '<$1x:'),

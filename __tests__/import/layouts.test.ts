@@ -1,6 +1,6 @@
 import { differenceOf } from '../../src/services/import/statement/balances';
 import { amountOfKobo } from '../../src/utils/money';
-import { blank, each, MOVES, num, PAYMENTS } from './payments';
+import { blank, each, HEADINGS, MOVES, num, PAYMENTS, USUAL } from './payments';
 import { csv, type File, movesOf, problemsOf, read, sample, xlsx } from './support';
 
 test.each([
@@ -20,8 +20,6 @@ test.each([
   expect([problemsOf(statement), statement.firstBreak]).toEqual([[], null]);
 });
 
-const HEADINGS = ['Date', 'Narration', 'Debit', 'Credit', 'Balance'];
-const USUAL = each((p) => [p.date, p.words, p.debit, p.credit, p.balance]);
 const [FIRST, SECOND, THIRD, FOURTH] = USUAL as [string[], string[], string[], string[]];
 
 // prettier-ignore

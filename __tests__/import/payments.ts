@@ -24,3 +24,5 @@ export const each = (row: (payment: (typeof PAYMENTS)[number], index: number) =>
   PAYMENTS.map(row);
 export const num = (text: string) => (text === '' ? '' : Number(text.replace(/,/g, '')));
 export const blank = (count: number): Rows => Array(count).fill([]);
+export const HEADINGS = ['Date', 'Narration', 'Debit', 'Credit', 'Balance'];
+export const USUAL = each((p) => [p.date, p.words, p.debit, p.credit, p.balance]);

@@ -49,9 +49,7 @@ export function readAmountCell(cell: string, mark: DecimalMark = 'point'): Amoun
   if (usual?.[1]) return BigInt(usual[1].replaceAll(',', '') + (usual[2] ?? '').padEnd(2, '0'));
   if (cell.length > LONGEST) return 'unreadable';
 
-  let text = plainText(cell)
-    .replace(/^'|^="(.*)"$/, '$1')
-    .trim();
+  let text = plainText(cell).replace(/^'/, '').trim();
   const [said, before, after] = SIDE.exec(text) ?? [];
   const isCredit = /^c/i.test(before ?? after ?? '');
   if (said !== undefined) text = text.replace(SIDE, '').trim();

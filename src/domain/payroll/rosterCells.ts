@@ -25,11 +25,11 @@ const flag: CellReader = (cell) => {
 /** The length is left for the form to judge, so that nothing is cut short unseen. */
 const text = (cell: string): string => storableText(withoutFormulaGuard(cell), cell.length);
 
-/** People keep leading zeros in a spreadsheet by typing `'007` or `="007"`. Some programs add `.0` to a long number. */
+/** People keep leading zeros in a spreadsheet by typing `'007`. Some programs add `.0` to a long number. */
 const identifier: CellReader = (cell) =>
   /^\d(\.\d+)?e\+\d+$/i.test(cell)
     ? { key: 'roster.import.faults.shortened' }
-    : text(cell.replace(/^'|^="(.*)"$/, '$1').replace(/^(\d{5,})\.0$/, '$1'));
+    : text(cell.replace(/^'/, '').replace(/^(\d{5,})\.0$/, '$1'));
 
 const STATE_NAMES = new Map<string, string>([
   ...STATES.map((name) => [headingKey(name), name] as const),

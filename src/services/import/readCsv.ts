@@ -38,6 +38,10 @@ function occursMoreThan(text: string, character: string, most: number): boolean 
   return count > most;
 }
 
+/** An export keeps a spreadsheet from changing `007` or a date by writing `="007"`. */
+const withoutTextFormula = (cell: string): string =>
+  cell.startsWith('="') && cell.endsWith('"') ? cell.slice(2, -1).trim() : cell;
+
 export function readCsv(written: string): Sheet {
   const text = written.replace(/\r\n?/g, '\n').trimEnd();
   // A quoted cell can hold line ends, so the exact count waits until the rows are known.
@@ -51,6 +55,7 @@ export function readCsv(written: string): Sheet {
   const [broken] = errors;
   if (broken) throw new Refusal('importing.file.quote', { row: (broken.row ?? 0) + 1 });
   if (data.length > MOST_ROWS) throw tooManyRows();
-  for (const cells of data) cells.forEach((cell, column) => (cells[column] = cell.trim()));
+  for (const cells of data)
+    cells.forEach((cell, column) => (cells[column] = withoutTextFormula(cell.trim())));
   return { name: '', rows: data };
 }

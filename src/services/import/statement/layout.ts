@@ -1,9 +1,9 @@
-import { cellAt, type Cells, type Sheet } from '../../../domain/import/cells';
+import { cellAt, type Cells, isEmptyRow, type Sheet } from '../../../domain/import/cells';
 import type { DateReader } from '../../../domain/import/dateCell';
-import { type Columns, findHeadings, type HeadingRow } from '../../../domain/import/headings';
+import { type Columns, findHeadings, type HeadingRow, matchHeadings } from '../../../domain/import/headings';
 import { isStatement, type Role, ROLE_HEADINGS } from './roles';
 import type { ReadingChoices } from './types';
-import { directionOf } from './words';
+import { directionOf, saysSuccess } from './words';
 
 /** Where a statement's table is, and what its columns mean. */
 export interface Layout {
@@ -42,6 +42,15 @@ function directionColumn(
   return column < 0 ? undefined : column;
 }
 
+/** Failed rows would pass for payments if the column that marks them went unseen, so it is found by what it holds too. */
+function statusColumn({ rows }: Sheet, headings: number): number | undefined {
+  const body = rows.slice(headings + 1, headings + ROWS_SAMPLED).filter((cells) => !isEmptyRow(cells));
+  const column = (rows[headings] ?? []).findIndex(
+    (_, at) => body.filter((cells) => saysSuccess(cellAt(cells, at))).length > body.length / 3,
+  );
+  return column < 0 ? undefined : column;
+}
+
 /** Headings split over two rows, as `Money` above `In`. */
 const joinedWithRowAbove = (rows: readonly Cells[]): Cells[] =>
   rows.slice(0, ROWS_SAMPLED).map((cells, row) => {
@@ -76,7 +85,12 @@ export function headingsOf(sheet: Sheet, readDate: DateReader): HeadingRow<Role>
   // "Transaction Time" may hold the time of day alone.
   const hasDates = (column?: number): boolean =>
     sheet.rows.some((cells, row) => row > found.row && isDated(cellAt(cells, column), readDate));
-  if (!hasDates(columns.date) && hasDates(columns.valueDate)) columns.date = columns.valueDate;
+  if (!hasDates(columns.date)) {
+    const others = (sheet.rows[found.row] ?? []).map((cell, column) => (column === columns.date ? '' : cell));
+    columns.date =
+      [matchHeadings(others, ROLE_HEADINGS).date, columns.valueDate].find(hasDates) ?? columns.date;
+  }
+  columns.status ??= statusColumn(sheet, found.row);
   if (columns.amount !== undefined) {
     columns.direction ??= directionColumn(sheet, { ...found, columns }, readDate);
   }

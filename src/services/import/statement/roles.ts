@@ -8,7 +8,9 @@ const DATE = '(date|dt|time|timestamp|dateandtime|datetime|day)';
 const heading = (pattern: string): RegExp => new RegExp(`^(${pattern})$`);
 const moneyColumn = (names: string): RegExp[] => [
   heading(`(settlement|settled|net)(${names})${AMOUNT}?`),
-  heading(`(${AMOUNT}|${TRANSACTION}|total)?(${names})(or)?(${names})?${AMOUNT}?n?`),
+  heading(
+    `(${AMOUNT}|${TRANSACTION}|total|lcy|money|cheques(and)?)?(${names})(or|and)?(${names})?(${AMOUNT}|transactions)?n?`,
+  ),
 ];
 // A heading may spell out its format: `Date (DD/MM/YYYY)`.
 const dateColumn = (pattern: string): RegExp => heading(`(${pattern})([dmy]{6,9}|wat|utc|gmt1?)?`);
@@ -46,7 +48,7 @@ export const ROLE_HEADINGS = {
   balanceBefore: [heading('(wallet|account)?balancebefore|(previous|prev|opening|pre|old)bal(ance)?')],
   balance: [
     heading(
-      `(running|closing|ledger|account|acct|wallet|current|new|post|book)?bal(ance)?(after${TRANSACTION}?|n)?`,
+      `(run(ning)?|closing|ending|cumulative|lcy|ledger|account|acct|wallet|current|new|post|book)?bal(ance)?(after${TRANSACTION}?|${AMOUNT}|n)?`,
     ),
     heading('(available|avail|cleared)bal(ance)?'),
   ],
@@ -55,9 +57,9 @@ export const ROLE_HEADINGS = {
   ],
   status: [heading(`${TRANSACTION}?(status|state)`), heading(`${TRANSACTION}?(result|outcome)`)],
   description: [
-    heading(`${TRANSACTION}?(narrations?|narrative|description|desc(ript?)?|particulars?)`),
+    heading(`${TRANSACTION}?(narr(ations?)?|narrative|description|desc(ript?)?|particulars?)`),
     heading(`${TRANSACTION}?(remarks?|details?)`),
-    heading('memo|notes?|purpose|comments?|reason|item|transactions?'),
+    heading('memo|notes?|purpose|comments?|reason|item|title|activity|transactions?(info)?'),
     /narration|description|particulars|remarks|details|text$/,
   ],
   kind: [heading(`(${TRANSACTION}|entry)?type`)],

@@ -16,7 +16,7 @@ import { figureAt, type Money, moneyIn, type Movement, quoted, sizeOf } from './
 import { isStatement, type Role, ROLE_HEADINGS } from './roles';
 import { figuresIn } from './titles';
 import type { BankFigures, SkippedRow } from './types';
-import { directionOf, figureLabelled, isNaira, isSummaryLabel } from './words';
+import { directionOf, figureLabelled, isBalanceAsAt, isNaira, isSummaryLabel } from './words';
 
 export interface Table extends HeadingRow<Role> {
   sheet: Sheet;
@@ -72,6 +72,13 @@ function balanceOn(cells: Cells, { columns, mark, sheet, row }: Table): bigint |
   return beside.length === 2 && directionOf(beside) === -1n ? -sizeOf(balance) : balance;
 }
 
+const labelIn = (cells: Cells): keyof BankFigures | undefined =>
+  cells.map(figureLabelled).find((found) => found !== null);
+
+/** The head of a summary whose figures stand in the row beneath. */
+const isRowOfLabels = (cells: Cells): boolean =>
+  cells.filter((cell) => figureLabelled(cell) !== null).length > 1 && !/\d/.test(cells.join());
+
 /** Sorts each row under the headings into a movement of money, or a skipped row with its reason. */
 export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
   const { sheet, columns, mark, readDate } = table;
@@ -79,14 +86,16 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
   const overflows = createOverflowTest(table);
   const firstPage = withoutRivals(matchHeadings(sheet.rows[table.row] ?? [], ROLE_HEADINGS));
   let laterPage: Columns<Role> | null = null;
-  let [net, lastUsed] = [0n, -1];
+  let [net, lastUsed, figuresRow] = [0n, -1, -1];
 
   const skip = (index: number, reason: Message, isProblem = false): void =>
     void scan.skipped.push(skippedRow(sheet, index, reason, isProblem));
 
   function takeStated(index: number, cells: Cells, label: keyof BankFigures): void {
+    if (isRowOfLabels(cells)) figuresRow = index + 1;
+    const beneath = figuresRow > index ? (sheet.rows[figuresRow] ?? []) : [];
     const balance = label === 'opening' || label === 'closing' ? balanceOn(cells, table) : null;
-    const figures = balance === null ? figuresIn(cells, [], mark) : { [label]: balance };
+    const figures = balance === null ? figuresIn(cells, beneath, mark) : { [label]: balance };
     scan.stated.push({ ...figures, after: scan.movements.length });
     skip(index, { key: 'importing.skip.summary' });
   }
@@ -121,9 +130,10 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
 
   function takeDated(index: number, cells: Cells, money: Money | Message): void {
     const description = cellAt(cells, columns.description);
-    const label = figureLabelled(description);
+    const label = description === '' ? labelIn(cells) : figureLabelled(description);
     if (label === 'opening' || label === 'closing') return takeStated(index, cells, label);
-    if (isTotal(money) && isSummaryLabel(description)) return skip(index, { key: 'importing.skip.summary' });
+    if (isBalanceAsAt(description) || (isTotal(money) && isSummaryLabel(description)))
+      return skip(index, { key: 'importing.skip.summary' });
     return 'key' in money ? skip(index, money, true) : takeMovement(index, cells, money, true);
   }
 
@@ -135,8 +145,9 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
     const date = cellAt(cells, columns.date);
     // A row with a mistyped date is a transaction, even if its narration is only "Balance".
     const filled = /^\d+[-/. ]/.test(date) ? [] : cells.filter((cell) => !isBlankCell(cell));
-    const label = filled.map(figureLabelled).find((found) => found !== null);
+    const label = labelIn(filled);
     if (label) return takeStated(index, cells, label);
+    if (index === figuresRow) return skip(index, { key: 'importing.skip.summary' });
     const isNameless = isBlankCell(date) && cellAt(cells, columns.description) === '';
     if (filled.some(isSummaryLabel) || (hasMoney && isNameless && isTotal(money))) {
       return skip(index, { key: 'importing.skip.summary' });

@@ -18,21 +18,23 @@ export function directionOf(cell: string): 1n | -1n | null {
 export function outcomeOf(status: string): 'done' | 'failed' | 'reversed' {
   const word = headingKey(status);
   if (/^(reversed|refunded|returned)/.test(word)) return 'reversed';
-  return /fail|declin|reject|cancel|abandon|expire|unsuccess|not(success|complet)|incomplete|error|pending|processing|progress|void|unpaid|timeout/.test(
+  return /fail|declin|reject|cancel|abandon|expire|unsuccess|not(success|complet)|incomplete|error|pending|processing|progress|void|unpaid|timeout|insufficient|denied|invalid|exceed|honou?r|initiated|queued|awaiting/.test(
     word,
   )
     ? 'failed'
     : 'done';
 }
 
+export const saysSuccess = (cell: string): boolean => /^(success(ful)?|approved|completed?)$/i.test(cell);
+
 const FIGURE_LABELS: [keyof BankFigures, RegExp][] = [
   [
     'opening',
-    /^((open(ing)?|start(ing)?|begin(ning)?|previous|initial) bal(ance)?|bal(ance)? at (the )?(period )?(start|beginning)|(bal(ance)? )?(b ?[fd]|b fwd|brought forward))/,
+    /^((open(ing)?|start(ing)?|begin(ning)?|previous|initial) bal(ance)?|bal(ance)? at (the )?(period )?(start|beginning)|(bal(ance)? )?(b(rought)? (fwd|forward)|b ?[fd])|bal(ance)? from (the )?(previous|last) statement)/,
   ],
   [
     'closing',
-    /^((clos(e|ing)|end(ing)?|final) bal(ance)?|bal(ance)? at (the )?(period )?end|(bal(ance)? )?(c ?[fd]|c fwd|carried forward))/,
+    /^((clos(e|ing)|end(ing)?|final) bal(ance)?|bal(ance)? at (the )?(period )?end|(bal(ance)? )?(c(arried)? (fwd|forward)|c ?[fd]))/,
   ],
   ['statedIn', /^(total (credits?|deposits?|lodge?ments?|inflows?)|(total )?money in)/],
   ['statedOut', /^(total (debits?|withdrawals?|outflows?)|(total )?money out)/],
@@ -49,7 +51,7 @@ const AFTER_LABEL =
   /^( (as|at|of|on|for|the|period|is|ngn|n|cr|dr|[bcfd]|brought|carried|forward|amount|n?\d+\w*|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*))*$/;
 
 export function figureLabelled(cell: string): keyof BankFigures | null {
-  if (cell.length > 80 || !/bal|total|money|forward|^\W*[bc]\W?[fd]/i.test(cell)) return null;
+  if (cell.length > 80 || !/bal|total|money|forward|fwd|^\W*[bc]\W?[fd]/i.test(cell)) return null;
   const words = wordsOf(cell);
   const found = FIGURE_LABELS.find(
     ([, label]) => label.test(words) && AFTER_LABEL.test(words.replace(label, '')),
@@ -57,10 +59,14 @@ export function figureLabelled(cell: string): keyof BankFigures | null {
   return found?.[0] ?? null;
 }
 
+/** It could be the opening balance or the closing one, but it is no payment. */
+export const isBalanceAsAt = (cell: string): boolean =>
+  /^bal(ance)? as /i.test(cell) && AFTER_LABEL.test(wordsOf(cell).replace(/^\w+/, ''));
+
 const SUMMARY_WORD =
   /\b(totals?|subtotals?|sum|summary|balance|count|turnover|uncleared|number|no|period|page)\b/;
 const SUMMARY_FILLER =
-  /\b(grand|sub|net|of|for|the|this|and|all|debits?|credits?|dr|cr|money|in|out|inflows?|outflows?|deposits?|withdrawals?|lodge?ments?|transactions?|items?|entries|amount|ngn|available|cleared|ledger|book|current|usable|average|account|effects|daily|monthly|month|day|movement|fees?|charges|\d+)\b/g;
+  /\b(grand|sub|net|of|for|the|this|and|all|debits?|credits?|dr|cr|money|in|out|inflows?|outflows?|deposits?|withdrawals?|lodge?ments?|transactions?|items?|entries|amount|ngn|available|cleared|ledger|book|current|usable|average|account|effects|daily|monthly|month|day|movement|fees?|charges|(jan|febr)uary|march|april|may|june|july|august|(septem|octo|novem|decem)ber|\d+)\b/g;
 
 /** `Grand total` or `Debit count`, but not `Total Energies`. */
 export function isSummaryLabel(cell: string): boolean {
