@@ -156,16 +156,18 @@ export function UnpaidScreen(): ReactElement {
         renderItem={row}
         ListHeaderComponent={head}
         ListEmptyComponent={
-          <QueryView query={pages}>
-            {() => (
-              <EmptyState
-                icon="check-circle"
-                tone="success"
-                title={t(`lists.unpaid.empty.${direction}`)}
-                text={t('lists.unpaid.emptyText')}
-              />
-            )}
-          </QueryView>
+          debts.data && !debts.error ? (
+            <QueryView query={pages}>
+              {() => (
+                <EmptyState
+                  icon="check-circle"
+                  tone="success"
+                  title={t(`lists.unpaid.empty.${direction}`)}
+                  text={t('lists.unpaid.emptyText')}
+                />
+              )}
+            </QueryView>
+          ) : null
         }
         onEndReached={pages.loadMore}
         onEndReachedThreshold={2}

@@ -138,7 +138,7 @@ export function AssetsScreen(): ReactElement {
   const query = useBooksQuery([id], (books) => loadAssetRegister(books, id));
   const footer = <AddButton label={t('assets.add')} onPress={() => nav.navigate('Asset')} />;
   return (
-    <Screen scroll={false} actions={<YearSwitcher />} footer={footer}>
+    <Screen scroll={!query.data || query.isError} actions={<YearSwitcher />} footer={footer}>
       <QueryView query={query}>{(register) => <Register register={register} />}</QueryView>
     </Screen>
   );

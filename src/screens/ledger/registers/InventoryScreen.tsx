@@ -131,7 +131,7 @@ export function InventoryScreen(): ReactElement {
   // While another year loads, the rows on screen are still the last one's.
   const open = isOpen && !query.isPlaceholderData ? (row: StockRow): void => setEditing({ row }) : undefined;
   return (
-    <Screen scroll={false} actions={<YearSwitcher />} footer={footer}>
+    <Screen scroll={!query.data || query.isError} actions={<YearSwitcher />} footer={footer}>
       <QueryView query={query}>{(inventory) => <Items inventory={inventory} onOpen={open} />}</QueryView>
       {editing && <ItemDialog year={year} row={editing.row} onClose={() => setEditing(null)} />}
     </Screen>
