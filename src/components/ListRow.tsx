@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { corner, space, themedStyles, useIsCramped, useViewport, type Tone } from '../theme';
+import { View, type ViewStyle } from 'react-native';
+import { corner, space, themedStyles, useIsCramped, useViewport, type Palette, type Tone } from '../theme';
 import type { MoneyLike } from '../utils/money';
 import { Amount } from './Amount';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -87,15 +87,18 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 }
 
+/** The frame of a row that stands alone in a list. */
+export const rowCardStyle = (palette: Palette): ViewStyle => ({
+  marginBottom: space.sm,
+  borderRadius: corner.lg,
+  borderWidth: 1,
+  borderColor: palette.hairline,
+  overflow: 'hidden',
+});
+
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.card },
-  card: {
-    marginBottom: space.sm,
-    borderRadius: corner.lg,
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    overflow: 'hidden',
-  },
+  card: rowCardStyle(palette),
   main: {
     flex: 1,
     minHeight: 56,

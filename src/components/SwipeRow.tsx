@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles } from '../theme';
+import { themedStyles } from '../theme';
 import { ActionMenu, type RowAction } from './ActionMenu';
-import { ListRow, type ListRowProps } from './ListRow';
+import { ListRow, rowCardStyle, type ListRowProps } from './ListRow';
 import { SwipeActions } from './SwipeActions';
 
 interface SwipeRowProps extends Omit<ListRowProps, 'trailing' | 'card'> {
@@ -27,11 +27,5 @@ export function SwipeRow({ id, actions, ...row }: SwipeRowProps): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    marginBottom: space.sm,
-    borderRadius: corner.lg,
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    overflow: 'hidden',
-  },
+  card: rowCardStyle(palette),
 }));

@@ -32,7 +32,7 @@ export { typedAmountOf } from './form/typedAmount';
 export { useSchemaForm } from './form/useSchemaForm';
 export { Icon, IconTile, type IconName } from './Icon';
 export { InputBox } from './InputBox';
-export { Columns, Divider, Row, Stack } from './layout';
+export { Columns, Row, Stack } from './layout';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { OptionPicker, type Option } from './OptionPicker';
@@ -43,7 +43,7 @@ export { useNav, type Nav, type RouteEntry, type RouteTable, type ScreenProps } 
 export { Screen, useListPadding } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Section, SectionLabel } from './Section';
-export { Segmented, type Segment } from './Segmented';
+export { Segmented } from './Segmented';
 export { Select } from './Select';
 export { Shortcuts, type Shortcut } from './Shortcuts';
 export { HeadlineCard, StatCard, StatRow } from './StatCard';

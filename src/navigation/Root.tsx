@@ -48,7 +48,6 @@ export function Root({ starting }: RootProps): ReactElement {
         <AppearanceProvider>
           <StatusBar />
           <LanguageProvider>
-            {' '}
             <FeedbackProvider>
               <CrashGuard>
                 <Startup starting={starting} />

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount, Pill, type PillProps, type RowAction, Text, Touchable } from '../../components';
+import { rowCardStyle } from '../../components/ListRow';
 import { SwipeActions } from '../../components/SwipeActions';
 import { useProfile } from '../../contexts';
 import { isMoneyIn } from '../../domain/ledger/categories';
 import { useT } from '../../i18n/useT';
 import type { ListedEntry } from '../../services/books/ledger';
-import { corner, space, themedStyles, TOUCH_SIZE } from '../../theme';
+import { space, themedStyles, TOUCH_SIZE } from '../../theme';
 import { dayText } from '../../utils/dates';
 import { kindNameOf, titleOf } from './entryWords';
 
@@ -73,13 +74,7 @@ export function EntryCard(props: EntryCardProps): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    marginBottom: space.sm,
-    borderRadius: corner.lg,
-    borderWidth: 1,
-    borderColor: palette.hairline,
-    overflow: 'hidden',
-  },
+  card: rowCardStyle(palette),
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.card },
   main: { flex: 1, gap: 2, paddingVertical: space.md - 2, paddingLeft: space.md + 2, paddingRight: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
