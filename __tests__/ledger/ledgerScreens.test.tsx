@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import type { Books } from '../../src/services/books/books';
 import { loadCounterparties } from '../../src/services/books/counterparties';
 import { closeYear } from '../../src/services/books/yearClose';
-import { choose, fill, pick, press, renderApp, switchYear, toggle } from '../support/renderApp';
+import { choose, fill, pick, press, renderApp, switchYear, toggle, settle } from '../support/renderApp';
 import { add, addBankLine, allAssets, allEntries, profileOf } from './support';
 
 const date = '2027-01-04';
@@ -36,7 +36,10 @@ it.each([390, 1280])('filters and searches with totals that follow, at %i px', a
   expect(screen.getByText('Nothing matches')).toBeVisible();
   await press('Clear filters');
   expect(screen.getByText('Yams')).toBeVisible();
+  // The search box shows what was typed until the keys have paused.
+  await settle(250);
   expect(screen.getByLabelText('Search the ledger').props.value).toBe('');
+  expect(screen.getByText('Yams')).toBeVisible();
 });
 
 it('points to an entry that the filters hide, and to a year that has entries', async () => {

@@ -25,15 +25,16 @@ const LedgerSearch = memo(function LedgerSearch({
   const t = useT();
   const books = useBooks();
   const prepare = useAction(() => prepareSearch(books));
-  const [typing, setTyping] = useState<{ text: string } | null>(null);
+  const [typing, setTyping] = useState<{ text: string; sent: string } | null>(null);
   // React 19.2 leaves a useEffectEvent stale inside memo.
-  const finish = useLatestCallback((text: string) => {
-    if (text !== search) onChange({ search: text });
+  const finish = useLatestCallback(() => {
+    // What was searched for already is not sent again, since the filters may have been cleared meanwhile.
+    if (typing && typing.text !== typing.sent) onChange({ search: typing.text });
     setTyping(null);
   });
   useEffect(() => {
     if (!typing) return;
-    const timer = setTimeout(() => finish(typing.text), TYPING_MS);
+    const timer = setTimeout(finish, TYPING_MS);
     return () => clearTimeout(timer);
   }, [typing, finish]);
   return (
@@ -43,7 +44,7 @@ const LedgerSearch = memo(function LedgerSearch({
       value={typing?.text ?? search}
       onChange={(text) => {
         if (!typing) onChange({ search: text });
-        setTyping({ text });
+        setTyping({ text, sent: typing?.sent ?? text });
       }}
     />
   );
