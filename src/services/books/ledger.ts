@@ -8,7 +8,6 @@ import { firstDayOf, lastDayOf } from '../../utils/dates';
 import { amountOfKobo } from '../../utils/money';
 import { counterpartiesWithIds } from '../database/counterpartyQueries';
 import {
-  cacheEntries,
   editableSelected,
   entriesSelected,
   type EntryMark,
@@ -90,8 +89,19 @@ async function foundIn(repo: Repository, year: FiscalYear, filters: LedgerFilter
   return found;
 }
 
-/** For the moment between choosing the search box and typing in it. */
-export const prepareSearch = (books: Books): Promise<void> => books.read(cacheEntries);
+/** About as many entries as SQLite's cache can hold. */
+const CACHED_ENTRIES = 150_000;
+
+/**
+ * A first search spends half its time fetching the entries from the file and compiling. So between choosing the box
+ * and typing in it, one is run for nothing.
+ */
+export const prepareSearch = (books: Books): Promise<void> =>
+  books.read(async (repo) => {
+    if (countOf(await entryGroupsIn(repo)) > CACHED_ENTRIES) return;
+    const anyDay = { ...NO_FILTERS, search: '~', from: '0', to: '9' };
+    await searchEntries(repo, anyDay, { leftOut: [], most: 0n });
+  });
 
 /** A page of the year's entries, newest first. */
 export const loadLedgerPage = (

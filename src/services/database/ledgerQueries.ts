@@ -124,14 +124,6 @@ export async function searchEntries(
   };
 }
 
-/** About as many entries as SQLite's cache can hold. */
-const CACHED_ENTRIES = 150_000;
-
-/** Reads the entries into SQLite's cache. Fetching them from the file is half the cost of a first search. */
-export async function cacheEntries(repo: Repository): Promise<void> {
-  await repo.sql.all(`SELECT count(*) FROM (SELECT 1 FROM transactions NOT INDEXED LIMIT ${CACHED_ENTRIES})`);
-}
-
 /** Neither posted by payroll, nor dated or paid in a closed year. */
 export const EDITABLE = `payrollRunId IS NULL AND min(date, ifnull(paidOn, date)) >
   (SELECT ifnull(max(endDate), '') FROM years WHERE status = 'closed')`;

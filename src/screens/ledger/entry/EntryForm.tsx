@@ -46,12 +46,13 @@ export function EntryForm({ start, choices, staysInYear, onAnother }: EntryFormP
   async function store(input: TransactionInput): Promise<string | null> {
     const { entry, newAssetId } = await saveEntry(books, id, input);
     const { date, fiscalYearId } = entry;
+    toast(t('entry.saved', { date }));
+    // The form stays until the ledger beneath it shows the change.
     await catchUp();
     if (!staysInYear && fiscalYearId !== before?.fiscalYearId) {
       if (fiscalYearId !== activeYear.id) chooseYear(fiscalYearId);
       dispatch(entryAdded({ id, date, fiscalYearId }));
     }
-    toast(t('entry.saved', { date }));
     void countMilestone(books, device);
     return newAssetId;
   }
