@@ -35,7 +35,7 @@ function QuestionDialog({ question, answer }: Asked): ReactElement {
   );
 }
 
-/** Draws the questions, failures and toasts that `useConfirm`, `useChoose`, `useAction` and `useToast` ask for. */
+/** Draws the questions, failures and toasts that `useFeedback` asks for. */
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [queue, setQueue] = useState<readonly Asked[]>([]);
   const [dialogs, setDialogs] = useState<readonly string[]>([]);

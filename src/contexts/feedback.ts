@@ -47,8 +47,5 @@ export function useFeedback(): Feedback {
 /** `if (await confirm({ title, text, confirmLabel, danger: true })) …` */
 export const useConfirm = (): Feedback['confirm'] => useFeedback().confirm;
 
-/** A question with several answers. It gives null if the user cancels. */
-export const useChoose = (): Feedback['choose'] => useFeedback().choose;
-
 /** `toast('Deleted', { label: 'Undo', onPress })` */
 export const useToast = (): Feedback['toast'] => useFeedback().toast;

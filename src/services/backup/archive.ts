@@ -1,7 +1,8 @@
 import { Inflate, strFromU8, strToU8, Zip, ZipDeflate } from 'fflate';
 import { Refusal } from '../../types/message';
+import { MEGABYTE } from '../device/fileRules';
 import type { Device } from '../device/types';
-import { MEGABYTE, MOST_UNPACKED_BYTES } from './format';
+import { MOST_UNPACKED_BYTES } from './format';
 import type { Pace } from '../import/pacing';
 
 /** The ZIP around a backup. Its comment is the seal: the SHA-256, in hex, of every byte before the comment. */

@@ -3,6 +3,7 @@ import * as stored from '../../types/stored';
 import { TRANSACTION_TYPES, type TransactionType } from '../../types/transaction';
 import { amountOfKobo } from '../../utils/money';
 import { SCHEMA_VERSION } from '../database/migrations';
+import { MEGABYTE } from '../device/fileRules';
 import type { Block } from './blocks';
 
 /** docs/backups.md describes the file. */
@@ -11,7 +12,6 @@ export const BACKUP_EXTENSION = 'taxbook';
 export const MANIFEST_FILE = 'manifest.json';
 export const DATA_FILE = 'data.json';
 
-export const MEGABYTE = 1024 * 1024;
 /** A million entries unpack to about 180 MB. */
 export const MOST_UNPACKED_BYTES = 750 * MEGABYTE;
 export const MOST_RECORDS = 5_000_000;

@@ -4,6 +4,7 @@ import { Refusal } from '../../types/message';
 import { TRANSACTION_TYPES } from '../../types/transaction';
 import type { Books } from '../books/books';
 import { BOOK_TABLE_NAMES, type Constraints, readConstraints } from '../database/backupQueries';
+import { MEGABYTE } from '../device/fileRules';
 import { type Hasher, openArchive, tooLarge, unpack } from './archive';
 import { type Block, blockSchema, countRows } from './blocks';
 import { checkBooks } from './checkBooks';
@@ -17,7 +18,6 @@ import {
   MANIFEST_FILE,
   manifestSchema,
   manifestTotals,
-  MEGABYTE,
   MOST_BLOCK_BYTES,
   MOST_RECORDS,
   MOST_UNPACKED_BYTES,

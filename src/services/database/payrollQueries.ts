@@ -19,9 +19,6 @@ export const extrasOfRun = (repo: Repository, runId: string): Promise<PayExtras[
 export const slipsBetween = (repo: Repository, from: Month, to: Month): Promise<Payslip[]> =>
   repo.payslips.select('WHERE month BETWEEN ? AND ? ORDER BY month', [from, to]);
 
-export const slipsInYear = (repo: Repository, year: number): Promise<Payslip[]> =>
-  slipsBetween(repo, ...monthsOf(year));
-
 /** Oldest first. */
 export const slipsFor = (repo: Repository, employeeId: string): Promise<Payslip[]> =>
   repo.payslips.select('WHERE employeeId = ? ORDER BY month', [employeeId]);
