@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { Refusal } from '../../types/message';
 import {
   BOOK_TABLE_NAMES,
@@ -43,6 +44,7 @@ const MOST_REMEMBERED = 1000;
 function checkValues(block: Block, table: BookTable): void {
   const refuse = (row: number, field: string): Refusal =>
     new Refusal('backup.refused.value', { table, id: idAt(block, row), field });
+  const { validate } = z;
   for (const [field, schema] of fieldsOf(table)) {
     const passed = new Set<unknown>();
     const values = valuesOf(block, field);
@@ -50,7 +52,7 @@ function checkValues(block: Block, table: BookTable): void {
       const value = values[row];
       const recurs = passed.size < MOST_REMEMBERED;
       if (recurs && passed.has(value)) continue;
-      if (!schema.safeParse(value).success) throw refuse(row, field);
+      if (!validate(schema, value)) throw refuse(row, field);
       if (recurs) passed.add(value);
     }
   }

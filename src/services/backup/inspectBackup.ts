@@ -56,7 +56,7 @@ interface Data {
   digests: Set<string>;
 }
 
-async function parseData(data: Uint8Array, hasher: Hasher, pace: Pace): Promise<Data> {
+async function parseData(data: Uint8Array, hasher: Hasher | null, pace: Pace): Promise<Data> {
   let createdAt = '';
   const blocks: Block[] = [];
   const digests = new Set<string>();
@@ -68,7 +68,7 @@ async function parseData(data: Uint8Array, hasher: Hasher, pace: Pace): Promise<
       else blocks.push(parseJson(element, blockSchema));
       records += blocks.at(-1)?.rows ?? 0;
       if (records > MOST_RECORDS) throw tooLarge();
-      digests.add(await hasher.sha256(element));
+      if (hasher) digests.add(await hasher.sha256(element));
       bytesRead += element.length;
       await pace(bytesRead / data.length);
     }
@@ -76,6 +76,12 @@ async function parseData(data: Uint8Array, hasher: Hasher, pace: Pace): Promise<
     throw malformed(DATA_FILE, cause);
   }
   return { createdAt, blocks, digests };
+}
+
+interface Reading {
+  format: BackupFormat;
+  /** False where there are no books to compare the file with. */
+  withDigests: boolean;
 }
 
 interface Contents extends Data {
@@ -87,7 +93,7 @@ interface Contents extends Data {
 async function readContents(
   bytes: Uint8Array,
   hasher: Hasher,
-  format: BackupFormat,
+  { format, withDigests }: Reading,
   pace: Pace,
 ): Promise<Contents> {
   const files = await openArchive(bytes, hasher);
@@ -109,7 +115,11 @@ async function readContents(
   if (!upgrades) throw new Refusal('backup.refused.newer');
   const manifest = manifestSchema.safeParse(envelope);
   if (!manifest.success) throw malformed(MANIFEST_FILE, manifest.error);
-  return { manifest: manifest.data, upgrades, ...(await parseData(data, hasher, partOf(pace, 0.4, 1))) };
+  return {
+    manifest: manifest.data,
+    upgrades,
+    ...(await parseData(data, withDigests ? hasher : null, partOf(pace, 0.4, 1))),
+  };
 }
 
 function checkClaim(what: string, claimed: string | number, found: string | number): void {
@@ -124,13 +134,13 @@ export async function inspectBackup(
   constraints: Constraints,
   hasher: Hasher,
   bytes: Uint8Array,
-  { format = BACKUP_FORMAT, ...watcher }: Watcher & { format?: BackupFormat } = {},
+  { format = BACKUP_FORMAT, withDigests = true, ...watcher }: Watcher & Partial<Reading> = {},
 ): Promise<CheckedBackup> {
   const pace = createPace(watcher);
   const { manifest, createdAt, upgrades, ...written } = await readContents(
     bytes,
     hasher,
-    format,
+    { format, withDigests },
     partOf(pace, 0, 0.5),
   );
   const countsWritten = countRows(written.blocks);

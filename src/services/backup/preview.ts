@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { monthOf } from '../../utils/dates';
 import type { Books } from '../books/books';
-import { entryGroupsIn, profileIn } from '../books/profile';
+import { entryGroupsIn, loadProfile, profileIn } from '../books/profile';
 import { BOOK_TABLE_NAMES, type BookTable, countRecords, forEachColumnPage } from '../database/backupQueries';
 import { valueAt } from '../database/columns';
 import { readAppMeta } from '../database/metaQueries';
@@ -162,11 +162,13 @@ export function beginPreview(
   hasher: Hasher,
 ): (bytes: Uint8Array, onProgress?: Watcher['onProgress']) => Promise<Preview> {
   const constraints = loadConstraints(books);
+  const profile = loadProfile(books);
   const reading = books.read(readOwnBooks);
   // A failure is reported with the preview. If the picker is cancelled, nothing depends on either.
-  void Promise.allSettled([constraints, reading]);
+  void Promise.allSettled([constraints, profile, reading]);
   return async (bytes, onProgress) => {
     const backup = await inspectBackup(await constraints, hasher, bytes, {
+      withDigests: (await profile) !== null,
       onProgress: (fraction) => onProgress?.(fraction * 0.8),
     });
     const own = await reading;

@@ -1,7 +1,7 @@
 import type { AppMeta } from '../../types/appMeta';
 import { Refusal } from '../../types/message';
 import type { Books } from '../books/books';
-import { BOOK_TABLE_NAMES, countRecords, loadInBulk } from '../database/backupQueries';
+import { BOOK_TABLE_NAMES, countRecords, loadInBulk, skipFlushes } from '../database/backupQueries';
 import type { DatabaseName, SqlDriver, Storage } from '../database/driver';
 import { readAppMeta } from '../database/metaQueries';
 import { inTransaction, prepareDatabase } from '../database/migrations';
@@ -39,6 +39,7 @@ async function withBlankBooks(storage: Storage, work: (repo: Repository) => Prom
   try {
     await withDatabase(storage, 'restore', async (sql) => {
       await prepareDatabase(sql);
+      await skipFlushes(sql);
       await work(openRepository(sql));
     });
   } finally {

@@ -141,3 +141,6 @@ export async function loadInBulk(repo: Repository, load: () => Promise<void>): P
   await repo.sql.exec('PRAGMA defer_foreign_keys = ON');
   await withoutTriggers(repo, load);
 }
+
+/** For a database that is thrown away after a crash, and so need not wait for the disk. */
+export const skipFlushes = (sql: SqlDriver): Promise<void> => sql.exec('PRAGMA synchronous = OFF');

@@ -27,12 +27,12 @@ function joined(operator: 'AND' | 'OR', parts: readonly (Condition | false)[]): 
 }
 
 /** Every test here is run on every entry, so none is made that could not succeed. */
-async function termCondition(repo: Repository, { text, amount }: SearchTerm): Promise<Condition> {
-  const named = 'WHERE instr(searchText, ?)';
-  const namesParty = (await repo.counterparties.count(named, [text])) > 0;
+function termCondition({ text, amount }: SearchTerm): Condition {
+  const named = '(SELECT id FROM counterparties WHERE instr(searchText, ?))';
   return joined('OR', [
     ['instr(searchText, ?)', text],
-    namesParty && [`+counterpartyId IN (SELECT id FROM counterparties ${named})`, text],
+    // SQLite settles EXISTS once for the whole search.
+    [`EXISTS ${named} AND +counterpartyId IN ${named}`, text, text],
     // `~` sorts after every digit, so the range means "starts with".
     amount !== null && [
       'amount BETWEEN ? AND ? OR instr(otherAmounts, ?)',
@@ -43,28 +43,26 @@ async function termCondition(repo: Repository, { text, amount }: SearchTerm): Pr
   ]);
 }
 
-async function conditionOf(repo: Repository, selection: EntrySelection): Promise<Condition> {
+function conditionOf(selection: EntrySelection): Condition {
   const { from, to, type, category, status, search } = selection;
-  const terms: Condition[] = [];
-  for (const term of searchTermsOf(search)) terms.push(await termCondition(repo, term));
   return joined('AND', [
     type !== null && ['type = ?', type],
     category !== null && ['category = ?', category],
     status === 'unpaid' && ['paidOn IS NULL'],
     status === 'uncategorised' && ["category IS NULL AND type IN ('income', 'expense')"],
-    ...terms,
+    ...searchTermsOf(search).map(termCondition),
     ['date BETWEEN ? AND ?', from, to],
   ]);
 }
 
 /** Newest first, from just after the cursor. Given `among`, only those rows are read. */
-export async function entriesSelected(
+export function entriesSelected(
   repo: Repository,
   selection: EntrySelection,
   { after, limit, among }: { after: EntryCursor | null; limit: number; among: Found['rows'] },
 ): Promise<Transaction[]> {
   const [where, ...params] = joined('AND', [
-    await conditionOf(repo, { ...selection, to: after?.date ?? selection.to }),
+    conditionOf({ ...selection, to: after?.date ?? selection.to }),
     after !== null && ['(+date, id) < (?, ?)', after.date, after.id],
     among !== null && [`rowid ${IN_LIST}`, among],
   ]);
@@ -96,7 +94,7 @@ export async function searchEntries(
   selection: EntrySelection,
   { leftOut, most }: { leftOut: readonly string[]; most: bigint },
 ): Promise<Found> {
-  const [where, ...params] = await conditionOf(repo, selection);
+  const [where, ...params] = conditionOf(selection);
   const counted =
     leftOut.length > 0 ? `category NOT ${IN_LIST} AND category IS NOT NULL` : 'category IS NOT NULL';
   const parts = most < SAFE_SUM ? ['kobo'] : [`kobo % ${SPLIT}`, `kobo / ${SPLIT}`];
@@ -131,8 +129,8 @@ export const EDITABLE = `payrollRunId IS NULL AND min(date, ifnull(paidOn, date)
 export type EntryMark = Pick<Transaction, 'id' | 'type' | 'category'>;
 
 /** As much of each selected entry as ticking it needs, leaving out those that are locked. */
-export async function editableSelected(repo: Repository, selection: EntrySelection): Promise<EntryMark[]> {
-  const [where, ...params] = await conditionOf(repo, selection);
+export function editableSelected(repo: Repository, selection: EntrySelection): Promise<EntryMark[]> {
+  const [where, ...params] = conditionOf(selection);
   return queryJson(
     repo.sql,
     `SELECT json_group_array(json_object('id', id, 'type', type, 'category', category)) AS json

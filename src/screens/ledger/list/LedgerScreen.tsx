@@ -34,8 +34,9 @@ import { useEntryColumns } from './useEntryColumns';
 import { useLedgerFilters } from './useLedgerFilters';
 
 const NO_ENTRIES: ListedEntry[] = [];
-/** Until it has moved this far, the list already holds a heading's height of rows beyond the window. */
 const NEAR_TOP_PX = 40;
+/** At its top, FlashList draws a whole heading's height of rows beyond the window, plus twice this. */
+const ROWS_AHEAD_AT_TOP_PX = -80;
 const ROWS_AHEAD_PX = 400;
 const SPARE_ROWS = 4;
 const NOTHING_TICKED: Selection = new Map();
@@ -138,7 +139,7 @@ export function LedgerScreen(): ReactElement {
           ) : null
         }
         // Each row drawn out of sight delays those in it, when a filter changes them all.
-        drawDistance={nearTop ? 0 : ROWS_AHEAD_PX}
+        drawDistance={nearTop ? ROWS_AHEAD_AT_TOP_PX : ROWS_AHEAD_PX}
         maxItemsInRecyclePool={SPARE_ROWS}
         onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.y)}
         onEndReached={pages.loadMore}
