@@ -113,7 +113,7 @@ describe('what a figure means', () => {
 describe('a row that cannot be read', () => {
   test.each([
     ['2026-03-02,Sale,about 50', '“about 50” is not an amount of naira.'],
-    ['31/02/2026,Balance,50', '“31/02/2026” is not a date.'],
+    ['31/02/2026,Balance,50', '“31/02/2026” is not a date, or lacks its year.'],
     [',Sale,50', 'It has an amount but no date.'],
     ['2026-03-02,Sale,1,250.00', expect.stringContaining('more cells than there are headings')],
     [',2026-03-02,Sale,50', expect.stringContaining('not under the table’s headings')],

@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { readTables } from '../../src/services/import/readTables';
 import { differenceOf } from '../../src/services/import/statement/balances';
-import { each, HEADINGS, MOVES, num, USUAL } from './payments';
+import { each, HEADINGS, MOVES, num, PAYMENTS, USUAL } from './payments';
 import { csv, type File, movesOf, problemsOf, read, refusalOf, xlsx } from './support';
 
 const side = (isIn: boolean, [credit, debit]: string) => (isIn ? credit! : debit!);
@@ -95,6 +95,17 @@ const EXPORTS: Record<string, File> = {
     ['Date', 'Narration', 'Amount', 'Response Message'], ...each((p) => [`${p.date} (10am)`, p.words, p.signed, 'Approved']),
     ['18/03/2026', 'RENT', '-9,000.00', 'Insufficient funds'],
   ]),
+  'dates as Java prints them': csv([HEADINGS, ...each((p) => [`Mon Mar ${p.day} 23:15:00 WAT 2026`, p.words, p.debit, p.credit, p.balance])]),
+  'Payment and Receipt': csv([['Date', 'Particulars', 'Receipt', 'Payment'], ...each((p) => [p.date, p.words, p.credit, p.debit])]),
+  'an amount beside how it was paid and its receipt': csv([
+    ['Date', 'Particulars', 'Receipt', 'Payment', 'Amount'], ...each((p, i) => [p.date, p.words, `10${i}`, 'Cash', p.signed]),
+  ]),
+  'each day on a row of its own': csv([
+    ['Date', 'Narration', 'Amount'], ...PAYMENTS.flatMap((p, i) => [i === 2 ? [] : [p.date], ['', p.words, p.signed]]),
+  ]),
+  'days with no year, under a period that gives it': csv([
+    ['Period: 01 Dec 2025 to 31 Mar 2026'], HEADINGS, ...each((p) => [`${Number(p.day)}-Mar`, p.words, p.debit, p.credit, p.balance]),
+  ]),
   'every cell as a text formula': csv([HEADINGS, ...USUAL.map((cells) => cells.map((cell) => `="${cell}"`))]),
   'a dated total, and a summary whose figures stand under their labels': csv([
     HEADINGS, ...USUAL, ['31/03/2026', 'Total for March', '42,100.00', '150,000.50'], [],
@@ -125,9 +136,23 @@ test('amounts in kobo are not taken for naira', async () => {
   expect(await refusalOf(read(file))).toMatch(/No columns for money/);
 });
 
-test('a day with no year is not guessed', async () => {
-  const file = csv([['Date', 'Narration', 'Amount'], ...each((p) => [`${p.day} Mar`, p.words, p.signed])]);
-  expect(problemsOf(await read(file))[0]).toBe('2: “02 Mar” is not a date.');
+test.each([
+  ['no period', ''],
+  ['a period that holds it twice', 'Period: 01 Jan 2026 to 30 Jun 2027'],
+  ['a period that does not hold it', 'Period: 01 Apr 2026 to 30 Jun 2026'],
+  ['a third date in the titles', 'Date opened: 01 Jan 2025. Period: 01 Feb 2026 to 31 Mar 2026'],
+])('a day with no year is not guessed, given %s', async (_name, title) => {
+  const rows = each((p) => [`${p.day} Mar`, p.words, p.signed]);
+  const statement = await read(csv([[title || 'Sample Ltd'], ['Date', 'Narration', 'Amount'], ...rows]));
+  expect(statement.lines).toEqual([]);
+  expect(problemsOf(statement)[0]).toBe('3: “02 Mar” is not a date, or lacks its year.');
+});
+
+test('a nameless figure under a day’s heading is not taken for a payment', async () => {
+  const rows = [['17/03/2026'], ['', 'RENT', '-500.00'], ['', '', '-700.00']];
+  const statement = await read(csv([['Date', 'Narration', 'Amount'], ...rows]));
+  expect(movesOf(statement)).toEqual(['2026-03-17 -500.00']);
+  expect(problemsOf(statement)).toEqual(['4: It has an amount but no date.']);
 });
 
 test('a workbook’s cells read as a spreadsheet shows them', async () => {

@@ -12,11 +12,14 @@ const LONGEST = 80;
 const TIME_AFTER =
   /(?<=\d)(?:[ T,]+|,? at | ?[|@(] ?| - |(?<=20\d\d):?)\d{1,2}(?:[:h]\d\d(?::\d\d(?:[.,:]\d+)?)?|\.\d\d\.\d\d(?:\.\d+)?|(?= ?[ap]m)) ?(?:[ap]\.?m\.?)? ?(?:z|wat|utc|gmt)? ?(?:[+-]\d\d?:?\d{0,2})?(?: ?\([a-z ]+)?\)?$/i;
 const TIME_BEFORE = /^\d\d?:\d\d(?::\d\d)? ?(?:[ap]m)?[ ,|]+/i;
+/** As Java prints a date: `Mon Mar 02 10:15:00 WAT 2026`. */
+const TIME_BEFORE_YEAR = / \d\d:\d\d:\d\d(?: [a-z]{3,4}(?:[+-]\d\d:\d\d)?)?(?= \d{4}$)/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d\d?|[a-z]+)[-/. ]+(\d\d?)$|^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{6})?$/;
 const NUMERIC = /^(\d\d?) ?[-/. ] ?(\d\d?) ?[-/. ] ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?(?: of)?[-/. ]*([a-z]+)[-/., ']*(\d{4}|\d\d)$/;
 const NAME_THEN_DAY = /^([a-z]+)[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)$/;
+const NO_YEAR = /^(?:\d\d?(?:st|nd|rd|th)?[-/. ]*[a-z]{3,9}|[a-z]{3,9} \d\d?)$/i;
 /** Spreadsheets count days from the end of 1899. These span 1982 to 2091. */
 const SERIAL = /^([3-6]\d{4})(?:\.\d+)?$/;
 const SERIAL_OF_1970 = 25_569;
@@ -61,17 +64,40 @@ function readingsOf(written: string): DateReadings {
   return either(null);
 }
 
+/** The first and last day that a file says it covers, as written. */
+export type Period = readonly [from: string, to: string];
+
+/** A day and a month's name are a date only if the periods hold exactly one such day. */
+function readingsWithin(written: string, periods: readonly Period[]): DateReadings {
+  const dayIn = (order: DateOrder): Day | null => {
+    const days = new Set<Day>();
+    for (const period of periods) {
+      const [from, to] = period.map((end) => readingsOf(end)[order]);
+      if (!from || !to) continue;
+      for (let year = Number(from.slice(0, 4)); year <= Number(to.slice(0, 4)); year += 1) {
+        const day = readingsOf(`${written} ${year}`)[order];
+        if (day && from <= day && day <= to) days.add(day);
+      }
+    }
+    return days.size === 1 ? ([...days][0] ?? null) : null;
+  };
+  return { dayFirst: dayIn('dayFirst'), monthFirst: dayIn('monthFirst') };
+}
+
 export type DateReader = (cell: string) => DateReadings;
 
 /** Makes a reader for one file. It takes the day as written, whatever time or zone follows, and reads each day once. */
-export function createDateReader(): DateReader {
+export function createDateReader(periods: readonly Period[] = []): DateReader {
   const known = new Map<string, DateReadings>();
   return (cell) => {
     const seen = known.get(cell);
     if (seen) return seen;
     const written =
-      cell.length > LONGEST ? '' : plainText(cell).replace(TIME_AFTER, '').replace(TIME_BEFORE, '');
-    const readings = known.get(written) ?? readingsOf(written);
+      cell.length > LONGEST
+        ? ''
+        : plainText(cell).replace(TIME_BEFORE_YEAR, '').replace(TIME_AFTER, '').replace(TIME_BEFORE, '');
+    const readings =
+      known.get(written) ?? (NO_YEAR.test(written) ? readingsWithin(written, periods) : readingsOf(written));
     known.set(written, readings);
     return readings;
   };

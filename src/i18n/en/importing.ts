@@ -109,7 +109,7 @@ export const importing = {
     problems_other: '{{count, number}} rows cannot be imported',
     problemsText: 'Mend the cause and pick the file again, or import the rest and add these by hand.',
     amount: '“{{value}}” is not an amount of naira.',
-    date: '“{{value}}” is not a date.',
+    date: '“{{value}}” is not a date, or lacks its year.',
     noDate: 'It has an amount but no date.',
     direction: '“{{value}}” could be money in or money out.',
     bothSides: 'It has both money in and money out.',

@@ -111,7 +111,7 @@ export const importing: typeof english = {
     problems_other: '{{count, number}} rows no fit import',
     problemsText: 'Fix di cause come pick di file again, or import di rest come add dese ones by hand.',
     amount: '“{{value}}” no be naira amount.',
-    date: '“{{value}}” no be date.',
+    date: '“{{value}}” no be date, or e no get year.',
     noDate: 'E get amount but e no get date.',
     direction: '“{{value}}” fit be money wey enter or money wey comot.',
     bothSides: 'E get money wey enter and money wey comot together.',

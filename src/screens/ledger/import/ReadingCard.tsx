@@ -1,9 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { Button, Card, Columns, FieldFrame, Fold, type Option, Row, Select, Text } from '../../../components';
 import { cellAt, columnLetters, type Sheet } from '../../../domain/import/cells';
-import { createDateReader } from '../../../domain/import/dateCell';
 import { useT } from '../../../i18n/useT';
-import { layoutOf, remapped } from '../../../services/import/statement/layout';
+import { dateReaderFor, layoutOf, remapped } from '../../../services/import/statement/layout';
 import { MAPPED_ROLES } from '../../../services/import/statement/roles';
 import {
   ANSWERS,
@@ -80,7 +79,7 @@ export function ReadingCard({
 }: ReadingCardProps): ReactElement {
   const t = useT();
   const { sheet, row, columns } = useMemo(
-    () => layoutOf(sheets, choices, createDateReader()),
+    () => layoutOf(sheets, choices, dateReaderFor(sheets)),
     [sheets, choices],
   );
   const rows = sheets[sheet]?.rows ?? [];

@@ -1,7 +1,8 @@
 import { cellAt, type Cells, isEmptyRow, type Sheet } from '../../../domain/import/cells';
-import type { DateReader } from '../../../domain/import/dateCell';
+import { createDateReader, type DateReader, type Period } from '../../../domain/import/dateCell';
 import { type Columns, findHeadings, type HeadingRow, matchHeadings } from '../../../domain/import/headings';
 import { isStatement, type Role, ROLE_HEADINGS } from './roles';
+import { datesInTitles } from './titles';
 import type { ReadingChoices } from './types';
 import { directionOf, saysSuccess } from './words';
 
@@ -14,6 +15,17 @@ export interface Layout {
 }
 
 const ROWS_SAMPLED = 200;
+
+/** A reader for a statement's dates, which takes a missing year from the period in its titles. */
+export function dateReaderFor(sheets: readonly Sheet[]): DateReader {
+  const periods = sheets.flatMap(({ rows }): Period[] => {
+    const headings = findHeadings(rows, ROLE_HEADINGS, isStatement);
+    const [from, to, another] = datesInTitles(rows.slice(0, headings?.row ?? 0));
+    // With a third date, the period could be any two of them.
+    return from && to && !another ? [[from, to]] : [];
+  });
+  return createDateReader(periods);
+}
 
 export function isDated(cell: string, readDate: DateReader): boolean {
   const { dayFirst, monthFirst } = readDate(cell);
@@ -60,10 +72,20 @@ const joinedWithRowAbove = (rows: readonly Cells[]): Cells[] =>
     );
   });
 
-/** Keeps either the two money columns or the single one, and lets the value date stand in for a missing date. */
-export function withoutRivals({ amount, moneyIn, moneyOut, ...rest }: Columns<Role>): Columns<Role> {
+/** Keeps either the two money columns or the single one, and lets a less sure heading stand in for a missing one. */
+export function withoutRivals({
+  amount,
+  moneyIn,
+  moneyOut,
+  receipt,
+  payment,
+  ...rest
+}: Columns<Role>): Columns<Role> {
   const hasBothSides = moneyIn !== undefined && moneyOut !== undefined;
-  const money = hasBothSides || amount === undefined ? { moneyIn, moneyOut } : { amount };
+  const money =
+    hasBothSides || amount === undefined
+      ? { moneyIn: moneyIn ?? receipt, moneyOut: moneyOut ?? payment }
+      : { amount };
   return { ...rest, ...money, date: rest.date ?? rest.valueDate };
 }
 

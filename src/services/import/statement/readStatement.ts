@@ -1,9 +1,8 @@
 import { type DecimalMark, readAmountCell } from '../../../domain/import/amountCell';
 import { cellAt, type Sheet } from '../../../domain/import/cells';
-import { createDateReader } from '../../../domain/import/dateCell';
 import { Refusal } from '../../../types/message';
 import { createPace, type Pace, partOf } from '../pacing';
-import { headingsOf, layoutOf } from './layout';
+import { dateReaderFor, headingsOf, layoutOf } from './layout';
 import { quoted } from './movements';
 import { namesMoney } from './roles';
 import { type Scan, scanRows, type Table } from './scanRows';
@@ -77,7 +76,7 @@ export async function readStatement(
   choices: ReadingChoices = {},
   pace: Pace = createPace(),
 ): Promise<Statement> {
-  const readDate = createDateReader();
+  const readDate = dateReaderFor(sheets);
   const layout = layoutOf(sheets, choices, readDate);
   if (layout.columns.date === undefined) throw new Refusal('importing.statement.noDateColumn');
   const isOneSided = (choices.columns?.moneyIn ?? choices.columns?.moneyOut) !== undefined;

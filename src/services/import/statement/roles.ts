@@ -39,6 +39,9 @@ export const ROLE_HEADINGS = {
     heading(`(${TRANSACTION}|signed|local|lcy)?(amount|amt)(n|drcr|crdr|paid)?`),
     heading(`(${TRANSACTION}|gross|total)?${AMOUNT}|gross|total|sum|difference`),
   ],
+  // Beside an amount, these hold how it was paid and a receipt's number.
+  payment: [heading('payment')],
+  receipt: [heading('receipt')],
   direction: [
     heading(
       '(drcr|crdr|dc|cd|debit(or)?credit|credit(or)?debit|in(or)?out|inflowoutflow)(indicator|ind|flag|type)?',
@@ -83,8 +86,8 @@ export const MAPPED_ROLES = [
 ] as const satisfies Role[];
 
 /** One side alone is not enough: the other may be there under a heading that is not known. */
-export const namesMoney = ({ amount, moneyIn, moneyOut }: Columns<Role>): boolean =>
-  amount !== undefined || (moneyIn !== undefined && moneyOut !== undefined);
+export const namesMoney = ({ amount, moneyIn, moneyOut, receipt, payment }: Columns<Role>): boolean =>
+  amount !== undefined || ((moneyIn ?? receipt) !== undefined && (moneyOut ?? payment) !== undefined);
 
 export const isStatement = (columns: Columns<Role>): boolean =>
   (columns.date ?? columns.valueDate) !== undefined && namesMoney(columns);

@@ -86,6 +86,8 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
   const overflows = createOverflowTest(table);
   const firstPage = withoutRivals(matchHeadings(sheet.rows[table.row] ?? [], ROLE_HEADINGS));
   let laterPage: Columns<Role> | null = null;
+  /** Whether the last dated row held nothing else, and so heads a day's payments. */
+  let isUnderDay = false;
   let [net, lastUsed, figuresRow] = [0n, -1, -1];
 
   const skip = (index: number, reason: Message, isProblem = false): void =>
@@ -106,7 +108,8 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
       return skip(index, { key: 'importing.skip.currency', values: quoted(currency) }, true);
     const [balance, before] = [balanceOn(cells, table), figureAt(cells, columns.balanceBefore, mark)];
     let { doubt } = money;
-    if (!hasDate) doubt = { key: 'importing.skip.noDate' };
+    const isNamed = cellAt(cells, columns.description) !== '';
+    if (!hasDate && !(isUnderDay && isNamed)) doubt = { key: 'importing.skip.noDate' };
     else if (overflows(cells)) doubt = { key: 'importing.skip.overflow' };
     scan.movements.push({
       index,
@@ -129,6 +132,8 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
     'cash' in money && scan.movements.length > 1 && money.cash === net;
 
   function takeDated(index: number, cells: Cells, money: Money | Message): void {
+    isUnderDay = cells.every((cell, column) => column === columns.date || cell === '');
+    if (isUnderDay) return takeMovement(index, cells, { cash: 0n, written: 'named', doubt: null }, true);
     const description = cellAt(cells, columns.description);
     const label = description === '' ? labelIn(cells) : figureLabelled(description);
     if (label === 'opening' || label === 'closing') return takeStated(index, cells, label);

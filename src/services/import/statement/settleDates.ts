@@ -5,7 +5,7 @@ import { dateOfDay, type Day, isDay } from '../../../utils/dates';
 import { runsUpwards } from './balances';
 import { type Movement, quoted } from './movements';
 import type { Table } from './scanRows';
-import { periodIn } from './titles';
+import { datesInTitles } from './titles';
 import { Unsettled } from './types';
 
 interface Scanned {
@@ -23,8 +23,7 @@ function onlyOrderWhere(holds: (order: DateOrder) => boolean): DateOrder | null 
 
 /** The order in which every row falls inside the period that the titles give. */
 function orderByPeriod({ table, movements }: Scanned): DateOrder | null {
-  const period = periodIn(table.sheet.rows.slice(0, Math.max(0, table.row)));
-  if (!period) return null;
+  const period = datesInTitles(table.sheet.rows.slice(0, Math.max(0, table.row)));
   return onlyOrderWhere((order) => {
     const [from, to] = period.map((written) => table.readDate(written)[order]);
     return !!from && !!to && daysIn(movements, order).every((day) => from <= day && day <= to);

@@ -50,11 +50,9 @@ export const foreignCurrencyIn = (titles: readonly Cells[]): string | undefined 
 const DATE_IN_TEXT =
   /\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?(?:[-/.]\d\d?[-/.]|(?:st|nd|rd|th)?[-/. ][a-z]{3,9}[-/., ]{1,2})(?:\d{4}|\d\d)|[a-z]{3,9} \d\d?, \d{4}/gi;
 
-/** The first and last day of the statement's period, as written. */
-export function periodIn(titles: readonly Cells[]): [string, string] | null {
-  const [from, to] = titles
+/** The dates in the titles, as written. The first two are the statement's period, if it gives one. */
+export const datesInTitles = (titles: readonly Cells[]): string[] =>
+  titles
     .map((cells) => plainText(cells.join(' ').slice(0, 500)))
     .filter((text) => /period|\b(from|to|start|end|date)\b/i.test(text))
     .flatMap((text) => text.replace(/(print|generat|export).*/i, '').match(DATE_IN_TEXT) ?? []);
-  return from !== undefined && to !== undefined ? [from, to] : null;
-}
