@@ -13,6 +13,7 @@ import {
   untilDrawn,
   visit,
 } from './support';
+import { failDisk } from './support/failingDisk';
 import { hardBooks } from './support/hardBooks';
 
 type HardBooks = Awaited<ReturnType<typeof hardBooks>>;
@@ -90,6 +91,27 @@ test('the inspection notices each kind of fault', async ({ page }) => {
 
 test('every screen holds the largest amounts and long names at 1280 and 360 px', async ({ page }) => {
   await inspectEveryScreen(page, await restoreHardBooks(page), [360]);
+});
+
+test('screens say when the books cannot be read, and one retry recovers', async ({ page }) => {
+  const addresses = addressesIn(await restoreHardBooks(page));
+  await untilDrawn(page);
+  const mendDisk = await failDisk(page);
+  const retries = page.getByRole('button', { name: 'Try again' });
+  const failed: string[] = [];
+  for (const address of addresses) {
+    await visit(page, address);
+    expect.soft(await layoutFaults(page), address).toEqual([]);
+    if ((await retries.count()) > 0) failed.push(address);
+  }
+  expect(failed).toEqual(expect.arrayContaining(['entry', 'tax', 'tax/cit', 'payroll', 'cash-flow']));
+
+  // This screen makes two reads.
+  await visit(page, 'unpaid');
+  await mendDisk();
+  await retries.click();
+  await expect(page.getByText('Oldest first')).toBeVisible();
+  await expect(retries).toHaveCount(0);
 });
 
 test.describe('on a small phone, in the dark, with 200% text', () => {

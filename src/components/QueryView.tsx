@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useRetryFailed } from '../contexts';
 import { useT } from '../i18n/useT';
 import { space, usePalette } from '../theme';
 import { reasonFor } from '../types/message';
 import { Notice } from './Notice';
 
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  query: { data: Data | undefined; error: unknown };
   children: (data: Data) => ReactNode;
 }
 
@@ -14,9 +15,10 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
   const t = useT();
   const { primary } = usePalette();
+  const retry = useRetryFailed();
   if (query.error) {
     const { key, values } = reasonFor(query.error);
-    const action = { label: t('common.tryAgain'), onPress: () => query.refetch() };
+    const action = { label: t('common.tryAgain'), onPress: retry };
     return <Notice tone="danger" title={t('common.couldNotLoad')} text={t(key, values)} action={action} />;
   }
   if (query.data === undefined) {

@@ -1,5 +1,5 @@
 export { useConfirm, useFeedback, useToast } from './feedback';
 export { useActiveYear, useChooseYear, useProfile, useProfileIfSetUp } from './profile';
-export { useBooksPages, useBooksQuery, useCatchUp, type Pages } from './queries';
+export { useBooksPages, useBooksQuery, useCatchUp, useRetryFailed, type Pages } from './queries';
 export { useBooks, useDevice } from './services';
 export { useAction } from './useAction';

@@ -82,6 +82,12 @@ export function useCatchUp(): () => Promise<void> {
   return async () => refreshes.get(client);
 }
 
+/** Repeats each failed read of the screen in view, since one cause usually fails them all. */
+export function useRetryFailed(): () => Promise<void> {
+  const client = useQueryClient();
+  return () => client.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+}
+
 interface QueryOptions {
   enabled?: boolean;
   /** For the values that a form starts from: read once for each key, and never show another key's. */
@@ -125,7 +131,6 @@ export interface Pages<Item, First = unknown> {
   /** For a list that is back at its top, since every page that is kept is read again after each change. */
   dropLaterPages: () => void;
   hasMore: boolean;
-  refetch: () => unknown;
 }
 
 /**
@@ -151,13 +156,12 @@ export function useBooksPages<Item, Cursor, Read extends Page<Item, Cursor> = Pa
     structuralSharing: false,
     placeholderData: keepPreviousData,
   });
-  const { error, hasNextPage, refetch, fetchNextPage } = query;
+  const { error, hasNextPage, fetchNextPage } = query;
   const pages = query.data?.pages;
   return {
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
     first: pages?.[0],
     error,
-    refetch,
     hasMore: hasNextPage,
     dropLaterPages: () => {
       const { data, isInvalidated } = client.getQueryState<InfiniteData<Read>>(queryKey) ?? {};

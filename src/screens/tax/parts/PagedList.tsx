@@ -5,7 +5,7 @@ import type { Pages } from '../../../contexts';
 import { space } from '../../../theme';
 
 interface PagedListProps<Item> {
-  pages: Pick<Pages<Item>, 'data' | 'error' | 'refetch'> & Partial<Pick<Pages<Item>, 'loadMore'>>;
+  pages: Pick<Pages<Item>, 'data' | 'error'> & Partial<Pick<Pages<Item>, 'loadMore'>>;
   keyOf: (item: Item) => string;
   row: (item: Item) => ReactElement;
   head: ReactNode;
