@@ -139,6 +139,7 @@ test('amounts in kobo are not taken for naira', async () => {
 test.each([
   ['no period', ''],
   ['a period that holds it twice', 'Period: 01 Jan 2026 to 30 Jun 2027'],
+  ['a period with no real end', 'Period: 01 Jan 1900 to 31 Dec 9999'],
   ['a period that does not hold it', 'Period: 01 Apr 2026 to 30 Jun 2026'],
   ['a third date in the titles', 'Date opened: 01 Jan 2025. Period: 01 Feb 2026 to 31 Mar 2026'],
 ])('a day with no year is not guessed, given %s', async (_name, title) => {
@@ -153,6 +154,19 @@ test('a nameless figure under a day’s heading is not taken for a payment', asy
   const statement = await read(csv([['Date', 'Narration', 'Amount'], ...rows]));
   expect(movesOf(statement)).toEqual(['2026-03-17 -500.00']);
   expect(problemsOf(statement)).toEqual(['4: It has an amount but no date.']);
+});
+
+test('payments under an unreadable day do not take the day before', async () => {
+  const rows = [['17/03/2026'], ['', 'RENT', '-500.00'], ['81/03/2026'], ['', 'FUEL', '-700.00']];
+  const statement = await read(csv([['Date', 'Narration', 'Amount'], ...rows]));
+  expect(movesOf(statement)).toEqual(['2026-03-17 -500.00']);
+  expect(problemsOf(statement)).toEqual(['5: It has an amount but no date.']);
+});
+
+test('a receipt’s number is not taken for money in, where that column’s heading is unknown', async () => {
+  const rows = each((p) => [p.date, p.words, p.isIn ? '1001' : '', p.debit, p.credit]);
+  const file = csv([['Date', 'Narration', 'Receipt', 'Debit', 'Takings'], ...rows]);
+  expect(await refusalOf(read(file))).toMatch(/No columns for money/);
 });
 
 test('a workbook’s cells read as a spreadsheet shows them', async () => {

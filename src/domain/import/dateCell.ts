@@ -67,14 +67,16 @@ function readingsOf(written: string): DateReadings {
 /** The first and last day that a file says it covers, as written. */
 export type Period = readonly [from: string, to: string];
 
-/** A day and a month's name are a date only if the periods hold exactly one such day. */
+/** A day and a month's name are a date only if the periods hold exactly one such day, and none spans three years. */
 function readingsWithin(written: string, periods: readonly Period[]): DateReadings {
   const dayIn = (order: DateOrder): Day | null => {
     const days = new Set<Day>();
     for (const period of periods) {
       const [from, to] = period.map((end) => readingsOf(end)[order]);
       if (!from || !to) continue;
-      for (let year = Number(from.slice(0, 4)); year <= Number(to.slice(0, 4)); year += 1) {
+      const [first, last] = [Number(from.slice(0, 4)), Number(to.slice(0, 4))];
+      if (last - first > 1) return null;
+      for (const year of [first, last]) {
         const day = readingsOf(`${written} ${year}`)[order];
         if (day && from <= day && day <= to) days.add(day);
       }

@@ -84,7 +84,7 @@ export function withoutRivals({
   const hasBothSides = moneyIn !== undefined && moneyOut !== undefined;
   const money =
     hasBothSides || amount === undefined
-      ? { moneyIn: moneyIn ?? receipt, moneyOut: moneyOut ?? payment }
+      ? { moneyIn: moneyIn ?? (payment === undefined ? undefined : receipt), moneyOut: moneyOut ?? payment }
       : { amount };
   return { ...rest, ...money, date: rest.date ?? rest.valueDate };
 }

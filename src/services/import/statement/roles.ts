@@ -39,7 +39,7 @@ export const ROLE_HEADINGS = {
     heading(`(${TRANSACTION}|signed|local|lcy)?(amount|amt)(n|drcr|crdr|paid)?`),
     heading(`(${TRANSACTION}|gross|total)?${AMOUNT}|gross|total|sum|difference`),
   ],
-  // Beside an amount, these hold how it was paid and a receipt's number.
+  // These may hold how it was paid and a receipt's number, so they stand in only where no surer column is found.
   payment: [heading('payment')],
   receipt: [heading('receipt')],
   direction: [
@@ -87,7 +87,9 @@ export const MAPPED_ROLES = [
 
 /** One side alone is not enough: the other may be there under a heading that is not known. */
 export const namesMoney = ({ amount, moneyIn, moneyOut, receipt, payment }: Columns<Role>): boolean =>
-  amount !== undefined || ((moneyIn ?? receipt) !== undefined && (moneyOut ?? payment) !== undefined);
+  amount !== undefined ||
+  (moneyIn !== undefined && (moneyOut ?? payment) !== undefined) ||
+  (receipt !== undefined && payment !== undefined);
 
 export const isStatement = (columns: Columns<Role>): boolean =>
   (columns.date ?? columns.valueDate) !== undefined && namesMoney(columns);

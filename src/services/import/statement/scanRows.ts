@@ -148,6 +148,8 @@ export async function scanRows(table: Table, pace: Pace): Promise<Scan> {
     );
     const hasMoney = 'key' in money ? /\d/.test(moneyCells.join('')) : money.cash !== 0n;
     const date = cellAt(cells, columns.date);
+    // It may be the next day's heading, mistyped.
+    if (!isBlankCell(date)) isUnderDay = false;
     // A row with a mistyped date is a transaction, even if its narration is only "Balance".
     const filled = /^\d+[-/. ]/.test(date) ? [] : cells.filter((cell) => !isBlankCell(cell));
     const label = labelIn(filled);
